@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { createParsedTextSchema } from '../schemas/index.js';
+import { sanitizeText } from '../text/index.js';
+import { formatPhoneNumber, getPhoneNumberErrorReason, parsePhoneNumber } from './phoneNumber.js';
+
+const emailSchema = z.email().max(254);
+
+/** Returns "email" or "phone" for typed or parsed text. */
+export function getContactKind(text) {
+  return /[@a-z]/i.test(text) ? 'email' : 'phone';
+}
+
+export function parseEmailAddress(text) {
+  return emailSchema.safeParse(sanitizeText(text).toLowerCase()).data ?? null;
+}
+
+/** Parses a contact, which is a mobile number or an e-mail address, or returns null. */
+export function parseContact(text) {
+  return getContactKind(text) === 'email' ? parseEmailAddress(text) : parsePhoneNumber(text);
+}
+
+export function formatContact(contact) {
+  return getContactKind(contact) === 'email' ? contact : formatPhoneNumber(contact);
+}
+
+function getContactErrorReason(text) {
+  if (sanitizeText(text) === '') return 'contact_required';
+  return getContactKind(text) === 'email' ? 'email_invalid' : getPhoneNumberErrorReason(text);
+}
+
+export const contactSchema = createParsedTextSchema(parseContact, getContactErrorReason);

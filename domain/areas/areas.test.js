@@ -1,0 +1,57 @@
+import {
+  CARACAS_MUNICIPALITY_IDS,
+  getParish,
+  listMunicipalities,
+  listParishes,
+  METRO_STATION_NAMES,
+  NEIGHBOURHOODS_BY_PARISH_ID,
+  searchMetroStations,
+  searchParishes,
+  STATES,
+} from './index.js';
+
+const municipalities = STATES.flatMap(({ id }) => listMunicipalities(id));
+const parishes = municipalities.flatMap(listParishes);
+
+test('lists the 335 municipalities and Dependencias Federales', () => {
+  expect(municipalities).toHaveLength(336);
+});
+
+test('every parish ID resolves to that parish', () => {
+  expect(parishes.map(({ id }) => getParish(id))).toEqual(parishes);
+});
+
+test('Caracas has 32 parishes', () => {
+  expect(
+    parishes.filter(({ municipalityId }) => CARACAS_MUNICIPALITY_IDS.includes(municipalityId)),
+  ).toHaveLength(32);
+});
+
+test('every neighbourhood belongs to a known parish', () => {
+  expect(Object.keys(NEIGHBOURHOODS_BY_PARISH_ID).filter((id) => !getParish(id))).toEqual([]);
+});
+
+test.each([
+  ['ANTIMANO', 'VE-A_libertador_antimano'],
+  ['caucaguita', 'VE-M_sucre_caucaguita'],
+  ['palos grandes', 'VE-M_chacao_chacao'],
+  ['sucre, libertador caracas', 'VE-A_libertador_sucre'],
+  ['catedral barquisimeto', 'VE-K_iribarren_catedral'],
+  ['parroquia petare', 'VE-M_sucre_petare'],
+])('the parish search for %p finds %s first', (query, expectedId) => {
+  expect(searchParishes(query)[0].id).toBe(expectedId);
+});
+
+test('the parish search puts the preferred state first', () => {
+  expect(searchParishes('catedral', 'VE-K')[0].id).toBe('VE-K_iribarren_catedral');
+});
+
+test('the Metro has 48 stations', () => {
+  expect(METRO_STATION_NAMES).toHaveLength(48);
+});
+
+test('a transfer station lists each of its lines', () => {
+  expect(searchMetroStations('plaza ven')).toEqual([
+    { name: 'Plaza Venezuela', lines: ['1', '3'] },
+  ]);
+});

@@ -1,0 +1,4 @@
+export * from './administrativeAreas.js';
+export * from './metroStations.js';
+export * from './neighbourhoods.js';
+export * from './searchParishes.js';

@@ -1,0 +1,27 @@
+import { ACCOUNT_ERROR_MESSAGES } from './messages/accounts.js';
+import { COMMON_ERROR_MESSAGES } from './messages/common.js';
+import { REPORT_ERROR_MESSAGES } from './messages/reports.js';
+import { getRefusal } from './RefusalError.js';
+
+/** The Spanish text of each refusal reason and schema message. Both clients load it as `errors`. */
+export const ERROR_MESSAGES = {
+  ...COMMON_ERROR_MESSAGES,
+  ...ACCOUNT_ERROR_MESSAGES,
+  ...REPORT_ERROR_MESSAGES,
+};
+
+/** Returns the user's text for a result of `getRefusal`. `t` is the client's i18next function. */
+export function translateRefusal(t, refusal) {
+  return t([`errors.${refusal.reason}`, 'errors.request_refused'], { replace: refusal });
+}
+
+/** Returns the user's text for a thrown `error`. */
+export function translateError(t, error) {
+  const refusal = getRefusal(error);
+  return refusal ? translateRefusal(t, refusal) : t('errors.connection_failed');
+}
+
+/** Returns the user's text for a form field's schema error, or undefined when it has none. */
+export function translateFieldError(t, fieldError) {
+  return fieldError && t([`errors.${fieldError.message}`, 'errors.field_invalid']);
+}

@@ -1,0 +1,2 @@
+export * from './errorMessages.js';
+export * from './RefusalError.js';

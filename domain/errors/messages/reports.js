@@ -1,0 +1,30 @@
+export const REPORT_ERROR_MESSAGES = {
+  subcategory_required: 'Elige qué quieres reportar.',
+  problem_type_required: 'Elige cuál es el problema.',
+  description_too_short: 'Cuéntanos un poco más: al menos 20 caracteres.',
+  description_too_long: 'La descripción admite hasta 1.000 caracteres. Acórtala un poco.',
+  parish_required: 'Elige la parroquia.',
+  metro_station_required: 'Elige la estación.',
+  location_required: 'Escribe la dirección o un punto de referencia.',
+  address_too_long: 'La dirección admite hasta 300 caracteres.',
+  affected_name_required: 'Escribe el nombre de la persona afectada.',
+  affected_count_invalid: 'Escribe cuántas personas son, solo con números.',
+  affected_count_too_small: 'Un reporte colectivo es para 2 personas o más.',
+  affected_count_too_large: 'El máximo es 1.000.000 de personas.',
+  indigenous_profile_required: 'Este tipo de reporte es solo para cuentas con perfil indígena.',
+  location_permission_denied:
+    'Mapire no tiene permiso para usar tu ubicación. Escribe la dirección.',
+  location_unavailable: 'El GPS no respondió. Escribe la dirección.',
+  report_not_found: 'No encontramos ese reporte.',
+  report_photo_limit: 'Un reporte admite hasta 4 fotos.',
+  report_not_withdrawable: 'El equipo ya tomó este reporte, así que no se puede retirar.',
+  report_closed: 'El reporte ya se cerró y no admite más comentarios.',
+  report_awaiting_note:
+    'El reporte ya está en manos del equipo. Podrás escribir cuando te dejen una nota.',
+  report_changed:
+    'Otra persona cambió este reporte antes que tú. No guardamos tu cambio: revisa el historial.',
+  status_transition_invalid: 'El reporte no puede pasar a ese estatus.',
+  note_required: 'Escribe una nota que explique el cierre.',
+  note_too_long: 'El texto admite hasta 1.000 caracteres. Acórtalo un poco.',
+  comment_required: 'Escribe tu comentario.',
+};

@@ -1,0 +1,2 @@
+export * from './dateFormats.js';
+export * from './numberFormats.js';

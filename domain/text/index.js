@@ -1,0 +1,2 @@
+export * from './normalizeText.js';
+export * from './searchEntries.js';

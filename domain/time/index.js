@@ -1,0 +1,2 @@
+export * from './caracasTime.js';
+export * from './durations.js';

@@ -1,0 +1,11 @@
+export const MEGABYTE = 1024 * 1024;
+
+/** Returns the MediaStore path of a file that `userId` uploads for `area`, such as "reports". */
+export function buildMediaPath(userId, area, fileName) {
+  return `users/${userId}/${area}/${fileName}`;
+}
+
+export function isUserMediaPath(path, userId, area) {
+  const directory = buildMediaPath(userId, area, '');
+  return path.startsWith(directory) && /^[\w-]+\.\w+$/.test(path.slice(directory.length));
+}
