@@ -1,0 +1,3 @@
+export { createProfile } from './createProfile.js';
+export { requestOtp } from './requestOtp.js';
+export { verifyOtp } from './verifyOtp.js';

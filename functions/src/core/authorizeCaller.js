@@ -1,0 +1,33 @@
+import { hasRole } from '@mapire/domain/accounts';
+import { readDocument } from '@mapire/domain/documents';
+import { RefusalError } from '@mapire/domain/errors';
+import { HttpsError } from 'firebase-functions/https';
+
+function requireProfile({ uid, profile }) {
+  if (!profile) throw new RefusalError('profile_required', `user ${uid} has no profile`);
+}
+
+function requireRole({ uid, account }, role) {
+  if (!hasRole(account.roles, role)) {
+    throw new RefusalError('role_required', `user ${uid} does not have the role ${role}`);
+  }
+}
+
+/**
+ * Returns `{ uid, claims, account, profile }` for a caller who has `access`. Token claims lag by
+ * up to an hour, so roles come from the account document.
+ */
+export async function authorizeCaller({ db }, requestAuth, access) {
+  // No `details.reason`: a failed token refresh also ends here, and the client must retry it.
+  if (!requestAuth) throw new HttpsError('unauthenticated', 'request.auth is missing');
+
+  const { uid, token: claims } = requestAuth;
+  const snapshots = await db.getAll(db.doc(`accounts/${uid}`), db.doc(`users/${uid}`));
+  const [account, profile] = snapshots.map(readDocument);
+  if (!account) throw new RefusalError('permission_denied', `user ${uid} has no account document`);
+
+  const caller = { uid, claims, account, profile };
+  if (access === 'citizen') requireProfile(caller);
+  else if (access !== 'account') requireRole(caller, access);
+  return caller;
+}

@@ -1,0 +1,2 @@
+export { registerPushToken, unregisterPushToken } from './pushTokens.js';
+export { sendPendingPushes } from './sendPendingPushes.js';

@@ -1,0 +1,10 @@
+import { forEachDocument } from '../core/forEachDocument.js';
+import { sendPush } from './sendPush.js';
+
+export const sendPendingPushes = {
+  schedule: 'every 5 minutes',
+  async handler(context) {
+    const duePushes = context.db.collection('notifications').where('pushDueAt', '<=', context.now);
+    await forEachDocument(duePushes, ({ id }) => sendPush(context, id));
+  },
+};
