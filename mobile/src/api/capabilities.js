@@ -1,0 +1,5 @@
+import { callFunction } from './backend';
+
+export function fetchCapabilities(backend) {
+  return callFunction(backend, 'getCapabilities');
+}

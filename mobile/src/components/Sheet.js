@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ANIMATION_DURATION_MS, BRAND_COLORS, RADII, SPACING } from '../constants/theme';
+import { useColors } from '../context/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+/**
+ * A bottom sheet that Android Back closes. It fits its children and scrolls them. With
+ * `isFullHeight` it fills the screen, and the children bring their own scrolling and gutter.
+ */
+export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) return null;
+
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+          style={[
+            styles.panel,
+            isFullHeight && styles.fullHeight,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {isFullHeight ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: BRAND_COLORS.scrim },
+  panel: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

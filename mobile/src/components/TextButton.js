@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { SIZES, SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** A text link with a full-size touch target that takes no more layout height than its text. */
+export function TextButton({
+  label,
+  onPress,
+  color = 'primary',
+  isUnderlined = false,
+  style,
+  ...props
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+      {...props}
+    >
+      <AppText variant="label" color={color} style={isUnderlined && styles.underlined}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    marginHorizontal: -SPACING.sm,
+    paddingVertical: SPACING.md,
+    marginVertical: -SPACING.md,
+  },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { defineReportListQuery } from '../../api/reports';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { useUserId } from '../../context/UserContext';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { HomeHeader } from './components/HomeHeader';
+import { LatestReport } from './components/LatestReport';
+import { QuickReportTiles } from './components/QuickReportTiles';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const reportsQuery = usePagedQuery(defineReportListQuery(useUserId(), 'all'));
+
+  return (
+    <Screen header={<HomeHeader />} offlineMessage={t('home.offlineMessage')}>
+      <ScrollContent onRefresh={reportsQuery.refetch}>
+        <QuickReportTiles />
+        <LatestReport reportsQuery={reportsQuery} />
+      </ScrollContent>
+    </Screen>
+  );
+}

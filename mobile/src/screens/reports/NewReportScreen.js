@@ -1,0 +1,78 @@
+import { getProblem } from '@mapire/domain/reports';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { IconText } from '../../components/IconText';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useProfile } from '../../hooks/useProfile';
+import { CategoryList } from './components/form/CategoryList';
+import { DescriptionField } from './components/form/DescriptionField';
+import { EmergencyBanner } from './components/form/EmergencyBanner';
+import { LocationFields } from './components/form/LocationFields';
+import { MetroStationField } from './components/form/MetroStationField';
+import { ModeFields } from './components/form/ModeFields';
+import { PhotosField } from './components/form/PhotosField';
+import { SaveIndicator } from './components/form/SaveIndicator';
+import { SubjectFields } from './components/form/SubjectFields';
+import { SubmitBar } from './components/form/SubmitBar';
+import { useGpsPosition } from './hooks/useGpsPosition';
+import { useReportForm } from './hooks/useReportForm';
+import { useReportPhotos } from './hooks/useReportPhotos';
+import { useReportSubmission } from './hooks/useReportSubmission';
+
+/** `route.params` holds the `reportId` of a saved form, or a `category` and `subcategory` to start from. */
+export function NewReportScreen({ route }) {
+  const { t } = useTranslation();
+  const { isIndigenous } = useProfile();
+  const { form, reportId, saveForm, saveStatus, isResumed, shouldLocateOnOpen } = useReportForm(
+    route.params ?? {},
+  );
+  const gps = useGpsPosition(form, shouldLocateOnOpen);
+  const photos = useReportPhotos({ form, saveForm, isResumed });
+  const submission = useReportSubmission({
+    form,
+    reportId,
+    gps,
+    wasQueued: route.params?.wasQueued,
+  });
+  const [category, subcategory, problemType] = useWatch({
+    control: form.control,
+    name: ['category', 'subcategory', 'problemType'],
+  });
+  const problem = getProblem({ category, subcategory, problemType });
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <ScreenHeader
+            title={t('reportForm.title')}
+            actions={<SaveIndicator status={saveStatus} />}
+          />
+        }
+        offlineMessage={t('home.offlineMessage')}
+        footer={subcategory && <SubmitBar submission={submission} isDisabled={photos.isAdding} />}
+      >
+        {subcategory ? (
+          <ScrollContent key="fields">
+            <SubjectFields subject={{ category, subcategory }} />
+            {problem?.isUrgent && <EmergencyBanner />}
+            {isIndigenous && <ModeFields gps={gps} />}
+            <DescriptionField openingSentence={problem?.openingSentence} />
+            {category === 'metro' ? <MetroStationField /> : <LocationFields gps={gps} />}
+            <PhotosField photos={photos} />
+            <IconText icon="lock-closed-outline">{t('reportForm.privacyNote')}</IconText>
+          </ScrollContent>
+        ) : (
+          <ScrollContent key="categories">
+            <AppText variant="title" role="heading">
+              {t('reportForm.chooseSubject')}
+            </AppText>
+            <CategoryList />
+          </ScrollContent>
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

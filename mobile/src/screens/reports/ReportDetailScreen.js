@@ -1,0 +1,86 @@
+import {
+  canWithdrawReport,
+  formatShortReportArea,
+  getCategory,
+  getCommentRefusalReason,
+  getProblem,
+  REPORT_STATUSES,
+} from '@mapire/domain/reports';
+import { useTranslation } from 'react-i18next';
+import { CardHeader } from '../../components/CardHeader';
+import { EmptyState } from '../../components/EmptyState';
+import { IconText } from '../../components/IconText';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonCards } from '../../components/Skeleton';
+import { SIZES } from '../../constants/theme';
+import { CommentBar } from './components/detail/CommentBar';
+import { ReportSummary } from './components/detail/ReportSummary';
+import { ReportTimeline } from './components/detail/ReportTimeline';
+import { ShareReportButton } from './components/detail/ShareReportButton';
+import { WithdrawButton } from './components/detail/WithdrawButton';
+import { useReportDetail } from './hooks/useReportDetail';
+
+function ReportContent({ report, eventsQuery }) {
+  const { t } = useTranslation();
+  const { icon, tone, label } = getProblem(report);
+
+  return (
+    <>
+      <CardHeader
+        icon={icon}
+        tone={tone}
+        iconSize={SIZES.control}
+        title={label}
+        titleVariant="title"
+        subtitle={`${getCategory(report).label} · ${formatShortReportArea(report)}`}
+        badge={REPORT_STATUSES[report.status]}
+      />
+      <ReportTimeline reportId={report.id} eventsQuery={eventsQuery} />
+      <ReportSummary report={report} />
+      {getCommentRefusalReason(report) === 'report_awaiting_note' && (
+        <IconText icon="chatbubble-outline">{t('errors.report_awaiting_note')}</IconText>
+      )}
+      {canWithdrawReport(report) && <WithdrawButton reportId={report.id} />}
+    </>
+  );
+}
+
+export function ReportDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { reportQuery, eventsQuery } = useReportDetail(route.params.reportId);
+  const report = reportQuery.data;
+
+  const notFoundState = (
+    <EmptyState
+      icon="search-outline"
+      title={t('reports.detail.notFoundTitle')}
+      message={t('reports.detail.notFoundMessage')}
+      action={{
+        label: t('reports.confirmation.viewReports'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Reports' }),
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={report?.number ?? t('reports.detail.fallbackTitle')}
+          actions={report && <ShareReportButton report={report} />}
+        />
+      }
+      footer={report && !getCommentRefusalReason(report) && <CommentBar report={report} />}
+    >
+      <ScrollContent onRefresh={reportQuery.refetch}>
+        <QueryContent query={reportQuery} skeleton={<SkeletonCards count={3} />}>
+          {() =>
+            report ? <ReportContent report={report} eventsQuery={eventsQuery} /> : notFoundState
+          }
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

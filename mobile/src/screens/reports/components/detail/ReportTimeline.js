@@ -1,0 +1,95 @@
+import { formatDateTime } from '@mapire/domain/formats';
+import { buildReportTimeline } from '@mapire/domain/reports';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/AppText';
+import { Card } from '../../../../components/Card';
+import { QueryContent } from '../../../../components/QueryContent';
+import { RefusedItemBanner } from '../../../../components/RefusedItemBanner';
+import { Skeleton, SkeletonRow } from '../../../../components/Skeleton';
+import { RADII, SPACING } from '../../../../constants/theme';
+import { useColors } from '../../../../context/ThemeContext';
+import { useQueuedItems } from '../../../../context/UserContext';
+import { useNow } from '../../../../hooks/useNow';
+import { TimelineStep } from './TimelineStep';
+
+function Note({ actor, detail, text }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.note,
+        { backgroundColor: actor === 'user' ? colors.primaryTint : colors.surfaceMuted },
+      ]}
+    >
+      <AppText variant="caption" weight="semibold" color="textSecondary">
+        {[t(`reports.detail.actors.${actor}`), detail].filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText selectable>{text}</AppText>
+    </View>
+  );
+}
+
+function QueuedComments({ reportId, events = [] }) {
+  const { t } = useTranslation();
+  const comments = useQueuedItems(
+    ({ id, kind, groupId }) =>
+      kind === 'reportComment' &&
+      groupId === reportId &&
+      !events.some(({ requestId }) => requestId === id),
+  );
+
+  return comments.map((item) => (
+    <Fragment key={item.id}>
+      <Note actor="user" detail={t('reports.detail.commentPending')} text={item.payload.note} />
+      {item.refusal && <RefusedItemBanner item={item} title={t('reports.detail.commentRefused')} />}
+    </Fragment>
+  ));
+}
+
+function Steps({ reportId, events }) {
+  const now = useNow();
+  const steps = buildReportTimeline(events);
+  const latestStep = steps.filter(({ progress }) => progress !== 'upcoming').at(-1);
+
+  return (
+    <View>
+      {steps.map((step) => (
+        <TimelineStep key={step.status} step={step} isLast={step === steps.at(-1)} now={now}>
+          {step.notes.map(({ id, kind, actor, note, createdAt }) => (
+            <Note
+              key={id}
+              actor={actor}
+              detail={kind !== 'status_change' && formatDateTime(createdAt, now)}
+              text={note}
+            />
+          ))}
+          {step === latestStep && <QueuedComments reportId={reportId} events={events} />}
+        </TimelineStep>
+      ))}
+    </View>
+  );
+}
+
+export function ReportTimeline({ reportId, eventsQuery }) {
+  const skeleton = (
+    <Skeleton>
+      <SkeletonRow />
+      <SkeletonRow />
+    </Skeleton>
+  );
+  return (
+    <Card>
+      <QueryContent query={eventsQuery} skeleton={skeleton} isCompact>
+        {(events) => <Steps reportId={reportId} events={events} />}
+      </QueryContent>
+      {eventsQuery.data === undefined && <QueuedComments reportId={reportId} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.input },
+});

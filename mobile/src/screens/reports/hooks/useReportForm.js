@@ -1,0 +1,90 @@
+import { getSubcategory, reportSchema, requiresIndigenousProfile } from '@mapire/domain/reports';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useEffect, useState } from 'react';
+import { usePersistedStore, useSaveState } from '../../../context/StoreContext';
+import { useProfile } from '../../../hooks/useProfile';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import {
+  findReportForm,
+  reportFormsStore,
+  upsertReportForm,
+} from '../../../stores/reportFormsStore';
+
+// Choosing a category or receiving a GPS position does not yet make a form worth keeping.
+const TYPED_FIELD_NAMES = ['description', 'address', 'affectedName', 'affectedId', 'affectedCount'];
+
+function buildNewValues({ category, subcategory }, profile, lastLocation) {
+  const isSubjectAllowed =
+    getSubcategory({ category, subcategory }) &&
+    (profile.isIndigenous || !requiresIndigenousProfile({ category }));
+  return {
+    category: isSubjectAllowed ? category : null,
+    subcategory: isSubjectAllowed ? subcategory : null,
+    problemType: null,
+    mode: 'own',
+    affectedName: '',
+    affectedId: '',
+    communityName: profile.community ?? '',
+    affectedCount: '',
+    description: '',
+    parishId: lastLocation?.parishId ?? null,
+    metroStation: null,
+    address: lastLocation?.address ?? '',
+    lat: null,
+    lng: null,
+    accuracyMeters: null,
+    photoNames: [],
+  };
+}
+
+function buildInitialState(params, profile, storeState) {
+  const { lastLocation } = storeState;
+  const savedForm = findReportForm(storeState, params.reportId);
+  if (savedForm) {
+    // The mode cannot be changed on screen once the indigenous profile has been removed.
+    const mode = profile.isIndigenous ? savedForm.values.mode : 'own';
+    return { reportId: savedForm.reportId, values: { ...savedForm.values, mode }, isResumed: true };
+  }
+  return {
+    reportId: randomUUID(),
+    values: buildNewValues(params, profile, lastLocation),
+    shouldLocateOnOpen: !lastLocation?.address,
+  };
+}
+
+/** Opens a saved or new report form, and saves every change. `saveStatus` is null, "saved" or "failed". */
+export function useReportForm(params) {
+  const profile = useProfile();
+  const store = usePersistedStore(reportFormsStore);
+  const saveForms = useSaveState(reportFormsStore);
+  const [{ reportId, values, isResumed, shouldLocateOnOpen }] = useState(() =>
+    buildInitialState(params, profile, store.getState()),
+  );
+  const [saveStatus, setSaveStatus] = useState(isResumed ? 'saved' : null);
+  const form = useSchemaForm(reportSchema, values);
+  const { subscribe, getValues } = form;
+
+  const saveForm = useCallback(async () => {
+    const isSaved = await saveForms((state) => ({
+      ...upsertReportForm(state, reportId, getValues()),
+      openReportId: reportId,
+    }));
+    setSaveStatus(isSaved ? 'saved' : 'failed');
+  }, [getValues, reportId, saveForms]);
+
+  useEffect(() => {
+    function saveChange({ name }) {
+      if (TYPED_FIELD_NAMES.includes(name) || findReportForm(store.getState(), reportId))
+        saveForm();
+    }
+
+    if (isResumed) saveForms({ openReportId: reportId });
+    const unsubscribe = subscribe({ formState: { values: true }, callback: saveChange });
+    return () => {
+      unsubscribe();
+      saveForms({ openReportId: null });
+    };
+  }, [isResumed, reportId, saveForm, saveForms, store, subscribe]);
+
+  return { form, reportId, saveForm, saveStatus, isResumed, shouldLocateOnOpen };
+}

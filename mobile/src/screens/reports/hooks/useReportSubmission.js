@@ -1,0 +1,63 @@
+import { reportSchema } from '@mapire/domain/reports';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePersistedStore, useSaveState } from '../../../context/StoreContext';
+import { useShowToast } from '../../../context/ToastContext';
+import { useWriteQueue } from '../../../context/UserContext';
+import { useAction } from '../../../hooks/useAction';
+import { buildReportWrites } from '../../../offline/writes/reportWrites';
+import {
+  findReportForm,
+  removeReportForm,
+  reportFormsStore,
+} from '../../../stores/reportFormsStore';
+
+function selectLastLocation({ lastLocation }, { mode, parishId, address, lat }) {
+  if (mode !== 'own' || !parishId) return lastLocation;
+  return { parishId, address: lat === null ? address : null };
+}
+
+/** An action that validates the form, moves it to the write queue and opens the confirmation. */
+export function useReportSubmission({ form, reportId, gps, wasQueued }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const writeQueue = useWriteQueue();
+  const store = usePersistedStore(reportFormsStore);
+  const saveForms = useSaveState(reportFormsStore);
+  const showToast = useShowToast();
+  const [formAtOpening] = useState(() => findReportForm(store.getState(), reportId));
+
+  async function enqueueReport(content) {
+    await writeQueue.enqueueWrites(
+      buildReportWrites(reportId, content, form.getValues('photoNames')),
+    );
+    await saveForms((state) => ({
+      ...removeReportForm(state, reportId),
+      openReportId: null,
+      lastLocation: selectLastLocation(state, content),
+    }));
+  }
+
+  const handleLeave = useEffectEvent(() => {
+    const savedForm = findReportForm(store.getState(), reportId);
+    if (!savedForm) return;
+    const announceDraft = () => showToast({ message: t('reportForm.keptAsDraft') });
+    const isUnchanged = JSON.stringify(savedForm.values) === JSON.stringify(formAtOpening?.values);
+    // Opening a queued report without changing it must not stop it from being sent.
+    if (wasQueued && isUnchanged)
+      enqueueReport(reportSchema.parse(savedForm.values)).catch(announceDraft);
+    else announceDraft();
+  });
+
+  useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
+
+  return useAction(async () => {
+    if (form.getValues('category') === 'metro') gps.clearPosition();
+    await gps.waitForPosition();
+    await form.handleSubmit(async (content) => {
+      await enqueueReport(content);
+      navigation.replace('ReportConfirmation', { reportId });
+    })();
+  });
+}
