@@ -1,0 +1,36 @@
+import { MantineProvider } from '@mantine/core';
+import { DatesProvider } from '@mantine/dates';
+import { ModalsProvider } from '@mantine/modals';
+import { Notifications } from '@mantine/notifications';
+import 'dayjs/locale/es';
+import { I18nextProvider } from 'react-i18next';
+import { BrowserRouter } from 'react-router';
+import { DependenciesContext } from './hooks/useDependencies.js';
+import { i18n } from './locales/i18n.js';
+import { SessionRouter } from './navigation/SessionRouter.jsx';
+import './theme/global.css';
+import { resolveCssVariables, theme } from './theme/theme.js';
+
+/** `dependencies` is `{ backend }` and the optional providers. */
+export function App({ dependencies }) {
+  return (
+    <DependenciesContext value={dependencies}>
+      <I18nextProvider i18n={i18n}>
+        <MantineProvider
+          theme={theme}
+          cssVariablesResolver={resolveCssVariables}
+          forceColorScheme="light"
+        >
+          <DatesProvider settings={{ locale: 'es' }}>
+            <ModalsProvider>
+              <Notifications position="bottom-center" />
+              <BrowserRouter>
+                <SessionRouter />
+              </BrowserRouter>
+            </ModalsProvider>
+          </DatesProvider>
+        </MantineProvider>
+      </I18nextProvider>
+    </DependenciesContext>
+  );
+}

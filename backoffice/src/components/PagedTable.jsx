@@ -1,0 +1,67 @@
+import { Button, Divider, Group, Paper, Text } from '@mantine/core';
+import { formatInteger } from '@mapire/domain/formats';
+import { DataTable } from 'mantine-datatable';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from './QueryContent.jsx';
+
+function Pagination({ query }) {
+  const { t } = useTranslation();
+  const { data, offset, totalCount = 0, hasNextPage } = query;
+  const lastPosition = offset + data.length;
+  // The page is live and the count is polled, so the count can lag behind it.
+  const range = {
+    first: formatInteger(offset + 1),
+    last: formatInteger(lastPosition),
+    total: formatInteger(Math.max(totalCount, lastPosition)),
+  };
+
+  return (
+    <Group px="md" py="xs" gap="xs">
+      <Text size="sm" c="dimmed" flex={1}>
+        {data.length > 0 && t('common.pageRange', range)}
+      </Text>
+      {offset > 0 && (
+        <Button variant="subtle" onClick={query.showPreviousPage}>
+          {t('common.previousPage')}
+        </Button>
+      )}
+      {hasNextPage && (
+        <Button variant="subtle" onClick={query.showNextPage}>
+          {t('common.nextPage')}
+        </Button>
+      )}
+    </Group>
+  );
+}
+
+/** A DataTable over `usePagedQuery`, with its states and paging. Other props go to the table. */
+export function PagedTable({ query, emptyState, highlightedId, ...tableProps }) {
+  return (
+    <Paper withBorder style={{ overflow: 'hidden' }}>
+      <QueryContent query={query}>
+        {(records) => (
+          <>
+            {records.length === 0 ? (
+              emptyState
+            ) : (
+              <DataTable
+                records={records}
+                verticalSpacing="xs"
+                horizontalSpacing="md"
+                highlightOnHover={Boolean(tableProps.onRowClick)}
+                rowBackgroundColor={({ id }) => (id === highlightedId ? 'brand.0' : undefined)}
+                {...tableProps}
+              />
+            )}
+            {query.offset + records.length > 0 && (
+              <>
+                <Divider />
+                <Pagination query={query} />
+              </>
+            )}
+          </>
+        )}
+      </QueryContent>
+    </Paper>
+  );
+}

@@ -1,0 +1,7 @@
+import { createContext, use } from 'react';
+
+export const DependenciesContext = createContext(null);
+
+export function useDependencies() {
+  return use(DependenciesContext);
+}

@@ -1,0 +1,15 @@
+export const common = {
+  appName: 'Mapire',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  clearFilter: 'Quitar filtro: {{label}}',
+  loading: 'Cargando',
+  loadFailed: 'No pudimos cargar esto',
+  menu: 'Menú',
+  nextPage: 'Siguiente',
+  offline: 'Sin conexión. Lo que ves puede estar desactualizado.',
+  pageRange: '{{first}}–{{last}} de {{total}}',
+  previousPage: 'Anterior',
+  retry: 'Reintentar',
+  signOut: 'Cerrar sesión',
+};

@@ -1,0 +1,66 @@
+import { AppShell, Burger, Group, Image, Stack, Text, UnstyledButton } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { formatContact, ROLE_LABELS } from '@mapire/domain/accounts';
+import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoLogOutOutline } from 'react-icons/io5';
+import { NavLink, Outlet } from 'react-router';
+import { endAuthSession } from '../api/accounts.js';
+import logoUrl from '../assets/logo.svg';
+import { SkeletonRows } from '../components/QueryContent.jsx';
+import { useDependencies } from '../hooks/useDependencies.js';
+import classes from './Shell.module.css';
+
+export function Shell({ account, routes }) {
+  const { t } = useTranslation();
+  const { backend } = useDependencies();
+  const [isMenuOpen, menu] = useDisclosure();
+
+  return (
+    <AppShell
+      withBorder={false}
+      header={{ height: { base: 56, sm: 0 } }}
+      navbar={{ width: 216, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+    >
+      <AppShell.Header hiddenFrom="sm" className={classes.chrome}>
+        <Burger
+          color="white"
+          opened={isMenuOpen}
+          onClick={menu.toggle}
+          aria-label={t('common.menu')}
+        />
+      </AppShell.Header>
+      <AppShell.Navbar className={classes.chrome}>
+        <Group gap="xs" p="xs" mb="sm">
+          <Image src={logoUrl} alt="" w={34} />
+          <Text fz={22} fw={800} c="white">
+            {t('common.appName')}
+          </Text>
+        </Group>
+        <Stack gap={2} className={classes.links}>
+          {routes.map(({ path, titleKey, icon: Icon }) => (
+            <NavLink key={path} to={path} onClick={menu.close} className={classes.link}>
+              <Icon aria-hidden size={20} />
+              {t(titleKey)}
+            </NavLink>
+          ))}
+        </Stack>
+        <Stack gap={0} p="sm">
+          <Text size="xs" fw={600} c="white" truncate>
+            {formatContact(account.email ?? account.phone)}
+          </Text>
+          <Text size="xs">{account.roles.map((role) => ROLE_LABELS[role]).join(', ')}</Text>
+        </Stack>
+        <UnstyledButton onClick={() => endAuthSession(backend)} className={classes.link}>
+          <IoLogOutOutline aria-hidden size={20} />
+          {t('common.signOut')}
+        </UnstyledButton>
+      </AppShell.Navbar>
+      <AppShell.Main>
+        <Suspense fallback={<SkeletonRows />}>
+          <Outlet />
+        </Suspense>
+      </AppShell.Main>
+    </AppShell>
+  );
+}

@@ -1,0 +1,31 @@
+.chrome {
+  padding: 12px;
+  color: var(--mapire-brand-textOnBrand);
+  background: var(--mapire-brand-dark);
+}
+
+.links {
+  flex: 1;
+  overflow-y: auto;
+}
+
+.link {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 8px 12px;
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+  color: inherit;
+  text-decoration: none;
+  border-radius: var(--mantine-radius-md);
+}
+
+.link:hover {
+  background: var(--mapire-brand-surfaceOnBrand);
+}
+
+.link[aria-current='page'] {
+  color: var(--mapire-onPrimary);
+  background: var(--mapire-primary);
+}
