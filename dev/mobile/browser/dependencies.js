@@ -1,0 +1,24 @@
+import { device } from '@mapire/mobile/src/device';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { derivePorts } from '../../environment';
+import { putWithFetch } from '../../fakes/mediaStore';
+import { createDevDependencies } from '../createDevDependencies';
+import { loadBrowserFiles } from './files';
+import * as notifications from './notifications';
+import * as sharing from './sharing';
+
+async function putFile(url, { uri }, options) {
+  return putWithFetch(url, await (await fetch(uri)).blob(), options);
+}
+
+/** The browser preview has no files, notifications or share sheet, so it gets versions of its own. */
+export async function createBrowserDependencies() {
+  return createDevDependencies({
+    environment: { host: location.hostname, ports: derivePorts('app', location.port) },
+    authPersistence: browserLocalPersistence,
+    storage: AsyncStorage,
+    device: { ...device, files: await loadBrowserFiles(), notifications, sharing },
+    putFile,
+  });
+}

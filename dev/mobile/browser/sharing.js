@@ -1,0 +1,3 @@
+export function shareText(message) {
+  return navigator.clipboard.writeText(message);
+}

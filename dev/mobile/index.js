@@ -1,0 +1,15 @@
+import { App } from '@mapire/mobile/App';
+import { registerRootComponent } from 'expo';
+import { use } from 'react';
+import { Platform } from 'react-native';
+import { createBrowserDependencies } from './browser/dependencies';
+import { createPhoneDependencies } from './phone/dependencies';
+
+const dependencies =
+  Platform.OS === 'web' ? createBrowserDependencies() : createPhoneDependencies();
+
+function DevApp() {
+  return <App dependencies={use(dependencies)} />;
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,13 @@
+import path from 'node:path';
+import { isPortFree } from './prerequisites.js';
+import { startBackend } from './startBackend.js';
+import { TEST_ENVIRONMENT } from './testEnvironment.js';
+
+/** Starts a disposable backend. Returns null when one is already running. */
+export async function ensureTestBackend() {
+  if (!(await isPortFree(TEST_ENVIRONMENT.ports.media))) return null;
+  return startBackend({
+    environment: TEST_ENVIRONMENT,
+    runtimeDirectory: path.resolve('.runtime/test'),
+  });
+}

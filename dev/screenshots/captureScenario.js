@@ -1,0 +1,110 @@
+import { openPage } from '../browser/launchBrowser.js';
+import { signIn, stallService } from '../browser/pageActions.js';
+import { getClientUrl } from '../browser/servedClients.js';
+
+const DESKTOP = { viewport: { width: 1440, height: 860 } };
+const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+
+const PHONE_VARIANTS = [
+  { suffix: '', options: PHONE },
+  { suffix: '.dark', options: { ...PHONE, colorScheme: 'dark' } },
+  { suffix: '.small', options: { ...PHONE, viewport: { width: 320, height: 640 } } },
+];
+
+// The browser and the Firebase SDK log these for a request that is cut off or refused.
+const FAILED_REQUEST_LOG = /^Failed to load resource|Could not reach Cloud Firestore backend/;
+
+const sessionsByLogin = new Map();
+
+function listVariants({ client, isMain }) {
+  if (client === 'backOffice') return [{ suffix: '', options: DESKTOP }];
+  return isMain ? PHONE_VARIANTS : PHONE_VARIANTS.slice(0, 1);
+}
+
+/** Signs in and returns the browser storage, without cached queries so that each scenario loads anew. */
+async function createSession({ browser, server, users }, client, login) {
+  const { page } = await openPage(browser, DESKTOP);
+  await server.db.recursiveDelete(server.db.collection('otpChallenges'));
+  await page.goto(getClientUrl(client));
+  await signIn(page, client, users[login].contact);
+  const session = await page.context().storageState();
+  await page.context().close();
+
+  for (const origin of session.origins) {
+    origin.localStorage = origin.localStorage.filter(({ name }) => !name.endsWith('queryCache'));
+  }
+  return session;
+}
+
+async function getSession(runContext, client, login) {
+  const key = `${client}:${login}`;
+  if (!sessionsByLogin.has(key))
+    sessionsByLogin.set(key, await createSession(runContext, client, login));
+  return sessionsByLogin.get(key);
+}
+
+async function waitUntilSettled(page, { expectedText, isLoading }) {
+  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+  if (!isLoading)
+    await page.getByRole('progressbar', { name: 'Cargando' }).first().waitFor({ state: 'hidden' });
+  await page.waitForFunction(
+    () =>
+      [...document.images].every(
+        (image) => image.complete || image.getClientRects().length === 0,
+      ) &&
+      document
+        .getAnimations()
+        .every(
+          ({ playState, effect }) =>
+            playState !== 'running' || effect.getTiming().iterations === Infinity,
+        ),
+  );
+}
+
+/**
+ * Writes the images of one scenario, and throws when the page logs an error. A scenario holds:
+ * - `name`, and `expectedText`, which is visible once the state has been reached
+ * - `client`: "app" (default) or "backOffice"; `login`: a key of TEST_LOGINS; `path`: where to start
+ * - `prepare({ page, server, users })`: the steps from `path` to the state
+ * - `isMain`: also capture it dark and at 320 × 640
+ * - `stalledServices`: the services that never answer; `isLoading`: a skeleton is expected
+ * - `hasFailedRequests`: the state comes from a request that is cut off or refused
+ */
+export async function captureScenario(runContext, scenario) {
+  const {
+    name,
+    client = 'app',
+    login,
+    path,
+    prepare,
+    stalledServices = [],
+    hasFailedRequests,
+  } = scenario;
+  const storageState = login && (await getSession(runContext, client, login));
+
+  for (const { suffix, options } of listVariants(scenario)) {
+    const { page, consoleErrors } = await openPage(runContext.browser, {
+      ...options,
+      storageState,
+    });
+    let failure;
+    try {
+      for (const serviceName of stalledServices) await stallService(page, serviceName);
+      await page.goto(getClientUrl(client, path));
+      await page.getByRole('heading').first().waitFor();
+      await prepare?.({ ...runContext, page });
+      await waitUntilSettled(page, scenario);
+    } catch (error) {
+      failure = error.message;
+    }
+    await page.screenshot({ path: `screenshots/${name}${suffix}.png` });
+    await page.context().close();
+
+    const isExpected = (text) =>
+      (hasFailedRequests || stalledServices.length > 0) && FAILED_REQUEST_LOG.test(text);
+    const problems = [failure, ...consoleErrors.filter((text) => !isExpected(text))].filter(
+      Boolean,
+    );
+    if (problems.length > 0) throw new Error(problems.join('\n'));
+  }
+}

@@ -1,0 +1,23 @@
+import { goOffline } from '../../browser/pageActions.js';
+
+export const scenarios = [
+  { name: 'home', login: 'citizen', isMain: true, expectedText: 'La cuadrilla llega' },
+  { name: 'home-new-user', login: 'newcomer', expectedText: 'Aún no has reportado' },
+  {
+    name: 'home-loading',
+    login: 'citizen',
+    stalledServices: ['firestore'],
+    isLoading: true,
+    expectedText: 'Tu último reporte',
+  },
+  {
+    name: 'home-offline',
+    login: 'citizen',
+    hasFailedRequests: true,
+    expectedText: 'Sin conexión',
+    async prepare({ page }) {
+      await page.getByText('La cuadrilla llega').waitFor();
+      await goOffline(page);
+    },
+  },
+];

@@ -1,0 +1,142 @@
+import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { attachPhotos, fillWaterReport } from '../reportSteps.js';
+
+const LIST = { login: 'citizen', path: '/reports' };
+const UNREACHABLE = { stalledServices: ['firestore'] };
+const openDetail = (reportId) => ({ login: 'citizen', path: `/reports/${reportId}` });
+
+/** Sends a collective report after the account has lost its indigenous profile on another phone. */
+async function sendRefusedReport({ page, server, users }) {
+  const profileRef = server.db.doc(`users/${users.indigenous.uid}`);
+  await fillWaterReport(page);
+  await page.getByLabel('Para mi comunidad').click();
+  await page.getByLabel('Personas afectadas').fill('15');
+  await page.getByLabel('Dirección').fill('Muelle principal');
+  await profileRef.update({ isIndigenous: false });
+  await clickButton(page, 'Enviar reporte');
+  await page.getByText('No pudimos enviarlo').waitFor();
+  await profileRef.update({ isIndigenous: true });
+}
+
+export const scenarios = [
+  { ...LIST, name: 'report-list', isMain: true, expectedText: 'Escalera o ascensor' },
+  {
+    ...LIST,
+    name: 'report-list-closed',
+    expectedText: 'Retirado',
+    prepare: ({ page }) => page.getByLabel('Cerrados').click(),
+  },
+  { ...LIST, name: 'report-list-empty', login: 'newcomer', expectedText: 'Aún no tienes reportes' },
+  { ...LIST, ...UNREACHABLE, name: 'report-list-loading', isLoading: true, expectedText: 'Todos' },
+  {
+    ...LIST,
+    ...UNREACHABLE,
+    name: 'report-list-error',
+    expectedText: 'Reintentar',
+    prepare: ({ page }) => goOffline(page),
+  },
+  {
+    name: 'report-list-offline',
+    login: 'citizen',
+    isMain: true,
+    hasFailedRequests: true,
+    expectedText: 'Se envía solo',
+    async prepare({ page }) {
+      await page.getByText('La cuadrilla llega').waitFor();
+      await fillWaterReport(page);
+      await attachPhotos(page);
+      await goOffline(page);
+      await clickButton(page, 'Enviar reporte');
+      await clickButton(page, 'Ver mis reportes');
+    },
+  },
+  {
+    name: 'report-list-unfinished',
+    login: 'citizen',
+    expectedText: 'Sin terminar',
+    async prepare({ page }) {
+      await fillWaterReport(page);
+      await clickButton(page, 'Volver');
+      await clickButton(page, 'Ver todos');
+    },
+  },
+  {
+    name: 'report-confirmation-refused',
+    login: 'indigenous',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos enviarlo',
+    prepare: sendRefusedReport,
+  },
+  {
+    name: 'report-list-refused',
+    login: 'indigenous',
+    hasFailedRequests: true,
+    expectedText: 'No se envió',
+    async prepare(context) {
+      await sendRefusedReport(context);
+      await clickButton(context.page, 'Ver mis reportes');
+    },
+  },
+  {
+    ...openDetail('no-water'),
+    name: 'report-detail',
+    isMain: true,
+    expectedText: 'Equipo de atención',
+  },
+  {
+    ...openDetail('street-lighting'),
+    name: 'report-detail-submitted',
+    expectedText: 'Retirar reporte',
+  },
+  {
+    ...openDetail('street-lighting'),
+    name: 'report-detail-withdraw',
+    expectedText: 'Sí, retirar',
+    prepare: ({ page }) => clickButton(page, 'Retirar reporte'),
+  },
+  { ...openDetail('escalator'), name: 'report-detail-in-review', expectedText: 'Podrás escribir' },
+  { ...openDetail('no-cylinder'), name: 'report-detail-resolved', expectedText: '120 bombonas' },
+  {
+    ...openDetail('no-dial-tone'),
+    name: 'report-detail-rejected',
+    expectedText: 'cableado interno',
+  },
+  {
+    ...openDetail('river-ambulance'),
+    name: 'report-detail-collective',
+    login: 'indigenous',
+    expectedText: '60 personas',
+  },
+  {
+    ...openDetail('gas-leak'),
+    name: 'report-detail-not-found',
+    expectedText: 'No encontramos ese reporte',
+  },
+  {
+    ...openDetail('no-water'),
+    ...UNREACHABLE,
+    name: 'report-detail-loading',
+    isLoading: true,
+    expectedText: 'Reporte',
+  },
+  {
+    ...openDetail('no-water'),
+    name: 'report-detail-photo',
+    expectedText: 'Foto 2 de 2',
+    prepare: ({ page }) => clickButton(page, 'Foto 2 de 2'),
+  },
+  {
+    ...openDetail('no-water'),
+    name: 'report-detail-offline-comment',
+    hasFailedRequests: true,
+    expectedText: 'Por enviar',
+    async prepare({ page }) {
+      await page.getByText('Equipo de atención').waitFor();
+      await goOffline(page);
+      await page
+        .getByLabel('Responde al equipo')
+        .fill('Gracias. El portón está abierto hasta las 6.');
+      await clickButton(page, 'Enviar comentario');
+    },
+  },
+];
