@@ -1,0 +1,73 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+
+const COMMON_OPTIONS = {
+  modulePathIgnorePatterns: ['<rootDir>/.runtime/', '<rootDir>/functions/dist/'],
+};
+
+const NODE_OPTIONS = {
+  ...COMMON_OPTIONS,
+  transform: {
+    '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+  },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/matchers.js'],
+};
+
+const ANDROID_OPTIONS = {
+  ...COMMON_OPTIONS,
+  haste: androidPreset.haste,
+  moduleFileExtensions: [...androidPreset.moduleFileExtensions, 'mjs', 'cjs', 'node'],
+  moduleNameMapper: androidPreset.moduleNameMapper,
+  testEnvironment: '<rootDir>/tests/support/phone/environment.js',
+  resolver: '<rootDir>/tests/support/phone/resolver.js',
+  transform: {
+    ...androidPreset.transform,
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+      },
+    ],
+    '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|@shopify/flash-list|standard-navigation|@?firebase/))',
+    ...androidPreset.transformIgnorePatterns.slice(1),
+    '<rootDir>/tests/support/global',
+  ],
+  setupFiles: [...androidPreset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: [
+    ...NODE_OPTIONS.setupFilesAfterEnv,
+    '<rootDir>/tests/support/phone/setup.js',
+  ],
+};
+
+const BACKEND_OPTIONS = {
+  globalSetup: '<rootDir>/tests/support/globalSetup.mjs',
+  globalTeardown: '<rootDir>/tests/support/globalTeardown.mjs',
+};
+
+function defineProject(displayName, directoryGlob, ...optionSets) {
+  return Object.assign(
+    { displayName, testMatch: [`<rootDir>/${directoryGlob}/**/*.test.js`] },
+    ...optionSets,
+  );
+}
+
+module.exports = {
+  // The acceptance and browser tests share one Functions emulator and its database.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '2GB',
+  testTimeout: 90_000,
+  projects: [
+    defineProject('unit', '{domain,functions,backoffice}', NODE_OPTIONS),
+    defineProject('mobile', 'mobile', ANDROID_OPTIONS),
+    defineProject('rules', 'tests/rules', NODE_OPTIONS, BACKEND_OPTIONS),
+    defineProject('functions', 'tests/{functions,contracts}', NODE_OPTIONS, BACKEND_OPTIONS),
+    defineProject('acceptance', 'tests/acceptance', ANDROID_OPTIONS, BACKEND_OPTIONS),
+    defineProject('app', 'tests/app', ANDROID_OPTIONS, BACKEND_OPTIONS),
+    defineProject('browser', 'tests/browser', NODE_OPTIONS, BACKEND_OPTIONS, {
+      globalSetup: '<rootDir>/tests/support/globalBrowserSetup.mjs',
+    }),
+  ],
+};

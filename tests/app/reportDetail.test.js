@@ -1,0 +1,89 @@
+import { MINUTE_MS } from '@mapire/domain/time';
+import { act, waitFor } from '@testing-library/react-native';
+import { setUpApp } from '../support/app';
+import { tapPush } from '../support/phone/mocks/notifications';
+import { changeReportStatus, seedReport, WATER_REPORT } from '../support/reports';
+import { createCitizen, createStaff } from '../support/users';
+
+const { server, launchSignedInPhone } = setUpApp();
+
+let citizen;
+let report;
+let phone;
+beforeEach(async () => {
+  citizen = await createCitizen(server);
+  report = await seedReport(server, citizen);
+  phone = await launchSignedInPhone(citizen);
+});
+
+const openReport = () => phone.press(new RegExp(report.number));
+
+async function sendComment(text) {
+  await phone.type('Agrega un comentario', text);
+  await phone.press('Enviar comentario');
+}
+
+test('a comment reaches the server and the timeline', async () => {
+  await openReport();
+  await sendComment('También afecta a la escuela.');
+
+  expect(await phone.findText('También afecta a la escuela.')).toBeOnTheScreen();
+  await waitFor(async () =>
+    expect(await server.listDocuments(`reports/${report.id}/events`)).toContainEqual(
+      expect.objectContaining({ note: 'También afecta a la escuela.' }),
+    ),
+  );
+});
+
+test('an offline comment on a report that closes meanwhile stays, with the reason', async () => {
+  await openReport();
+  await phone.goOffline();
+  await sendComment('Sigue sin llegar.');
+  await changeReportStatus(server, await createStaff(server, 'operator'), report.id, {
+    status: 'resolved',
+    note: 'Listo.',
+  });
+  await phone.goOnline();
+
+  expect(await phone.findText(/El reporte ya se cerró/)).toBeOnTheScreen();
+  expect(phone.screen.getByText('Sigue sin llegar.')).toBeOnTheScreen();
+});
+
+test('withdrawing asks first and then closes the report', async () => {
+  await openReport();
+  await phone.press('Retirar reporte');
+  await phone.press('Sí, retirar');
+  expect(await phone.findLabel('Retirado, paso cumplido')).toBeOnTheScreen();
+});
+
+test('tapping a push opens the report', async () => {
+  await act(async () => tapPush({ deepLink: `/reports/${report.id}` }));
+  expect(await phone.findText(WATER_REPORT.description)).toBeOnTheScreen();
+});
+
+test('tapping a push opens the report from a cold start', async () => {
+  await phone.killApp();
+  tapPush({ deepLink: `/reports/${report.id}` });
+  phone.launchApp();
+  expect(await phone.findText(WATER_REPORT.description)).toBeOnTheScreen();
+});
+
+test("a link to another user's report shows that it was not found", async () => {
+  const otherReport = await seedReport(server, await createCitizen(server));
+  await act(async () => tapPush({ deepLink: `/reports/${otherReport.id}` }));
+  expect(await phone.findText('No encontramos ese reporte')).toBeOnTheScreen();
+});
+
+test('the list loads the reports after its first page', async () => {
+  let oldestReport;
+  for (let ageMinutes = 1; ageMinutes <= 21; ageMinutes += 1) {
+    oldestReport = await seedReport(
+      server,
+      citizen,
+      {},
+      { now: Date.now() - ageMinutes * MINUTE_MS },
+    );
+  }
+  await phone.press('Reportes');
+  expect(await phone.findText(new RegExp(oldestReport.number))).toBeOnTheScreen();
+});

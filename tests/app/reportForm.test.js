@@ -1,0 +1,99 @@
+import { setUpApp } from '../support/app';
+import { system } from '../support/phone/mocks/system';
+import { chooseParish, fillWaterReport } from '../support/reportForm';
+import { WATER_REPORT } from '../support/reports';
+import { createCitizen } from '../support/users';
+
+const { server, launchSignedInPhone } = setUpApp();
+
+let phone;
+beforeEach(async () => {
+  phone = await launchSignedInPhone(await createCitizen(server));
+});
+
+async function sendReport() {
+  await phone.press('Enviar reporte');
+  await phone.findText('Reporte enviado');
+  const reports = await server.listDocuments('reports');
+  return reports.sort((first, second) => second.createdAt - first.createdAt)[0];
+}
+
+test.each([
+  ['a typed address', [], { address: WATER_REPORT.address, lat: null }],
+  ['GPS', ['Usar mi ubicación'], { address: null, lat: 10.4762, lng: -66.8079 }],
+])(
+  'a returning user who used %s files from Home with three presses and one typed field',
+  async (_description, locationButtons, expectedLocation) => {
+    await fillWaterReport(phone);
+    for (const name of locationButtons) await phone.press(name);
+    await sendReport();
+    await phone.press('Ir al inicio');
+
+    await phone.press('Reportar falla de agua');
+    await phone.press('Agua turbia');
+    await phone.type('¿Qué está pasando?', 'El agua llega marrón desde ayer.');
+    const report = await sendReport();
+
+    expect(report).toMatchObject({
+      problemType: 'turbid_water',
+      parishId: WATER_REPORT.parishId,
+      ...expectedLocation,
+    });
+    expect(phone.screen.getByText(report.number)).toBeOnTheScreen();
+  },
+);
+
+test('the suggested sentence is enough for a Metro report', async () => {
+  await phone.press('Otra falla');
+  await phone.press('Metro');
+  await phone.press('Retraso');
+  await phone.press(/^Empezar con/);
+  await phone.press(/^Estación:/);
+  await phone.type('Buscar estación', 'chacaito');
+  await phone.press('Chacaíto');
+
+  expect(await sendReport()).toMatchObject({
+    description: 'Los trenes tienen mucho retraso.',
+    metroStation: 'Chacaíto',
+  });
+});
+
+test('an urgent problem offers a call to 911', async () => {
+  await phone.press('Reportar falla de gas');
+  await phone.press('Fuga de gas');
+  await phone.press('Llamar al 911');
+  expect(system.openedUrls).toEqual(['tel:911']);
+});
+
+test('with the location permission denied, the form requires a typed address', async () => {
+  system.permissions.location = 'denied';
+  await phone.press('Reportar falla de agua');
+  await chooseParish(phone, 'petare', 'Petare');
+  await phone.press('Usar mi ubicación');
+  await phone.findText(/no tiene permiso para usar tu ubicación/);
+  await phone.press('Enviar reporte');
+  expect(await phone.findText('Escribe la dirección o un punto de referencia.')).toBeOnTheScreen();
+});
+
+test('a denied camera permission links to Settings', async () => {
+  system.permissions.camera = 'denied';
+  await phone.press('Reportar falla de agua');
+  await phone.press('Tomar una foto');
+  await phone.press('Abrir Ajustes');
+  expect(system.openedUrls).toEqual(['app-settings:']);
+});
+
+test('a form left with Back can be continued', async () => {
+  await fillWaterReport(phone);
+  await phone.press('Volver');
+  await phone.press('Continuar');
+  expect(await sendReport()).toMatchObject(WATER_REPORT);
+});
+
+test('with the storage full, the form stays open and says so', async () => {
+  await fillWaterReport(phone);
+  phone.storage.exhaustCapacity();
+  await phone.press('Enviar reporte');
+  expect(await phone.findText(/Libera espacio/)).toBeOnTheScreen();
+  expect(phone.screen.getByDisplayValue(WATER_REPORT.description)).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export default async function stopTestServices() {
+  await Promise.all(globalThis.testServices.map((service) => service.stop()));
+}

@@ -1,0 +1,11 @@
+import { requestPermission, system } from './system';
+
+export const requestCameraPermissionsAsync = () => requestPermission('camera');
+export const launchCameraAsync = (options) => system.openPicker(options);
+export const launchImageLibraryAsync = (options) => system.openPicker(options);
+
+export async function getPendingResultAsync() {
+  const result = system.pendingPickerResult;
+  system.pendingPickerResult = null;
+  return result;
+}
