@@ -16,11 +16,22 @@ service cloud.firestore {
       return isUser(resource.data.userId);
     }
 
-    // Token claims lag by up to an hour, so roles come from the account document.
-    function hasRole(role) {
+    // Tokens lag by up to an hour, so roles, suspension and revocation come from this document.
+    function getAccount() {
+      return get(/databases/$(database)/documents/accounts/$(request.auth.uid)).data;
+    }
+
+    function hasCurrentSession() {
       return isSignedIn()
-        && get(/databases/$(database)/documents/accounts/$(request.auth.uid))
-          .data.roles.hasAny([role, 'admin']);
+        && request.auth.token.auth_time >= getAccount().get('minAuthTimeSeconds', 0);
+    }
+
+    function isActiveAccount() {
+      return hasCurrentSession() && !getAccount().get('isSuspended', false);
+    }
+
+    function hasRole(role) {
+      return isActiveAccount() && getAccount().roles.hasAny([role, 'admin']);
     }
 
     function hasExactKeys(data, keys) {

@@ -1,6 +1,7 @@
 import { createBackend } from '@mapire/mobile/src/api/backend';
 import { connectEmulators } from '../connectEmulators';
 import { FIREBASE_CONFIG, getMediaBaseUrl } from '../environment';
+import { createFakeCardTokenizer } from '../fakes/cardTokenizer';
 import { createFakeMediaStore } from '../fakes/mediaStore';
 
 /** Returns the dependencies of `App` for the emulators and the fake providers. */
@@ -24,6 +25,7 @@ export function createDevDependencies({
     storage,
     device,
     mediaStore: createFakeMediaStore(getMediaBaseUrl(environment), putFile),
+    cardTokenizer: createFakeCardTokenizer(),
     reportError: console.error,
   };
 }

@@ -1,6 +1,14 @@
 import { ACCOUNT_ERROR_MESSAGES } from './messages/accounts.js';
+import { ADMIN_ERROR_MESSAGES } from './messages/admin.js';
+import { BILL_ERROR_MESSAGES } from './messages/bills.js';
+import { CATALOGUE_ERROR_MESSAGES } from './messages/catalogue.js';
+import { CHAT_ERROR_MESSAGES } from './messages/chat.js';
 import { COMMON_ERROR_MESSAGES } from './messages/common.js';
+import { CONTENT_ERROR_MESSAGES } from './messages/content.js';
+import { ORDER_ERROR_MESSAGES } from './messages/orders.js';
+import { PAYMENT_ERROR_MESSAGES } from './messages/payments.js';
 import { REPORT_ERROR_MESSAGES } from './messages/reports.js';
+import { TOPUP_ERROR_MESSAGES } from './messages/topups.js';
 import { getRefusal } from './RefusalError.js';
 
 /** The Spanish text of each refusal reason and schema message. Both clients load it as `errors`. */
@@ -8,6 +16,14 @@ export const ERROR_MESSAGES = {
   ...COMMON_ERROR_MESSAGES,
   ...ACCOUNT_ERROR_MESSAGES,
   ...REPORT_ERROR_MESSAGES,
+  ...ADMIN_ERROR_MESSAGES,
+  ...BILL_ERROR_MESSAGES,
+  ...CATALOGUE_ERROR_MESSAGES,
+  ...CHAT_ERROR_MESSAGES,
+  ...CONTENT_ERROR_MESSAGES,
+  ...ORDER_ERROR_MESSAGES,
+  ...PAYMENT_ERROR_MESSAGES,
+  ...TOPUP_ERROR_MESSAGES,
 };
 
 /** Returns the user's text for a result of `getRefusal`. `t` is the client's i18next function. */

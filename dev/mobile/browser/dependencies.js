@@ -6,19 +6,20 @@ import { putWithFetch } from '../../fakes/mediaStore';
 import { createDevDependencies } from '../createDevDependencies';
 import { loadBrowserFiles } from './files';
 import * as notifications from './notifications';
+import * as printing from './printing';
 import * as sharing from './sharing';
 
 async function putFile(url, { uri }, options) {
   return putWithFetch(url, await (await fetch(uri)).blob(), options);
 }
 
-/** The browser preview has no files, notifications or share sheet, so it gets versions of its own. */
+/** The browser preview has no files, notifications, printing or sharing, so it gets its own. */
 export async function createBrowserDependencies() {
   return createDevDependencies({
     environment: { host: location.hostname, ports: derivePorts('app', location.port) },
     authPersistence: browserLocalPersistence,
     storage: AsyncStorage,
-    device: { ...device, files: await loadBrowserFiles(), notifications, sharing },
+    device: { ...device, files: await loadBrowserFiles(), notifications, printing, sharing },
     putFile,
   });
 }

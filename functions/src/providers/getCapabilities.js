@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-const OPTIONAL_PROVIDER_NAMES = ['smsOtpSender', 'pushGateway', 'mediaStore'];
+const OPTIONAL_PROVIDER_NAMES = [
+  'smsOtpSender',
+  'pushGateway',
+  'mediaStore',
+  'paymentGateway',
+  'topupProvider',
+  'billProvider',
+  'rateSource',
+];
 
 /** Tells the clients which providers exist, so they can say so before the user fills in a form. */
 export const getCapabilities = {

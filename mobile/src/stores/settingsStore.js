@@ -4,5 +4,5 @@ export const settingsStore = {
   name: 'settings',
   scope: 'device',
   version: 1,
-  initialState: { themePreference: 'system' },
+  initialState: { themePreference: 'system', isDataSaverOn: false },
 };

@@ -7,6 +7,7 @@ import { fetchFromPhone } from './network';
 import { StreamingXMLHttpRequest } from './StreamingXMLHttpRequest';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-audio', () => require('./mocks/audio'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
@@ -15,6 +16,9 @@ jest.mock('expo-image-picker', () => require('./mocks/imagePicker'));
 jest.mock('expo-linking', () => require('./mocks/linking'));
 jest.mock('expo-location', () => require('./mocks/location'));
 jest.mock('expo-notifications', () => require('./mocks/notifications'));
+jest.mock('expo-print', () => require('./mocks/print'));
+jest.mock('expo-sharing', () => require('./mocks/sharing'));
+jest.mock('expo-video', () => require('./mocks/video'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -1,4 +1,12 @@
 export { ERROR_MESSAGES as errors } from '@mapire/domain/errors';
+export { admin } from './admin.js';
 export { auth } from './auth.js';
+export { billers } from './billers.js';
+export { catalogue } from './catalogue.js';
 export { common } from './common.js';
+export { content } from './content.js';
+export { dashboard } from './dashboard.js';
+export { orders } from './orders.js';
+export { outages } from './outages.js';
+export { rates } from './rates.js';
 export { reports } from './reports.js';

@@ -1,3 +1,10 @@
+import { CHAT_ROUTES, CHAT_TABS } from './chat';
+import { CONTENT_ROUTES } from './content';
+import { HELP_ROUTES } from './help';
+import { MARKET_ROUTES, MARKET_TABS } from './market';
+import { ORDER_ROUTES } from './orders';
+import { PAYMENT_ROUTES } from './payments';
+import { PROFILE_ROUTES } from './profile';
 import { REPORT_ROUTES } from './reports';
 
 // A route is `{ name, getComponent, path?, getId? }`. `path` makes it a deep link, and
@@ -16,6 +23,8 @@ export const TAB_ROUTES = [
     icon: 'megaphone',
     getComponent: () => require('../../screens/reports/ReportListScreen').ReportListScreen,
   },
+  ...MARKET_TABS,
+  ...CHAT_TABS,
   {
     name: 'Profile',
     path: 'profile',
@@ -24,4 +33,13 @@ export const TAB_ROUTES = [
   },
 ];
 
-export const STACK_ROUTES = [...REPORT_ROUTES];
+export const STACK_ROUTES = [
+  ...REPORT_ROUTES,
+  ...CHAT_ROUTES,
+  ...CONTENT_ROUTES,
+  ...HELP_ROUTES,
+  ...MARKET_ROUTES,
+  ...ORDER_ROUTES,
+  ...PAYMENT_ROUTES,
+  ...PROFILE_ROUTES,
+];

@@ -1,0 +1,1 @@
+export const TOPUP_ERROR_MESSAGES = {};

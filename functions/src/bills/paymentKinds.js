@@ -1,0 +1,1 @@
+export const BILL_PAYMENT_KINDS = {};

@@ -1,0 +1,1 @@
+export const TOPUP_PAYMENT_KINDS = {};

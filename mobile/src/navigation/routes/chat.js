@@ -1,0 +1,3 @@
+export const CHAT_TABS = [];
+
+export const CHAT_ROUTES = [];

@@ -1,0 +1,3 @@
+export const MARKET_TABS = [];
+
+export const MARKET_ROUTES = [];
