@@ -54,7 +54,8 @@ export function createPhone(dependencyOverrides) {
         );
         detachHost();
         phone.screen.unmount();
-        await deleteApp(dependencies.backend.app);
+        // Not awaited: it never settles when Auth was still starting.
+        deleteApp(dependencies.backend.app);
       };
     },
 
