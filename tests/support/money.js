@@ -1,0 +1,1 @@
+export { seedRate } from '../../dev/seed/rates.js';
