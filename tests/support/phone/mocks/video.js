@@ -1,1 +1,93 @@
-export {};
+// expo-video without a decoder. A test drives a player through the `simulate…` methods.
+import { act, waitFor } from '@testing-library/react-native';
+import { useEffect, useImperativeHandle, useState } from 'react';
+
+const mountedPlayers = new Set();
+
+class VideoPlayer {
+  listeners = new Set();
+  status = 'loading';
+  playing = false;
+  currentTime = 0;
+  playbackRate = 1;
+  isFullscreen = false;
+  isReleased = false;
+
+  constructor(uri) {
+    this.uri = uri;
+  }
+
+  addListener(eventName, callback) {
+    const listener = { eventName, callback };
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  play() {
+    this.playing = true;
+  }
+
+  emitEvent(eventName, payload) {
+    return act(async () =>
+      [...this.listeners]
+        .filter((listener) => listener.eventName === eventName)
+        .forEach(({ callback }) => callback(payload)),
+    );
+  }
+
+  /** `status` is "loading", "readyToPlay" or "error". */
+  simulateStatus(status) {
+    this.status = status;
+    return this.emitEvent('statusChange', { status });
+  }
+
+  simulateProgress(currentTime) {
+    this.currentTime = currentTime;
+    return this.emitEvent('timeUpdate', { currentTime });
+  }
+
+  simulateEnd() {
+    this.playing = false;
+    return this.emitEvent('playToEnd');
+  }
+
+  release() {
+    this.playing = false;
+    this.isReleased = true;
+    mountedPlayers.delete(this);
+  }
+}
+
+export function useVideoPlayer(uri, setUpPlayer) {
+  const [player] = useState(() => {
+    const newPlayer = new VideoPlayer(uri);
+    setUpPlayer(newPlayer);
+    return newPlayer;
+  });
+  useEffect(() => {
+    mountedPlayers.add(player);
+    return () => player.release();
+  }, [player]);
+  return player;
+}
+
+export function VideoView({ ref, player }) {
+  useImperativeHandle(ref, () => ({
+    async enterFullscreen() {
+      player.isFullscreen = true;
+    },
+  }));
+  return null;
+}
+
+export function countVideoPlayers() {
+  return mountedPlayers.size;
+}
+
+/** Waits for a player to be mounted, and returns the newest. It starts in the "loading" status. */
+export function findVideoPlayer() {
+  return waitFor(() => {
+    if (mountedPlayers.size === 0) throw new Error('no video player is mounted');
+    return [...mountedPlayers].at(-1);
+  });
+}

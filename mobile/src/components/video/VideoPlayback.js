@@ -1,0 +1,81 @@
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { BufferingOverlay } from './PlayerOverlays';
+
+const BUFFERING_TIMEOUT_MS = 45_000;
+const OFFLINE_BUFFERING_TIMEOUT_MS = 3000;
+const PROGRESS_INTERVAL_SECONDS = 1;
+
+// expo-video is controlled by assigning to the properties of its native player object.
+function updatePlayer(player, properties) {
+  Object.assign(player, properties);
+}
+
+/** One playback attempt: it plays from `startPositionSeconds`, and frees the player on unmount. */
+export function VideoPlayback({
+  uri,
+  viewRef,
+  startPositionSeconds,
+  playbackRate = 1,
+  fullscreenOrientation = 'landscape',
+  isOffline,
+  onProgress,
+  onEnd,
+  onFailure,
+}) {
+  const player = useVideoPlayer(uri, (newPlayer) =>
+    updatePlayer(newPlayer, { timeUpdateEventInterval: PROGRESS_INTERVAL_SECONDS }),
+  );
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (status === 'readyToPlay' && !hasLoaded) setHasLoaded(true);
+  const isBuffering = !hasLoaded || status === 'loading';
+  const reportFailure = useEffectEvent(onFailure);
+
+  useEventListener(player, 'playToEnd', onEnd);
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (player.playing) onProgress(currentTime);
+  });
+
+  useEffect(() => updatePlayer(player, { playbackRate }), [player, playbackRate]);
+
+  useEffect(
+    () => updatePlayer(player, { currentTime: startPositionSeconds }),
+    [player, startPositionSeconds],
+  );
+
+  useEffect(() => {
+    if (hasLoaded) player.play();
+  }, [player, hasLoaded]);
+
+  useEffect(() => {
+    if (status === 'error') reportFailure();
+  }, [status]);
+
+  // A connection that is up and passes no traffic may never raise a player error.
+  useEffect(() => {
+    if (!isBuffering) return undefined;
+    const timeoutMs = isOffline ? OFFLINE_BUFFERING_TIMEOUT_MS : BUFFERING_TIMEOUT_MS;
+    const timer = setTimeout(() => reportFailure(), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [isBuffering, isOffline]);
+
+  return (
+    <>
+      <VideoView
+        ref={viewRef}
+        player={player}
+        contentFit="contain"
+        fullscreenOptions={{ enable: true, orientation: fullscreenOrientation }}
+        style={styles.view}
+      />
+      {isBuffering && <BufferingOverlay />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { width: '100%', height: '100%' },
+});
