@@ -1,0 +1,7 @@
+export * from './discountCodes.js';
+export * from './financing.js';
+export * from './orderLines.js';
+export * from './orderNumber.js';
+export * from './orderTotals.js';
+export * from './rewards.js';
+export * from './statuses.js';
