@@ -27,4 +27,9 @@ export const REPORT_ERROR_MESSAGES = {
   note_required: 'Escribe una nota que explique el cierre.',
   note_too_long: 'El texto admite hasta 1.000 caracteres. Acórtalo un poco.',
   comment_required: 'Escribe tu comentario.',
+  report_not_resolved: 'Ese reporte no está marcado como resuelto.',
+  follow_up_exists: 'Ya enviaste un seguimiento de ese reporte: es el {{number}}.',
+  outage_ended: 'Esta falla ya no tiene reportes abiertos.',
+  notice_required: 'Escribe el aviso.',
+  notice_too_long: 'El aviso admite hasta 280 caracteres. Acórtalo un poco.',
 };

@@ -1,5 +1,10 @@
-export { addReportComment } from './addReportComment.js';
-export { attachReportPhoto } from './attachReportPhoto.js';
-export { submitReport } from './submitReport.js';
-export { updateReportStatus } from './updateReportStatus.js';
-export { withdrawReport } from './withdrawReport.js';
+export { updateReportStatus } from './operator/updateReportStatus.js';
+export { getOutageSummary } from './outages/getOutageSummary.js';
+export { publishOutageNotice } from './outages/publishOutageNotice.js';
+export { recountOutages } from './outages/recountOutages.js';
+export { removeOutageNotice } from './outages/removeOutageNotice.js';
+export { addReportComment } from './owner/addReportComment.js';
+export { answerReportResolution } from './owner/answerReportResolution.js';
+export { attachReportPhoto } from './owner/attachReportPhoto.js';
+export { submitReport } from './owner/submitReport.js';
+export { withdrawReport } from './owner/withdrawReport.js';

@@ -1,6 +1,5 @@
-import { isReportOpen, REPORT_STATUSES } from '@mapire/domain/reports';
-import { createNotification } from '../notifications/createNotification.js';
-import { sendPush } from '../notifications/sendPush.js';
+import { isReportOpen } from '@mapire/domain/reports';
+import { requestOutageRecount } from './outages/outageCounts.js';
 import { getReportRef } from './reportDocuments.js';
 
 /**
@@ -25,45 +24,40 @@ export function appendReportEvents(transaction, context, report, events, changes
   });
 }
 
-// A report reaches each status once, so the pair identifies the notification.
-function buildNotificationId(reportId, status) {
-  return `${reportId}_${status}`;
+/** Returns how long `report` waited for its first response, given that an operator responds now. */
+export function getFirstResponseMs({ now }, report) {
+  return report.firstResponseMs ?? now.getTime() - report.createdAt;
 }
 
-/**
- * Moves `report` through `statusPath`: one event per step, `note` on the last, and one
- * notification. Call `sendStatusPush` after the commit.
- */
+/** Moves `report` through `statusPath`: one event per step, with `note` on the last. */
 export function recordStatusChange(
   transaction,
   context,
   report,
   { statusPath, actor, note = null },
 ) {
+  const { now } = context;
   const status = statusPath.at(-1);
+  const isOpen = isReportOpen(status);
   const events = statusPath.map((stepStatus) => ({
     kind: 'status_change',
     status: stepStatus,
     actor,
     note: stepStatus === status ? note : null,
   }));
+
   appendReportEvents(transaction, context, report, events, {
     status,
-    isOpen: isReportOpen(status),
+    isOpen,
     lastNote: note ?? report.lastNote,
+    hasOwnerReply: false,
+    ...(actor === 'operator' && { firstResponseMs: getFirstResponseMs(context, report) }),
+    ...(status === 'resolved' && {
+      resolvedAt: now,
+      resolutionMs: now.getTime() - report.createdAt,
+    }),
   });
-
-  // A push shows on the lock screen: it holds the number and the status, and nothing else.
-  createNotification(transaction, context, {
-    id: buildNotificationId(report.id, status),
-    userId: report.userId,
-    group: 'reports',
-    title: `Reporte ${report.number}`,
-    body: `Nuevo estatus: ${REPORT_STATUSES[status].label}.`,
-    deepLink: `/reports/${report.id}`,
-  });
-}
-
-export function sendStatusPush(context, reportId, status) {
-  return sendPush(context, buildNotificationId(reportId, status));
+  if (report.outageId && isOpen !== report.isOpen) {
+    requestOutageRecount(transaction, context, report.outageId);
+  }
 }

@@ -1,9 +1,11 @@
 import { RefusalError } from '@mapire/domain/errors';
-import { getStatusPath, updateReportStatusSchema } from '@mapire/domain/reports';
-import { writeAuditRecord } from '../core/auditLog.js';
-import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
-import { getReportForOperator } from './reportDocuments.js';
-import { recordStatusChange, sendStatusPush } from './reportEvents.js';
+import { getStatusPath, isReportOpen, updateReportStatusSchema } from '@mapire/domain/reports';
+import { writeAuditRecord } from '../../core/auditLog.js';
+import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
+import { recountOutagesOf } from '../outages/outageCounts.js';
+import { getReportForOperator } from '../reportDocuments.js';
+import { recordStatusChange } from '../reportEvents.js';
+import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
 
 /** Moves a report to a later status, unless it has left the status that the operator saw. */
 export const updateReportStatus = {
@@ -12,7 +14,7 @@ export const updateReportStatus = {
   async handler(context) {
     const { reportId, expectedStatus, status, note } = context.input;
 
-    await runIdempotentTransaction(context, async (transaction) => {
+    const { outageId } = await runIdempotentTransaction(context, async (transaction) => {
       const report = await getReportForOperator(transaction, context);
       if (report.status !== expectedStatus) {
         throw new RefusalError(
@@ -29,12 +31,17 @@ export const updateReportStatus = {
         );
       }
       recordStatusChange(transaction, context, report, { statusPath, actor: 'operator', note });
+      createStatusNotification(transaction, context, [report], status);
       writeAuditRecord(transaction, context, `reports/${reportId}`, {
         fromStatus: report.status,
         toStatus: status,
       });
+      return { outageId: report.outageId };
     });
 
-    await sendStatusPush(context, reportId, status);
+    await Promise.all([
+      sendStatusPush(context, reportId, status),
+      !isReportOpen(status) && recountOutagesOf(context, [{ outageId }]),
+    ]);
   },
 };

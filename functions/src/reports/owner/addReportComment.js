@@ -1,9 +1,9 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { addReportCommentSchema, getCommentRefusalReason } from '@mapire/domain/reports';
 import { HOUR_MS } from '@mapire/domain/time';
-import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
-import { getOwnReport } from './reportDocuments.js';
-import { appendReportEvents } from './reportEvents.js';
+import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
+import { getOwnReport } from '../reportDocuments.js';
+import { appendReportEvents } from '../reportEvents.js';
 
 export const addReportComment = {
   access: 'citizen',
@@ -22,7 +22,7 @@ export const addReportComment = {
       }
       // requestId lets the app match the event to its queued copy.
       const event = { kind: 'comment', status: report.status, actor: 'user', note, requestId };
-      appendReportEvents(transaction, context, report, [event]);
+      appendReportEvents(transaction, context, report, [event], { hasOwnerReply: true });
     });
   },
 };

@@ -1,17 +1,24 @@
 import { getParish } from '@mapire/domain/areas';
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
+import { getOutageId } from '@mapire/domain/outages';
 import {
   getProblem,
-  reportReferenceSchema,
   reportSchema,
   requiresIndigenousProfile,
+  submitReportSchema,
 } from '@mapire/domain/reports';
 import { HOUR_MS } from '@mapire/domain/time';
-import { parseInput } from '../core/parseInput.js';
+import { parseInput } from '../../core/parseInput.js';
+import {
+  getAffectedPersonRef,
+  getOwnReportOrDraft,
+  getOwnResolvedReport,
+  getReportRef,
+} from '../reportDocuments.js';
+import { recordStatusChange } from '../reportEvents.js';
+import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
 import { allocateReportNumber } from './allocateReportNumber.js';
-import { getOwnReportOrDraft, getReportRef } from './reportDocuments.js';
-import { recordStatusChange, sendStatusPush } from './reportEvents.js';
 
 function requireEligibleCaller({ claims, profile }, content) {
   // The claim outlives a removed indigenous profile by up to an hour, so both must agree.
@@ -23,7 +30,22 @@ function requireEligibleCaller({ claims, profile }, content) {
   }
 }
 
-function buildReport({ now }, draft, content, number) {
+/** Reads the resolved report that the draft follows up, or returns null for an ordinary draft. */
+async function getOriginalReport(transaction, context) {
+  const { originalReportId } = context.input;
+  if (!originalReportId) return null;
+  const original = await getOwnResolvedReport(transaction, context, originalReportId);
+  if (original.followUp) {
+    throw new RefusalError(
+      'follow_up_exists',
+      `originalReportId ${originalReportId} already has the follow-up ${original.followUp.id}`,
+      { number: original.followUp.number },
+    );
+  }
+  return original;
+}
+
+function buildReport({ now }, { draft, content, number, original }) {
   const parish = content.parishId && getParish(content.parishId);
   return {
     ...content,
@@ -32,8 +54,17 @@ function buildReport({ now }, draft, content, number) {
     stateId: parish?.stateId ?? null,
     municipalityId: parish?.municipalityId ?? null,
     isUrgent: getProblem(content).isUrgent,
+    outageId: getOutageId(content),
+    peopleCount: content.affectedCount ?? 1,
+    followUpOf: original && { id: original.id, number: original.number },
+    followUp: null,
+    isFixed: null,
     photoUrls: [],
     lastNote: null,
+    hasOwnerReply: false,
+    firstResponseMs: null,
+    resolutionMs: null,
+    resolvedAt: null,
     eventCount: 0,
     // capturedAt comes from the phone's clock, which can be ahead.
     capturedAt: new Date(Math.min(draft.capturedAt, now.getTime())),
@@ -44,7 +75,7 @@ function buildReport({ now }, draft, content, number) {
 /** Validates and numbers the caller's draft, and returns the report. A repeat changes nothing. */
 export const submitReport = {
   access: 'citizen',
-  schema: reportReferenceSchema,
+  schema: submitReportSchema,
   rateLimit: { maxCount: 60, windowMs: HOUR_MS },
   async handler(context) {
     const { db, caller, input } = context;
@@ -56,27 +87,30 @@ export const submitReport = {
 
       const { affectedId, ...content } = parseInput(reportSchema, draft);
       requireEligibleCaller(caller, content);
-      const report = buildReport(
-        context,
-        draft,
-        content,
-        await allocateReportNumber(transaction, context),
-      );
+      const original = await getOriginalReport(transaction, context);
+      const number = await allocateReportNumber(transaction, context);
+      const fields = buildReport(context, { draft, content, number, original });
+      const report = { ...fields, id: draft.id };
 
-      transaction.set(reportRef, report);
+      transaction.set(reportRef, fields);
       if (affectedId) {
-        // Operators can read the whole report document, so the cédula is stored apart from it.
-        transaction.create(reportRef.collection('private').doc('affectedPerson'), {
+        transaction.create(getAffectedPersonRef(context, report.id), {
           userId: caller.uid,
           affectedId,
         });
       }
-      recordStatusChange(
-        transaction,
-        context,
-        { ...report, id: draft.id },
-        { statusPath: ['submitted'], actor: 'user' },
-      );
+      if (original) {
+        transaction.update(getReportRef(context, original.id), {
+          isFixed: false,
+          followUp: { id: report.id, number },
+          updatedAt: context.now,
+        });
+      }
+      recordStatusChange(transaction, context, report, {
+        statusPath: ['submitted'],
+        actor: 'user',
+      });
+      createStatusNotification(transaction, context, [report], 'submitted');
     });
 
     const [snapshot] = await Promise.all([

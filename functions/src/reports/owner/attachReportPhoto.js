@@ -1,7 +1,7 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { attachReportPhotoSchema, REPORT_MAX_PHOTO_COUNT } from '@mapire/domain/reports';
-import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
-import { getOwnReport, getReportRef } from './reportDocuments.js';
+import { requireOwnMediaUrl } from '../../providers/requireOwnMediaUrl.js';
+import { getOwnReport, getReportRef } from '../reportDocuments.js';
 
 /** Adds an uploaded photo to a numbered report in any status. A repeated URL is added once. */
 export const attachReportPhoto = {

@@ -1,7 +1,8 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { canWithdrawReport, reportReferenceSchema } from '@mapire/domain/reports';
-import { getOwnReport } from './reportDocuments.js';
-import { recordStatusChange, sendStatusPush } from './reportEvents.js';
+import { getOwnReport } from '../reportDocuments.js';
+import { recordStatusChange } from '../reportEvents.js';
+import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
 
 /** Withdraws the caller's submitted report. A repeated call changes nothing. */
 export const withdrawReport = {
@@ -21,6 +22,7 @@ export const withdrawReport = {
         statusPath: ['withdrawn'],
         actor: 'user',
       });
+      createStatusNotification(transaction, context, [report], 'withdrawn');
     });
     await sendStatusPush(context, context.input.reportId, 'withdrawn');
   },

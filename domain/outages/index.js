@@ -1,0 +1,2 @@
+export * from './outageRules.js';
+export * from './outageSchemas.js';
