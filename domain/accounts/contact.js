@@ -29,3 +29,9 @@ function getContactErrorReason(text) {
 }
 
 export const contactSchema = createParsedTextSchema(parseContact, getContactErrorReason);
+
+/** The schema of a contact that must be of one kind. */
+export const CONTACT_SCHEMAS_BY_KIND = {
+  phone: createParsedTextSchema(parsePhoneNumber, getPhoneNumberErrorReason),
+  email: createParsedTextSchema(parseEmailAddress, () => 'email_invalid'),
+};

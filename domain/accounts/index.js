@@ -6,3 +6,4 @@ export * from './personName.js';
 export * from './phoneNumber.js';
 export * from './profileSchema.js';
 export * from './roles.js';
+export * from './sessionStatus.js';

@@ -18,6 +18,11 @@ export const personalDataSchema = z.object({
   ),
 });
 
+export const nationalIdDisputeSchema = personalDataSchema.pick({
+  fullName: true,
+  nationalId: true,
+});
+
 export const indigenousProfileSchema = z
   .discriminatedUnion('isIndigenous', [
     z.object({ isIndigenous: z.literal(false) }),

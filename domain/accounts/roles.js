@@ -5,6 +5,8 @@ export const ROLE_LABELS = {
   admin: 'Administración',
 };
 
+export const ROLES = Object.keys(ROLE_LABELS);
+
 /** An admin holds every role. */
 export function hasRole(roles, requiredRole) {
   return roles.includes(requiredRole) || roles.includes('admin');

@@ -19,6 +19,11 @@ export const ACCOUNT_ERROR_MESSAGES = {
   national_id_company: 'Ese es el RIF de una empresa o un ente. Escribe una cédula, con V o E.',
   national_id_in_use:
     'Esa cédula ya tiene una cuenta. Entra con el teléfono o el correo que usaste al crearla.',
+  contact_in_use: 'Ese teléfono o correo ya es de otra cuenta de Mapire. Usa uno distinto.',
+  contact_unchanged: 'Ese es el que ya tienes en tu cuenta.',
+  session_revoked: 'Tu sesión se cerró. Entra de nuevo con un código.',
+  account_suspended: 'Tu cuenta está suspendida.',
+  feedback_too_short: 'Cuéntanos un poco más: al menos 10 caracteres.',
   state_required: 'Elige tu estado.',
   indigenous_people_required: 'Elige tu pueblo.',
   community_required: 'Escribe el nombre de la comunidad.',

@@ -1,29 +1,21 @@
 import { profileSchema } from '@mapire/domain/accounts';
 import { readDocument } from '@mapire/domain/documents';
-import { RefusalError } from '@mapire/domain/errors';
-import { HOUR_MS } from '@mapire/domain/time';
-import { getIdentityRef } from '../core/identities.js';
 import { mergeCustomClaims } from './customClaims.js';
+import { NATIONAL_ID_RATE_LIMIT, reserveNationalId } from './reserveNationalId.js';
 
 /** Creates the caller's profile. A repeated call returns the existing one and sets its claim. */
 export const createProfile = {
   access: 'account',
   schema: profileSchema,
-  // A refusal reveals that a cédula is registered, so attempts are few.
-  rateLimit: { maxCount: 10, windowMs: HOUR_MS },
+  rateLimit: NATIONAL_ID_RATE_LIMIT,
   async handler(context) {
     const { db, caller, input, now } = context;
     const userRef = db.doc(`users/${caller.uid}`);
-    const identityRef = getIdentityRef(db, input.nationalId);
 
     await db.runTransaction(async (transaction) => {
-      const [user, identity] = await transaction.getAll(userRef, identityRef);
-      if (user.exists) return;
-      if (identity.exists) {
-        throw new RefusalError('national_id_in_use', 'nationalId belongs to another account');
-      }
+      if ((await transaction.get(userRef)).exists) return;
+      await reserveNationalId(transaction, context);
       const { phone, email } = caller.account;
-      transaction.create(identityRef, { userId: caller.uid });
       transaction.create(userRef, { ...input, phone, email, createdAt: now });
     });
 
