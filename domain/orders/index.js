@@ -1,4 +1,3 @@
-export * from './discountCodes.js';
 export * from './financing.js';
 export * from './orderLines.js';
 export * from './orderNumber.js';

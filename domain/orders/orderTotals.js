@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import { RefusalError } from '../errors/index.js';
+import { calculatePercentage, convertUsdToVes } from '../money/index.js';
 import { sumBy } from './sumBy.js';
-
-const roundToCents = (amount) => amount.round(0, Big.roundHalfUp).toNumber();
 
 function calculateExactLineAmount({ priceUsdCents, discountPct, qty }) {
   return new Big(priceUsdCents)
@@ -28,7 +27,7 @@ function allocateByLargestRemainder(exactAmounts, totalCents) {
 function calculateDiscount(subtotalUsdCents, discountCode) {
   if (!discountCode) return 0;
   if (!discountCode.pctOff) return Math.min(discountCode.amountOffUsdCents ?? 0, subtotalUsdCents);
-  return roundToCents(new Big(subtotalUsdCents).times(discountCode.pctOff).div(100));
+  return calculatePercentage(subtotalUsdCents, discountCode.pctOff);
 }
 
 /**
@@ -38,7 +37,7 @@ function calculateDiscount(subtotalUsdCents, discountCode) {
 export function calculateCartAmounts({ items, discountCode = null }) {
   const exactLineAmounts = items.map(calculateExactLineAmount);
   const exactSubtotal = exactLineAmounts.reduce((sum, amount) => sum.plus(amount), new Big(0));
-  const subtotalUsdCents = roundToCents(exactSubtotal);
+  const subtotalUsdCents = exactSubtotal.round(0, Big.roundHalfUp).toNumber();
   const discountUsdCents = calculateDiscount(subtotalUsdCents, discountCode);
   const discountedUsdCents = subtotalUsdCents - discountUsdCents;
   return {
@@ -72,8 +71,7 @@ export function calculateOrderTotals({
     );
   }
 
-  const convertAmount = (usdCents) =>
-    usdToVes ? roundToCents(new Big(usdCents).times(usdToVes)) : null;
+  const convertAmount = (usdCents) => (usdToVes ? convertUsdToVes(usdCents, usdToVes) : null);
   const totalUsdCents = discountedUsdCents - pointsRedeemed;
   // The unrounded subtotal makes one unit cost exactly the bolívares on its product page.
   const exactTotal = new Big(exactSubtotal).minus(cartAmounts.discountUsdCents + pointsRedeemed);

@@ -6,10 +6,4 @@ export const ORDER_ERROR_MESSAGES = {
   financing_not_eligible: 'Para pagar en cuotas, compra aparte los productos marcados «En cuotas».',
   financing_overdue: 'Tienes una cuota vencida. Págala para volver a comprar en cuotas.',
   financing_total_too_low: 'El total es muy bajo para pagarlo en cuotas.',
-  discount_code_not_found: 'Ese código no existe. Revisa cómo lo escribiste.',
-  discount_code_not_started: 'Ese código todavía no está vigente.',
-  discount_code_expired: 'Ese código ya venció.',
-  discount_code_already_used: 'Ya usaste este código todas las veces permitidas.',
-  discount_code_exhausted: 'Ese código se agotó.',
-  discount_code_below_minimum: 'Ese código es para compras desde {{minTotal}}.',
 };
