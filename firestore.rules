@@ -115,5 +115,23 @@ service cloud.firestore {
         allow get: if isOwner();
       }
     }
+
+    // Rates, payments and the wallet
+
+    match /rates/{date} {
+      allow read: if isSignedIn();
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isOwner() && hasCurrentSession();
+    }
+
+    match /wallets/{userId} {
+      allow get: if isUser(userId) && hasCurrentSession();
+    }
+
+    match /walletTxns/{transactionId} {
+      allow read: if isOwner() && hasCurrentSession();
+    }
   }
 }

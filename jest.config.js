@@ -61,6 +61,7 @@ module.exports = {
   testTimeout: 90_000,
   projects: [
     defineProject('unit', '{domain,functions,backoffice}', NODE_OPTIONS),
+    defineProject('release', 'tests/release', NODE_OPTIONS),
     defineProject('mobile', 'mobile', ANDROID_OPTIONS),
     defineProject('rules', 'tests/rules', NODE_OPTIONS, BACKEND_OPTIONS),
     defineProject('functions', 'tests/{functions,contracts}', NODE_OPTIONS, BACKEND_OPTIONS),

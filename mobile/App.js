@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { Toast } from './src/components/Toast';
 import { FONT_ASSETS } from './src/constants/fonts';
 import { DependenciesContext } from './src/context/DependenciesContext';
@@ -30,7 +31,9 @@ export function App({ dependencies }) {
                 <NetworkProvider>
                   <StoreProvider scope="device" keyPrefix="device:">
                     <ThemeProvider>
-                      {(areFontsLoaded || fontError) && <RootNavigator />}
+                      <ErrorBoundary>
+                        {(areFontsLoaded || fontError) && <RootNavigator />}
+                      </ErrorBoundary>
                       <Toast />
                     </ThemeProvider>
                   </StoreProvider>

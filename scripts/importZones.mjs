@@ -46,5 +46,8 @@ export const IMPORT_ZONES = [
   })),
   ...isolateAreas('mobile/src/screens'),
   ...isolateAreas('backoffice/src/pages'),
-  ...isolateAreas('functions/src', SHARED_FUNCTION_AREAS),
+  // Deleting an account erases the user's data in every area, so accounts may import any of them.
+  ...isolateAreas('functions/src', SHARED_FUNCTION_AREAS).filter(
+    ({ target }) => target !== 'functions/src/accounts',
+  ),
 ];

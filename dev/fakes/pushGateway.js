@@ -9,6 +9,9 @@ export function createFakePushGateway() {
     async unregister(token, userId) {
       if (userIdsByToken.get(token) === userId) userIdsByToken.delete(token);
     },
+    async unregisterAll(userId) {
+      this.listTokens(userId).forEach((token) => userIdsByToken.delete(token));
+    },
     async send(userId, title, body, { notificationId, deepLink }) {
       messages.push({ userId, title, body, notificationId, deepLink });
     },

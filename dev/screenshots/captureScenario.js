@@ -69,6 +69,7 @@ async function waitUntilSettled(page, { expectedText, isLoading }) {
  * - `isMain`: also capture it dark and at 320 × 640
  * - `stalledServices`: the services that never answer; `isLoading`: a skeleton is expected
  * - `hasFailedRequests`: the state comes from a request that is cut off or refused
+ * - `expectedErrorLog`: a pattern for the error that the scenario causes on purpose
  */
 export async function captureScenario(runContext, scenario) {
   const {
@@ -101,7 +102,8 @@ export async function captureScenario(runContext, scenario) {
     await page.context().close();
 
     const isExpected = (text) =>
-      (hasFailedRequests || stalledServices.length > 0) && FAILED_REQUEST_LOG.test(text);
+      scenario.expectedErrorLog?.test(text) ||
+      ((hasFailedRequests || stalledServices.length > 0) && FAILED_REQUEST_LOG.test(text));
     const problems = [failure, ...consoleErrors.filter((text) => !isExpected(text))].filter(
       Boolean,
     );

@@ -16,6 +16,8 @@ const MONTH_NAMES = [
   'diciembre',
 ];
 
+const WEEKDAY_NAMES = ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'];
+
 /** "9:05 a. m." */
 export function formatTime(instant) {
   const { hour, minute } = getCaracasFields(instant);
@@ -27,6 +29,11 @@ export function formatLongDate(instant, now) {
   const { year, monthIndex, day } = getCaracasFields(instant);
   const yearSuffix = year === getCaracasFields(now).year ? '' : ` de ${year}`;
   return `${day} de ${MONTH_NAMES[monthIndex]}${yearSuffix}`;
+}
+
+/** "viernes 8 de enero" */
+export function formatWeekdayDate(instant, now) {
+  return `${WEEKDAY_NAMES[getCaracasFields(instant).weekdayIndex]} ${formatLongDate(instant, now)}`;
 }
 
 /** "8 ene", with the year when `instant` is more than 300 days away from `now`. */

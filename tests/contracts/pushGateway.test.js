@@ -30,6 +30,15 @@ describe.each(ADAPTERS)('the $name PushGateway', ({ createGateway }) => {
     expect(gateway.listTokens('userA')).toEqual([]);
   });
 
+  test("unregisters all of one user's tokens", async () => {
+    await gateway.register('otherToken', 'userB');
+    await gateway.unregisterAll('userA');
+    expect([gateway.listTokens('userA'), gateway.listTokens('userB')]).toEqual([
+      [],
+      ['otherToken'],
+    ]);
+  });
+
   test("does not let a user unregister another user's token", async () => {
     await gateway.unregister('token', 'userB');
     expect(gateway.listTokens('userA')).toEqual(['token']);

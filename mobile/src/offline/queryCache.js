@@ -15,12 +15,21 @@ const DEHYDRATE_OPTIONS = {
     state.data !== undefined && meta?.isPersisted !== false,
 };
 
+const CACHE_KEY_SUFFIX = 'queryCache';
+
+/** Removes the saved queries of every user. */
+export async function eraseSavedQueries(storage) {
+  await storage.multiRemove(
+    (await storage.getAllKeys()).filter((key) => key.endsWith(CACHE_KEY_SUFFIX)),
+  );
+}
+
 /** Restores one user's saved queries into a new QueryClient. */
 export async function loadQueryCache({ storage, keyPrefix, reportError }) {
   let isSaving = false;
   const queryClient = createQueryClient();
   const persister = createAsyncStoragePersister({
-    key: `${keyPrefix}queryCache`,
+    key: keyPrefix + CACHE_KEY_SUFFIX,
     serialize: serializeQueryCache,
     storage: {
       getItem: (key) => storage.getItem(key),

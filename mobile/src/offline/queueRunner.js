@@ -1,6 +1,14 @@
 import { getRefusal } from '@mapire/domain/errors';
 import { calculateRetryDelayMs, selectStartableItems } from './queueScheduling';
 
+// These refusals concern the account, not the item, so the item is retried until they end.
+const TEMPORARY_REASONS = [
+  'rate_limited',
+  'session_revoked',
+  'account_suspended',
+  'profile_required',
+];
+
 /**
  * Calls `processItem(item, signal)` for each startable item until none is left. An unknown outcome
  * is retried with backoff; a refusal goes to `recordRefusal(item, refusal)`.
@@ -30,8 +38,7 @@ export function createQueueRunner({ listItems, processItem, recordRefusal }) {
 
   async function handleFailure(item, error) {
     const refusal = getRefusal(error);
-    // A rate limit ends by itself, so it needs no decision from the user.
-    if (refusal && refusal.reason !== 'rate_limited') await recordRefusal(item, refusal);
+    if (refusal && !TEMPORARY_REASONS.includes(refusal.reason)) await recordRefusal(item, refusal);
     else scheduleRetry(item);
   }
 

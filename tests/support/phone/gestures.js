@@ -13,8 +13,7 @@ export function createGestures(getScreen) {
           .filter((child) => typeof child !== 'object')
           .join(''),
       );
-    error.message += `\n\nOn screen: ${texts.join(' | ')}`;
-    return error;
+    return new Error(`${error.message.split('\n')[0]}\n\nOn screen: ${texts.join(' | ')}`);
   }
 
   const retryUntilDone = (attempt) => waitFor(attempt, { onTimeout: appendVisibleText });

@@ -7,6 +7,7 @@ import { fetchFromPhone } from './network';
 import { StreamingXMLHttpRequest } from './StreamingXMLHttpRequest';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo-asset', () => require('./mocks/asset'));
 jest.mock('expo-audio', () => require('./mocks/audio'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));

@@ -17,9 +17,14 @@ export const common = {
   openSettings: 'Abrir Ajustes',
   optional: '(opcional)',
   photoPosition: 'Foto {{position}} de {{total}}',
+  recovery: {
+    title: 'Algo salió mal',
+    message: 'Mapire tuvo un problema en esta pantalla. Lo que tenías por enviar sigue guardado.',
+    action: 'Volver a empezar',
+  },
   retry: 'Reintentar',
   uploading_one: 'Subiendo 1 archivo',
   uploading_other: 'Subiendo {{count}} archivos',
-  tabs: { Home: 'Inicio', Reports: 'Reportes', Profile: 'Perfil' },
+  tabs: { Home: 'Inicio', Reports: 'Reportes', Market: 'Mercado', Chat: 'Chat', Profile: 'Perfil' },
   tabWithBadge: '{{label}}, pendientes: {{badgeCount}}',
 };
