@@ -1,1 +1,24 @@
-export const CATALOGUE_ERROR_MESSAGES = {};
+export const CATALOGUE_ERROR_MESSAGES = {
+  discount_code_format: 'Un código tiene de 3 a 24 letras o números, sin espacios ni acentos.',
+  discount_code_not_found: 'Ese código no existe. Revisa cómo lo escribiste.',
+  discount_code_paused: 'Ese código no está activo en este momento.',
+  discount_code_scheduled: 'Ese código todavía no está vigente.',
+  discount_code_expired: 'Ese código ya venció.',
+  discount_code_exhausted: 'Ese código ya se agotó.',
+  discount_code_user_limit: 'Ya usaste este código todas las veces permitidas.',
+  discount_code_min_total: 'Este código es para compras desde {{minTotal}}.',
+  discount_code_taken: 'Ya existe un código con ese nombre. Elige otro.',
+  discount_value_required: 'Escribe un porcentaje o un monto, solo uno de los dos.',
+  pct_off_invalid: 'Escribe un porcentaje entre 1 y 100.',
+  use_count_invalid: 'Debe permitir al menos un uso.',
+  valid_to_invalid: 'El último día no puede ser anterior al primero.',
+  percentage_invalid: 'Escribe un porcentaje entre 0 y 100.',
+  price_out_of_range: 'Escribe un monto entre $0,01 y $50.000,00.',
+  number_too_large: 'Ese número es demasiado grande.',
+  merchant_not_found: 'No encontramos ese comercio. Elige otro.',
+  stadium_partner_required: 'Solo un comercio aliado del estadio puede entregar al asiento.',
+  stadium_service_invalid: 'Un servicio se canjea en la tienda: no se entrega al asiento.',
+  stadium_products_remain:
+    'Este comercio tiene productos con entrega al asiento. Quítales esa opción primero.',
+  game_end_invalid: 'El juego debe terminar después de empezar.',
+};

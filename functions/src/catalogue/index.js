@@ -1,1 +1,4 @@
-export {};
+export { saveCoverage } from './saveCoverage.js';
+export { saveDiscountCode } from './saveDiscountCode.js';
+export { saveMerchant } from './saveMerchant.js';
+export { saveProduct } from './saveProduct.js';

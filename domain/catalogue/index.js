@@ -1,0 +1,6 @@
+export * from './cartLines.js';
+export * from './coverage.js';
+export * from './discountCodes.js';
+export * from './merchants.js';
+export * from './products.js';
+export * from './searchTokens.js';

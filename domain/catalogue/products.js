@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { calculatePercentage } from '../money/index.js';
+import {
+  idSchema,
+  makeOptional,
+  mediaUrlSchema,
+  multilineTextSchema,
+  singleLineTextSchema,
+} from '../schemas/index.js';
+
+export const PRODUCT_CATEGORY_LABELS = {
+  technology: 'Tecnología',
+  home: 'Hogar',
+  food: 'Alimentos',
+  fashion: 'Moda',
+  health: 'Salud',
+  sports: 'Deportes',
+  services: 'Servicios',
+};
+
+export const PRODUCT_MAX_IMAGE_COUNT = 6;
+const MAX_STOCK = 1_000_000;
+
+/** A service is redeemed at its merchant's store, so it is never delivered. */
+export function isService(product) {
+  return product.category === 'services';
+}
+
+/** Returns the USD cents of one unit after its discount. */
+export function calculateUsdPrice({ priceUsdCents, discountPct }) {
+  return calculatePercentage(priceUsdCents, 100 - discountPct);
+}
+
+const percentageSchema = z.int().min(0, 'percentage_invalid').max(100, 'percentage_invalid');
+
+/** The fields that staff edit. Stock is not one of them: it only changes by `stockDelta`. */
+export const productSchema = z
+  .object({
+    merchantId: z.string('field_required').pipe(idSchema),
+    category: z.enum(Object.keys(PRODUCT_CATEGORY_LABELS), 'field_required'),
+    name: singleLineTextSchema.min(1, 'field_required').max(80, 'text_too_long'),
+    description: multilineTextSchema.min(1, 'field_required').max(1000, 'text_too_long'),
+    keywords: makeOptional(singleLineTextSchema.max(80, 'text_too_long')),
+    priceUsdCents: z.int().min(1, 'price_out_of_range').max(5_000_000, 'price_out_of_range'),
+    discountPct: percentageSchema,
+    cashbackPct: percentageSchema,
+    pointsEarned: z.int().min(0).max(100_000, 'number_too_large'),
+    financingEligible: z.boolean(),
+    stadiumEligible: z.boolean(),
+    images: z.array(mediaUrlSchema).max(PRODUCT_MAX_IMAGE_COUNT),
+    active: z.boolean(),
+  })
+  .refine((product) => !(product.stadiumEligible && isService(product)), {
+    path: ['stadiumEligible'],
+    error: 'stadium_service_invalid',
+  });
+
+export const saveProductSchema = productSchema.safeExtend({
+  requestId: idSchema,
+  productId: idSchema,
+  stockDelta: z.int().min(-MAX_STOCK).max(MAX_STOCK),
+});

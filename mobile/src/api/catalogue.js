@@ -1,0 +1,72 @@
+import { COVERAGE_PATH } from '@mapire/domain/catalogue';
+import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
+
+export const PRODUCT_LISTS_QUERY_KEY = ['products', 'list'];
+
+function buildActiveProductsQuery(db, category) {
+  return query(
+    collection(db, 'products'),
+    where('active', '==', true),
+    ...(category === 'all' ? [] : [where('category', '==', category)]),
+  );
+}
+
+function defineDocumentsQuery(collectionName, ids) {
+  const uniqueIds = [...new Set(ids)].sort();
+  return {
+    queryKey: [collectionName, 'byId', uniqueIds],
+    buildSource: (db) =>
+      query(collection(db, collectionName), where(documentId(), 'in', uniqueIds)),
+  };
+}
+
+/** Newest product first. `category` can be "all". */
+export function defineProductListQuery(category) {
+  return {
+    queryKey: [...PRODUCT_LISTS_QUERY_KEY, category],
+    isEssential: category === 'all',
+    buildSource: (db) =>
+      query(
+        buildActiveProductsQuery(db, category),
+        orderBy('createdAt', 'desc'),
+        orderBy(documentId(), 'desc'),
+      ),
+    getCursor: (product) => [new Date(product.createdAt), product.id],
+  };
+}
+
+/** Ordered by ID: any other order would need a composite index for each token. */
+export function defineProductSearchQuery(category, searchTerms) {
+  return {
+    queryKey: [...PRODUCT_LISTS_QUERY_KEY, category, { searchTerms }],
+    isPersisted: false,
+    buildSource: (db) =>
+      query(
+        buildActiveProductsQuery(db, category),
+        ...searchTerms.map((term) => where(`searchTokens.${term}`, '==', true)),
+        orderBy(documentId()),
+      ),
+    getCursor: (product) => [product.id],
+  };
+}
+
+export function defineProductQuery(productId) {
+  return {
+    queryKey: ['products', 'detail', productId],
+    buildSource: (db) => doc(db, 'products', productId),
+  };
+}
+
+/** Takes 1 to 30 distinct IDs. */
+export function defineProductsQuery(productIds) {
+  return { ...defineDocumentsQuery('products', productIds), isPersisted: false };
+}
+
+/** Takes 1 to 30 distinct IDs. */
+export function defineMerchantsQuery(merchantIds) {
+  return defineDocumentsQuery('merchants', merchantIds);
+}
+
+export function defineCoverageQuery() {
+  return { queryKey: ['coverage'], buildSource: (db) => doc(db, COVERAGE_PATH) };
+}

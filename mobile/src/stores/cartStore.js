@@ -1,0 +1,63 @@
+import { calculateUsdPrice } from '@mapire/domain/catalogue';
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+export const cartStore = {
+  name: 'cart',
+  scope: 'user',
+  version: 1,
+  initialState: {
+    /** `{ product, qty, acceptedPriceUsdCents }`. The copy of the product serves offline. */
+    items: [],
+  },
+};
+
+export function findCartItem({ items }, productId) {
+  return items.find(({ product }) => product.id === productId);
+}
+
+export function countCartUnits({ items }) {
+  return items.reduce((unitCount, { qty }) => unitCount + qty, 0);
+}
+
+export function updateCartItem({ items }, productId, changes) {
+  return {
+    items: items.map((item) => (item.product.id === productId ? { ...item, ...changes } : item)),
+  };
+}
+
+/** Adds `qty` units to the product's line, and accepts the product's current price. */
+export function addCartItem(state, product, qty) {
+  const savedItem = findCartItem(state, product.id);
+  const item = {
+    product,
+    qty: qty + (savedItem?.qty ?? 0),
+    acceptedPriceUsdCents: calculateUsdPrice(product),
+  };
+  return savedItem ? updateCartItem(state, product.id, item) : { items: [...state.items, item] };
+}
+
+export function removeCartItems({ items }, productIds) {
+  return { items: items.filter(({ product }) => !productIds.includes(product.id)) };
+}
+
+export function acceptCartPrices({ items }) {
+  return {
+    items: items.map((item) => ({
+      ...item,
+      acceptedPriceUsdCents: calculateUsdPrice(item.product),
+    })),
+  };
+}
+
+/**
+ * Replaces the saved copies of `productIds` with the server's `products`. One that the server no
+ * longer has becomes inactive, and an unchanged one keeps its identity for memoised rows.
+ */
+export function refreshCartProducts({ items }, productIds, products) {
+  function refreshItem(item) {
+    if (!productIds.includes(item.product.id)) return item;
+    const product = products.find(({ id }) => id === item.product.id);
+    return { ...item, product: product ?? { ...item.product, active: false } };
+  }
+  return { items: replaceEqualDeep(items, items.map(refreshItem)) };
+}
