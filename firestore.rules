@@ -116,6 +116,227 @@ service cloud.firestore {
       }
     }
 
+    // Settings and feedback
+
+    match /userSettings/{userId} {
+      function isHour(value) {
+        return value is int && value >= 0 && value <= 23;
+      }
+
+      function isValidSettings(settings) {
+        return hasExactKeys(settings, [
+            'userId', 'isDiscoverable', 'mutedGroups', 'hasQuietHours', 'quietStartHour',
+            'quietEndHour'
+          ])
+          && settings.userId == userId
+          && settings.isDiscoverable is bool
+          && settings.mutedGroups is list
+          && settings.mutedGroups.size() <= 5
+          && settings.mutedGroups.hasOnly(['reports', 'orders', 'payments', 'instalments', 'chat'])
+          && settings.hasQuietHours is bool
+          && isHour(settings.quietStartHour)
+          && isHour(settings.quietEndHour);
+      }
+
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && hasCurrentSession()
+        && isValidSettings(request.resource.data);
+    }
+
+    match /feedback/{feedbackId} {
+      function isValidFeedback(feedback) {
+        return hasExactKeys(feedback, [
+            'userId', 'type', 'text', 'appVersion', 'platform', 'status', 'createdAt'
+          ])
+          && isUser(feedback.userId)
+          && feedback.type in ['bug', 'idea']
+          && isText(feedback.text, 1000)
+          && isText(feedback.appVersion, 30)
+          && isText(feedback.platform, 30)
+          && feedback.status == 'open'
+          && feedback.createdAt == request.time;
+      }
+
+      // The write queue reads the ID before it creates the document.
+      allow get: if isSignedIn() && (resource == null || isOwner());
+      allow read: if hasRole('admin');
+      allow create: if isActiveAccount() && isValidFeedback(request.resource.data);
+    }
+
+    // Administration
+
+    // An account holds its contacts, so admins list only staff and suspended accounts.
+    match /accounts/{userId} {
+      allow list: if hasRole('admin')
+        && resource.data.roles.hasAny(['operator', 'catalogue_admin', 'content_admin', 'admin']);
+      allow list: if hasRole('admin') && resource.data.isSuspended == true;
+    }
+
+    match /nationalIdDisputes/{userId} {
+      allow read: if hasRole('admin');
+    }
+
+    match /abuseReports/{abuseReportId} {
+      allow read: if hasRole('admin');
+    }
+
+    match /auditLog/{recordId} {
+      allow read: if hasRole('admin');
+    }
+
+    // Catalogue
+
+    // Inactive products stay readable, so that a cart or a link can say what was withdrawn.
+    match /products/{productId} {
+      allow read: if isSignedIn();
+    }
+
+    match /merchants/{merchantId} {
+      allow read: if isSignedIn();
+    }
+
+    match /coverage/caracas {
+      allow get: if isSignedIn();
+    }
+
+    match /discountCodes/{code} {
+      allow read: if hasRole('catalogue_admin');
+    }
+
+    // Chat
+
+    match /users/{userId}/blocks/{blockedUserId} {
+      function isValidBlock(block) {
+        return hasExactKeys(block, ['userId', 'fullName', 'createdAt'])
+          && block.userId == userId
+          && isText(block.fullName, 100)
+          && block.createdAt == request.time;
+      }
+
+      allow read, delete: if isUser(userId) && hasCurrentSession();
+      allow create: if isUser(userId) && hasCurrentSession() && isValidBlock(request.resource.data);
+    }
+
+    match /conversations/{conversationId} {
+      function getMemberIds() {
+        return get(/databases/$(database)/documents/conversations/$(conversationId)).data.memberIds;
+      }
+
+      function getChild(collectionId, documentId) {
+        return get(/databases/$(database)/documents/conversations/$(conversationId)/$(collectionId)/$(documentId)).data;
+      }
+
+      function isMember() {
+        return hasCurrentSession() && request.auth.uid in getMemberIds();
+      }
+
+      allow get: if hasCurrentSession() && request.auth.uid in resource.data.memberIds;
+      // Both arrays are subsets of memberIds. A query must filter on the one that the rule tests.
+      allow list: if hasCurrentSession()
+        && (request.auth.uid in resource.data.listedMemberIds
+          || request.auth.uid in resource.data.unreadMemberIds);
+
+      match /messages/{messageId} {
+        function hasBlocked(userId, blockedUserId) {
+          return exists(/databases/$(database)/documents/users/$(userId)/blocks/$(blockedUserId));
+        }
+
+        function canReceiveMessage(recipientId) {
+          let account = get(/databases/$(database)/documents/accounts/$(recipientId)).data;
+          return !account.get('isSuspended', false)
+            && !hasBlocked(recipientId, request.auth.uid)
+            && !hasBlocked(request.auth.uid, recipientId);
+        }
+
+        function isValidText(message) {
+          return message.kind == 'text'
+            && isText(message.body, 4000)
+            && message.body.size() > 0
+            && message.mediaUrl == null
+            && message.media == null;
+        }
+
+        // registerChatAttachment has checked that the attachment's URL is the sender's own upload.
+        function isValidMedia(message) {
+          let media = message.media;
+          let maxMegabytesByKind = { 'image': 10, 'video': 50, 'audio': 10 };
+          return message.kind in maxMegabytesByKind
+            && isOptionalText(message.body, 4000)
+            && hasExactKeys(media, ['sizeBytes', 'width', 'height', 'durationMs', 'waveform'])
+            && media.sizeBytes is int
+            && media.sizeBytes >= 0
+            && media.sizeBytes <= maxMegabytesByKind[message.kind] * 1024 * 1024
+            && isOptionalNumber(media.width)
+            && isOptionalNumber(media.height)
+            && isOptionalNumber(media.durationMs)
+            && (media.waveform == null || media.waveform.matches('[0-9]{0,28}'))
+            && getChild('attachments', messageId).url == message.mediaUrl
+            && isUser(getChild('attachments', messageId).userId);
+        }
+
+        function isTrueQuote(quote) {
+          let original = getChild('messages', quote.id);
+          return hasExactKeys(quote, ['id', 'senderId', 'kind', 'body'])
+            && quote.senderId == original.senderId
+            && quote.kind == original.kind
+            && quote.body == original.body;
+        }
+
+        function isValidMessage(message) {
+          return hasExactKeys(message, [
+              'conversationId', 'senderId', 'kind', 'body', 'mediaUrl', 'media', 'replyTo', 'sentAt'
+            ])
+            && message.conversationId == conversationId
+            && isUser(message.senderId)
+            && message.sentAt == request.time
+            && (isValidText(message) || isValidMedia(message))
+            && (message.replyTo == null || isTrueQuote(message.replyTo));
+        }
+
+        function isDeletion(message) {
+          return message.diff(resource.data).affectedKeys()
+              .hasOnly(['body', 'mediaUrl', 'media', 'replyTo', 'deletedAt'])
+            && [message.body, message.mediaUrl, message.media, message.replyTo].hasOnly([null])
+            && message.deletedAt == request.time;
+        }
+
+        allow read: if isMember();
+        allow create: if isMember()
+          && isActiveAccount()
+          && canReceiveMessage(getMemberIds().removeAll([request.auth.uid])[0])
+          && isValidMessage(request.resource.data);
+        allow update: if isMember()
+          && isUser(resource.data.senderId)
+          && isDeletion(request.resource.data);
+      }
+
+      match /readMarkers/{userId} {
+        function isValidReadMarker(marker) {
+          return hasExactKeys(marker, ['userId', 'readAt'])
+            && marker.userId == userId
+            && marker.readAt <= request.time
+            && (resource == null || marker.readAt >= resource.data.readAt);
+        }
+
+        allow get: if isUser(userId) && isMember();
+        allow create, update: if isUser(userId)
+          && isMember()
+          && isValidReadMarker(request.resource.data);
+      }
+    }
+
+    // Outages
+
+    // Citizens get counts only from getOutageSummary, which hides the small ones.
+    match /outages/{outageId} {
+      allow read: if hasRole('operator');
+    }
+
+    match /outageNotices/{outageId} {
+      allow read: if isSignedIn();
+    }
+
     // Rates, payments and the wallet
 
     match /rates/{date} {

@@ -34,8 +34,9 @@ module.exports = {
     },
     // A cloud backup would copy the session and the saved conversations off the phone.
     allowBackup: false,
-    // Added by Expo's template and by expo-notifications, for features that Mapire does not use.
+    // Added by Expo's template and modules for features that Mapire does not use.
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],

@@ -48,12 +48,15 @@ test('declares no iOS background mode', () => {
   expect(infoPlist.UIBackgroundModes ?? []).toEqual([]);
 });
 
-test('adds only location and audio permissions on Android', () => {
+test('adds only the Android permissions that the app uses', () => {
   expect([...new Set(config.android.permissions)].sort()).toEqual([
     'android.permission.ACCESS_COARSE_LOCATION',
     'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.RECORD_AUDIO',
+    // expo-image-picker requires it for the camera before Android 10.
+    'android.permission.WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
  * A bottom sheet that Android Back closes. It fits its children and scrolls them. With
  * `isFullHeight` it fills the screen, and the children bring their own scrolling and gutter.
  */
-export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }) {
+export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, children }) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -52,6 +52,7 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, children }
               {children}
             </ScrollView>
           )}
+          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -70,5 +71,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   title: { flex: 1 },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
 });
