@@ -1,0 +1,89 @@
+import { Button, Drawer, Group, Stack, Text } from '@mantine/core';
+import { useDisclosure, useWindowEvent } from '@mantine/hooks';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsUploading } from '../hooks/useMediaUpload.js';
+import { ConfirmDialog } from './ConfirmDialog.jsx';
+import { ErrorAlert } from './ErrorAlert.jsx';
+import classes from './FormDrawer.module.css';
+
+/**
+ * A panel that edits `form` (see `useSchemaForm`) and passes its parsed values to `onSubmit`.
+ * Mount it to open it. `mutation` gives it its busy state and error. It waits for uploads, and
+ * asks before it discards changes.
+ */
+export function FormDrawer({
+  title,
+  form,
+  mutation,
+  onSubmit,
+  onClose,
+  submitLabel,
+  secondaryAction,
+  width = 520,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const [isDiscardDialogOpen, discardDialog] = useDisclosure();
+  const isUploading = useIsUploading();
+  const hasUnsavedChanges = isDirty || isUploading;
+  const requestClose = hasUnsavedChanges ? discardDialog.open : onClose;
+
+  useWindowEvent('beforeunload', (event) => {
+    if (hasUnsavedChanges) event.preventDefault();
+  });
+
+  return (
+    <>
+      <Drawer
+        opened
+        position="right"
+        size={width}
+        title={title}
+        onClose={requestClose}
+        closeOnEscape={!isDiscardDialogOpen}
+        trapFocus={!isDiscardDialogOpen}
+        closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
+        overlayProps={{ backgroundOpacity: 0.25 }}
+        classNames={classes}
+      >
+        <form
+          noValidate
+          className={classes.form}
+          onSubmit={form.handleSubmit((values) => onSubmit(values))}
+        >
+          <Stack className={classes.fields}>{children}</Stack>
+          <Stack gap="sm" className={classes.footer}>
+            <ErrorAlert error={mutation.error} />
+            {Object.keys(errors).length > 0 && (
+              <Text role="alert" size="sm" c="var(--mapire-error)">
+                {t('forms.invalidFields')}
+              </Text>
+            )}
+            <Group gap="sm">
+              {secondaryAction}
+              <Button variant="default" size="md" ml="auto" onClick={requestClose}>
+                {t('common.cancel')}
+              </Button>
+              <Button type="submit" size="md" loading={mutation.isPending} disabled={isUploading}>
+                {submitLabel ?? t('forms.save')}
+              </Button>
+            </Group>
+          </Stack>
+        </form>
+      </Drawer>
+      {isDiscardDialogOpen && (
+        <ConfirmDialog
+          isDestructive
+          title={t('forms.discard.title')}
+          message={t('forms.discard.message')}
+          confirmLabel={t('forms.discard.confirm')}
+          cancelLabel={t('forms.discard.cancel')}
+          onConfirm={onClose}
+          onClose={discardDialog.close}
+        />
+      )}
+    </>
+  );
+}
