@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseInteger } from '../formats/index.js';
 import { sanitizeLine, sanitizeText } from '../text/index.js';
 
 // The message of each check that a user can fail is a key of ERROR_MESSAGES.
@@ -34,3 +35,8 @@ export function createParsedTextSchema(parseText, getErrorReason) {
       return z.NEVER;
     });
 }
+
+/** A non-negative integer as people type it, such as "1.500". */
+export const typedIntegerSchema = createParsedTextSchema(parseInteger, (text) =>
+  sanitizeText(text) === '' ? 'field_required' : 'integer_invalid',
+);

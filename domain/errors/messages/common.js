@@ -10,6 +10,7 @@ export const COMMON_ERROR_MESSAGES = {
   provider_not_configured: 'Este servicio todavía no está disponible.',
   field_required: 'Completa este dato.',
   field_invalid: 'Revisa este dato.',
+  integer_invalid: 'Escribe un número entero, sin signos ni decimales.',
   text_too_long: 'El texto es demasiado largo. Acórtalo un poco.',
   storage_full: 'No pudimos guardar en tu teléfono. Libera espacio e intenta de nuevo.',
   media_url_invalid: 'No pudimos verificar el archivo. Vuelve a adjuntarlo.',

@@ -6,6 +6,7 @@ export { catalogue } from './catalogue.js';
 export { common } from './common.js';
 export { content } from './content.js';
 export { dashboard } from './dashboard.js';
+export { forms } from './forms.js';
 export { orders } from './orders.js';
 export { outages } from './outages.js';
 export { rates } from './rates.js';
