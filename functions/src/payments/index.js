@@ -1,1 +1,3 @@
-export {};
+export { checkPayment } from './checkPayment.js';
+export { expirePaymentRequest } from './expirePaymentRequest.js';
+export { reconcilePayments } from './reconcilePayments.js';

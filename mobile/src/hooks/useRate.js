@@ -1,5 +1,7 @@
 import { isRateStale, selectCurrentRate } from '@mapire/domain/rates';
 import { LATEST_RATES_QUERY } from '../api/rates';
+import { useStoreValue } from '../context/StoreContext';
+import { serverClockStore } from '../stores/serverClockStore';
 import { useLiveQuery } from './useLiveQuery';
 import { useNow } from './useNow';
 
@@ -9,7 +11,7 @@ import { useNow } from './useNow';
  */
 export function useRate() {
   const query = useLiveQuery(LATEST_RATES_QUERY);
-  const now = useNow();
+  const now = useNow() + useStoreValue(serverClockStore, (state) => state.offsetMs);
   const rate = query.data && selectCurrentRate(query.data, now);
   return {
     ...query,

@@ -1,1 +1,45 @@
-export const payments = {};
+export const payments = {
+  total: 'Total a pagar',
+  confirm: 'Confirmar pago',
+  offline: 'Podrás pagar cuando vuelva la señal.',
+  cardsUnavailable:
+    'El pago con tarjeta todavía no está disponible. Por ahora solo puedes pagar con tu billetera.',
+  method: {
+    label: 'Pagar con',
+    wallet: 'Billetera',
+    balance: 'Tienes {{balance}}',
+    lowBalance: 'Solo tienes {{balance}}',
+    card: 'Tarjeta',
+    cardTypes: 'Débito o crédito',
+    unavailable: 'No disponible',
+  },
+  card: {
+    number: 'Número de la tarjeta',
+    numberPlaceholder: '0000 0000 0000 0000',
+    expiry: 'Vence',
+    expiryPlaceholder: 'MM/AA',
+    securityCode: 'Código de seguridad',
+    type: 'Tipo de tarjeta',
+    origin: 'Banco',
+    holderName: 'Nombre del titular',
+    holderNationalId: 'Cédula del titular',
+    save: 'Guardar esta tarjeta',
+    saveHint: 'La próxima vez pagas con un toque',
+    privacy: 'El número va directo al procesador de pagos. Mapire nunca lo guarda.',
+  },
+  savedCards: {
+    another: 'Otra tarjeta',
+    delete: 'Quitar {{cardName}}',
+    deleteTitle: '¿Quitar {{cardName}}?',
+    deleteMessage: 'Para volver a usarla tendrás que escribir sus datos otra vez.',
+    confirmDelete: 'Quitar tarjeta',
+  },
+  confirming: {
+    requestTitle: 'Estamos confirmando tu pago.',
+    requestMessage: 'Se cortó la conexión. Seguimos intentando y no te cobraremos dos veces.',
+    message: 'Todavía no tenemos respuesta. No pagues otra vez: te avisamos apenas llegue.',
+    checkFailed: 'No pudimos conectarnos. No pagues otra vez: te avisamos cuando haya respuesta.',
+    check: 'Consultar ahora',
+    checking: 'Consultando…',
+  },
+};

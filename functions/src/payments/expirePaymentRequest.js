@@ -1,0 +1,16 @@
+import { idSchema } from '@mapire/domain/schemas';
+import { z } from 'zod';
+import { runPaymentRequest } from './runPaymentRequest.js';
+
+/**
+ * Ends a request whose reply never arrived and that is too old to resend. If the server received
+ * it, the result is that request's. Otherwise its ID is used up, so a late copy charges nothing.
+ */
+export const expirePaymentRequest = {
+  access: 'citizen',
+  schema: z.object({ functionName: z.string().regex(/^[A-Za-z]{1,50}$/), requestId: idSchema }),
+  handler(context) {
+    const { functionName } = context.input;
+    return runPaymentRequest({ ...context, functionName }, () => ({ isExpired: true }));
+  },
+};

@@ -1,0 +1,58 @@
+import { formatUsd } from '@mapire/domain/money';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../Field';
+import { OptionCards } from '../OptionCards';
+import { CardForm } from './CardForm';
+import { SavedCardList } from './SavedCardList';
+
+function MethodOptions({ choice }) {
+  const { t } = useTranslation();
+  const { wallet, canPayByWallet, canPayByCard } = choice;
+  const balanceKey = canPayByWallet ? 'payments.method.balance' : 'payments.method.lowBalance';
+  const options = [
+    {
+      value: 'wallet',
+      icon: 'wallet',
+      title: t('payments.method.wallet'),
+      subtitle: wallet && t(balanceKey, { balance: formatUsd(wallet.balanceUsdCents) }),
+      isDisabled: !canPayByWallet,
+    },
+    {
+      value: 'card',
+      icon: 'card',
+      title: t('payments.method.card'),
+      subtitle: t(canPayByCard ? 'payments.method.cardTypes' : 'payments.method.unavailable'),
+      isDisabled: !canPayByCard,
+    },
+  ];
+
+  return (
+    <Field label={t('payments.method.label')}>
+      <OptionCards
+        label={t('payments.method.label')}
+        options={options}
+        value={choice.canPay ? choice.method : null}
+        onChange={choice.selectMethod}
+      />
+    </Field>
+  );
+}
+
+/** The controls of `choice`, a result of `usePaymentChoice`. */
+export function PaymentMethodFields({ choice, isCardOnly }) {
+  const { savedCards, savedCard } = choice;
+  const isCardShown = choice.method === 'card' && choice.canPayByCard;
+  return (
+    <>
+      {!isCardOnly && <MethodOptions choice={choice} />}
+      {isCardShown && savedCards.length > 0 && (
+        <SavedCardList
+          savedCards={savedCards}
+          savedCard={savedCard}
+          onSelect={choice.selectCardId}
+        />
+      )}
+      {isCardShown && choice.isNewCard && <CardForm form={choice.cardForm} />}
+    </>
+  );
+}

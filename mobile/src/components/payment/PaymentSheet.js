@@ -1,0 +1,87 @@
+import { formatUsd, formatUsdReference, formatVes } from '@mapire/domain/money';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../context/NetworkContext';
+import { useAction } from '../../hooks/useAction';
+import { Button } from '../Button';
+import { ErrorBanner } from '../ErrorBanner';
+import { OfflineBanner } from '../Screen';
+import { Sheet } from '../Sheet';
+import { SummaryRow } from '../SummaryRow';
+import { PaymentMethodFields } from './PaymentMethodFields';
+import { PaymentRequestStatus } from './PaymentRequestStatus';
+import { PaymentUnavailableBanner } from './PaymentUnavailableBanner';
+import { usePaymentChoice } from './usePaymentChoice';
+
+function TotalRow({ method, amountVesCents, amountUsdCents }) {
+  const { t } = useTranslation();
+  const amounts =
+    method === 'wallet'
+      ? { value: formatUsd(amountUsdCents), caption: formatVes(amountVesCents) }
+      : { value: formatVes(amountVesCents), caption: formatUsdReference(amountUsdCents) };
+  return <SummaryRow isTotal label={t('payments.total')} {...amounts} />;
+}
+
+/**
+ * The confirmation step of every payment. `children` summarise the purchase, `request` comes from
+ * `usePaymentRequest`, and `onConfirm(paymentChoice)` sends it. Keep the sheet mounted while it is
+ * closed, so that Back does not erase a half-typed card.
+ */
+export function PaymentSheet({
+  isOpen,
+  onClose,
+  title,
+  amountVesCents,
+  amountUsdCents,
+  isCardOnly = false,
+  request,
+  onConfirm,
+  children,
+}) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const amounts = { amountVesCents, amountUsdCents };
+  const choice = usePaymentChoice({ ...amounts, isCardOnly });
+  const { cardForm } = choice;
+  const confirmation = useAction(choice.buildChoice, {
+    onSuccess: (paymentChoice) => onConfirm(paymentChoice),
+  });
+  const isBusy = confirmation.isPending || request.isSending;
+
+  useEffect(() => {
+    if (request.isAccepted) cardForm.reset();
+  }, [request.isAccepted, cardForm]);
+
+  const footer = (
+    <>
+      {!request.isUnconfirmed && <OfflineBanner message={t('payments.offline')} />}
+      <ErrorBanner error={confirmation.error} />
+      <PaymentRequestStatus request={request} />
+      <TotalRow method={choice.method} {...amounts} />
+      <Button
+        icon="lock-closed"
+        label={t('payments.confirm')}
+        isBusy={isBusy && !request.isUnconfirmed}
+        isDisabled={request.isUnconfirmed || (!isBusy && (isOffline || !choice.canPay))}
+        onPress={choice.isNewCard ? cardForm.handleSubmit(confirmation.run) : confirmation.run}
+      />
+    </>
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} footer={footer}>
+      {children}
+      <View style={[styles.fields, (isBusy || request.isUnconfirmed) && styles.lockedFields]}>
+        <PaymentMethodFields choice={choice} isCardOnly={isCardOnly} />
+        <PaymentUnavailableBanner />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.md },
+  lockedFields: { opacity: 0.6, pointerEvents: 'none' },
+});
