@@ -1,1 +1,3 @@
-export const inbox = {};
+export const inbox = {
+  enablePush: 'Activar avisos',
+};

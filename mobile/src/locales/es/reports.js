@@ -62,7 +62,6 @@ export const reports = {
     viewReports: 'Ver mis reportes',
     goHome: 'Ir al inicio',
     pushPrompt: 'Te avisamos cuando tu reporte cambie de estatus.',
-    enablePush: 'Activar avisos',
   },
   detail: {
     fallbackTitle: 'Reporte',

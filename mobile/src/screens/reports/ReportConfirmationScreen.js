@@ -6,12 +6,12 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { PushPrompt } from '../../components/PushPrompt';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/theme';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useColors } from '../../context/ThemeContext';
-import { PushPrompt } from './components/PushPrompt';
 import { useDeliveryStatus } from './hooks/useDeliveryStatus';
 
 const STAGE_ILLUSTRATIONS = {
@@ -79,7 +79,7 @@ export function ReportConfirmationScreen({ navigation, route }) {
             </Card>
           )}
         </EmptyState>
-        {stage !== 'refused' && <PushPrompt />}
+        {stage !== 'refused' && <PushPrompt message={t('reports.confirmation.pushPrompt')} />}
       </ScrollContent>
     </Screen>
   );
