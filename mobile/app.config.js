@@ -81,7 +81,6 @@ module.exports = {
       'expo-notifications',
       { icon: require.resolve('./assets/notification-icon.png'), color: BRAND_COLOR },
     ],
-    'expo-video',
     // The plugin uploads source maps, and fails a release build without its token.
     ...(SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),
   ],

@@ -1,6 +1,13 @@
 export const home = {
   greeting: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
   offlineMessage: 'Igual puedes reportar: lo enviaremos cuando vuelva la señal.',
+  services: {
+    Reports: 'Reportes',
+    Market: 'Mercado',
+    Courses: 'Aprende',
+    MediaFeed: 'Videos',
+    Chat: 'Chat',
+  },
   quickReport: {
     title: '¿Qué está fallando?',
     other: 'Otra falla',

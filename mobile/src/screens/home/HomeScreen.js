@@ -6,6 +6,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { HomeHeader } from './components/HomeHeader';
 import { LatestReport } from './components/LatestReport';
 import { QuickReportTiles } from './components/QuickReportTiles';
+import { ServiceTiles } from './components/ServiceTiles';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} offlineMessage={t('home.offlineMessage')}>
       <ScrollContent onRefresh={reportsQuery.refetch}>
+        <ServiceTiles />
         <QuickReportTiles />
         <LatestReport reportsQuery={reportsQuery} />
       </ScrollContent>
