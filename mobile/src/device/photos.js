@@ -1,4 +1,5 @@
 import { RefusalError } from '@mapire/domain/errors';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -9,10 +10,14 @@ function listAssetUris(pickerResult) {
   return pickerResult?.assets?.map(({ uri }) => uri) ?? [];
 }
 
-/** Returns the URI of the photo in an array, which is empty when the user cancels. */
-export async function capturePhoto() {
+export async function requireCameraPermission() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new RefusalError('camera_permission_denied', 'camera permission denied');
+}
+
+/** Returns the URI of the photo in an array, which is empty when the user cancels. */
+export async function capturePhoto() {
+  await requireCameraPermission();
   return listAssetUris(await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] }));
 }
 
@@ -60,4 +65,9 @@ export async function encodePhoto(sourceUri) {
     image?.release();
     context.release();
   }
+}
+
+/** Removes every downloaded image from the phone's memory and disk. */
+export async function clearImageCache() {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
