@@ -1,1 +1,6 @@
-export {};
+export { findUser } from './findUser.js';
+export { openConversation } from './openConversation.js';
+export { registerChatAttachment } from './registerChatAttachment.js';
+export { reportAbuse } from './reportAbuse.js';
+export { syncMessage } from './syncMessage.js';
+export { syncReadMarker } from './syncReadMarker.js';

@@ -1,0 +1,26 @@
+/** Both members derive the same ID, so a pair of users has one conversation. */
+export function buildConversationId(memberIds) {
+  return [...memberIds].sort().join('_');
+}
+
+/** Returns the member who is not `userId`. `fullName` is null once that account is deleted. */
+export function getPeer({ memberIds, namesByMemberId }, userId) {
+  const id = memberIds.find((memberId) => memberId !== userId);
+  return { id, fullName: namesByMemberId[id] };
+}
+
+/** Returns "failed", "queued", "sent" or "read" for an own message. */
+export function getDeliveryStatus({ refusal, isQueued, sentAt }, peerReadAt) {
+  if (refusal) return 'failed';
+  if (sentAt !== null && sentAt <= peerReadAt) return 'read';
+  return isQueued ? 'queued' : 'sent';
+}
+
+/** `queuedMarkers` are the `{ conversationId, readAt }` that have not reached the server. */
+export function getUnreadCount(conversation, userId, queuedMarkers) {
+  const isReadOnPhone = queuedMarkers.some(
+    ({ conversationId, readAt }) =>
+      conversationId === conversation.id && readAt >= conversation.lastMessageAt,
+  );
+  return isReadOnPhone ? 0 : conversation.unreadCountsByMemberId[userId];
+}

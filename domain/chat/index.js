@@ -1,0 +1,7 @@
+export * from './chatSchemas.js';
+export * from './conversations.js';
+export * from './links.js';
+export * from './messageHistory.js';
+export * from './messageKinds.js';
+export * from './messageRows.js';
+export * from './waveform.js';
