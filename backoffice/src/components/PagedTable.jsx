@@ -4,7 +4,7 @@ import { DataTable } from 'mantine-datatable';
 import { useTranslation } from 'react-i18next';
 import { QueryContent } from './QueryContent.jsx';
 
-function Pagination({ query }) {
+export function Pagination({ query }) {
   const { t } = useTranslation();
   const { data, offset, totalCount = 0, hasNextPage } = query;
   const lastPosition = offset + data.length;
