@@ -25,7 +25,7 @@ export const messageReferenceSchema = conversationReferenceSchema.extend({ messa
 export const registerChatAttachmentSchema = messageReferenceSchema.extend({ url: mediaUrlSchema });
 
 export const reportAbuseSchema = messageReferenceSchema.extend({
-  reason: z.enum(Object.keys(ABUSE_REASON_LABELS)),
+  reason: z.enum(Object.keys(ABUSE_REASON_LABELS), 'abuse_reason_required'),
 });
 
 /** Returns the body for typed `text`. It is null for a blank caption of a media `kind`. */

@@ -9,8 +9,10 @@ export function getPeer({ memberIds, namesByMemberId }, userId) {
   return { id, fullName: namesByMemberId[id] };
 }
 
-/** Returns "failed", "queued", "sent" or "read" for an own message. */
-export function getDeliveryStatus({ refusal, isQueued, sentAt }, peerReadAt) {
+/** Returns "failed", "queued", "sent" or "read", or null for a received or deleted message. */
+export function getDeliveryStatus(message, { userId, peerReadAt }) {
+  const { senderId, deletedAt, refusal, isQueued, sentAt } = message;
+  if (senderId !== userId || deletedAt) return null;
   if (refusal) return 'failed';
   if (sentAt !== null && sentAt <= peerReadAt) return 'read';
   return isQueued ? 'queued' : 'sent';

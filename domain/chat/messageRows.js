@@ -18,7 +18,6 @@ export function buildMessageRows(messages, { userId, peerReadAt, unreadRange }) 
   let latestDate = '';
 
   return oldestFirst.map((message, index) => {
-    const isOwn = message.senderId === userId;
     const shownAt = message.sentAt ?? message.queuedAt;
     // queuedAt comes from the phone's clock, which can be days behind: days only move forward.
     const isDayStart = getCaracasDate(shownAt) > latestDate;
@@ -26,9 +25,9 @@ export function buildMessageRows(messages, { userId, peerReadAt, unreadRange }) 
 
     return {
       message,
-      isOwn,
+      isOwn: message.senderId === userId,
       shownAt,
-      status: isOwn && !message.deletedAt ? getDeliveryStatus(message, peerReadAt) : null,
+      status: getDeliveryStatus(message, { userId, peerReadAt }),
       quote: deletedById.get(message.replyTo?.id) ?? message.replyTo,
       dayStartAt: isDayStart ? shownAt : null,
       isFirstUnread: message === firstUnread,

@@ -1,6 +1,6 @@
 // A waveform is a string with one digit per bar, from 0 (silence) to 9. firestore.rules repeats
 // the bar count.
-export const WAVEFORM_BAR_COUNT = 28;
+const WAVEFORM_BAR_COUNT = 28;
 const MAX_BAR_VALUE = 9;
 const SILENCE_DECIBELS = -50;
 
@@ -17,6 +17,12 @@ export function encodeWaveform(samples) {
     const end = Math.max(Math.floor((barIndex + 1) * samplesPerBar), start + 1);
     return encodeBar(Math.max(...samples.slice(start, end)));
   }).join('');
+}
+
+/** Returns a waveform of the latest samples, which enter from the right while recording. */
+export function encodeLiveWaveform(samples) {
+  const bars = samples.slice(-WAVEFORM_BAR_COUNT).map(encodeBar);
+  return bars.join('').padStart(WAVEFORM_BAR_COUNT, '0');
 }
 
 /** Returns WAVEFORM_BAR_COUNT levels from 0 to 1. */

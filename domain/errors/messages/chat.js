@@ -7,6 +7,7 @@ export const CHAT_ERROR_MESSAGES = {
   user_not_discoverable:
     'No encontramos a nadie con ese dato. Puede que aún no use Mapire o que prefiera no aparecer.',
   contact_is_own: 'Ese dato es el tuyo. Escribe el de la otra persona.',
+  abuse_reason_required: 'Elige un motivo.',
   video_too_long: 'El video dura más de {{maxSeconds}} segundos. Recórtalo o elige uno más corto.',
   microphone_permission_denied:
     'Mapire no tiene permiso para usar el micrófono. Actívalo en Ajustes o escribe tu mensaje.',

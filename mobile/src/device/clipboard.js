@@ -1,1 +1,5 @@
-export {};
+import * as Clipboard from 'expo-clipboard';
+
+export function copyText(text) {
+  return Clipboard.setStringAsync(text);
+}

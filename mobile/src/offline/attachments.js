@@ -1,6 +1,12 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { MEGABYTE } from '@mapire/domain/uploads';
 
+export function createFileSizeRefusal(sizeBytes, maxBytes) {
+  return new RefusalError('file_too_large', `sizeBytes ${sizeBytes} exceeds ${maxBytes}`, {
+    maxMegabytes: maxBytes / MEGABYTE,
+  });
+}
+
 /** Copies a picked or recorded file to where the write queue can rely on it. Returns `{ name, sizeBytes }`. */
 export async function persistAttachment({ files }, sourceUri, extension, maxBytes) {
   const file = await files.persistFile(sourceUri, extension).catch((error) => {
@@ -8,9 +14,7 @@ export async function persistAttachment({ files }, sourceUri, extension, maxByte
   });
   if (file.sizeBytes > maxBytes) {
     await files.deleteFile(file.name);
-    throw new RefusalError('file_too_large', `sizeBytes ${file.sizeBytes} exceeds ${maxBytes}`, {
-      maxMegabytes: maxBytes / MEGABYTE,
-    });
+    throw createFileSizeRefusal(file.sizeBytes, maxBytes);
   }
   return file;
 }

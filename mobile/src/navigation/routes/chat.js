@@ -1,3 +1,27 @@
-export const CHAT_TABS = [];
+export const CHAT_TABS = [
+  {
+    name: 'Chat',
+    path: 'chat',
+    icon: 'chatbubbles',
+    getComponent: () => require('../../screens/chat/ChatListScreen').ChatListScreen,
+  },
+];
 
-export const CHAT_ROUTES = [];
+export const CHAT_ROUTES = [
+  {
+    name: 'NewConversation',
+    path: 'new-chat',
+    getComponent: () => require('../../screens/chat/NewConversationScreen').NewConversationScreen,
+  },
+  {
+    name: 'Conversation',
+    path: 'chat/:conversationId',
+    getId: ({ params }) => params.conversationId,
+    getComponent: () => require('../../screens/chat/ConversationScreen').ConversationScreen,
+  },
+  {
+    name: 'BlockedUsers',
+    path: 'blocked-users',
+    getComponent: () => require('../../screens/chat/BlockedUsersScreen').BlockedUsersScreen,
+  },
+];

@@ -1,0 +1,91 @@
+import { MESSAGE_KINDS } from '@mapire/domain/chat';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../../components/ConfirmSheet';
+import { useDependencies } from '../../../../context/DependenciesContext';
+import { useShowToast } from '../../../../context/ToastContext';
+import { useWriteQueue } from '../../../../context/UserContext';
+import { useConversationContext } from '../../ConversationContext';
+import { useMessageRemoval } from '../../hooks/useMessageRemoval';
+import { Quote } from '../Quote';
+import { MenuSheet } from './MenuSheet';
+
+export function MessageMenu({ message, onClose }) {
+  const { t } = useTranslation();
+  const { clipboard } = useDependencies().device;
+  const { peer, canSend, startReply, openOverlay } = useConversationContext();
+  const writeQueue = useWriteQueue();
+  const showToast = useShowToast();
+  const { removeMessage } = useMessageRemoval(message);
+  const isReceived = message.senderId === peer.id;
+  const isSent = message.sentAt !== null;
+
+  async function copyBody() {
+    await clipboard.copyText(message.body);
+    showToast({ message: t('chat.message.copied') });
+  }
+
+  const actions = [
+    {
+      isShown: isSent && canSend,
+      icon: 'arrow-undo-outline',
+      title: t('chat.message.reply'),
+      onPress: () => startReply(message),
+    },
+    {
+      isShown: !isSent,
+      icon: 'refresh',
+      title: t('chat.message.retryNow'),
+      onPress: () => writeQueue.retryItem(message.id),
+    },
+    {
+      isShown: Boolean(message.body),
+      icon: 'copy-outline',
+      title: t('chat.message.copy'),
+      onPress: copyBody,
+    },
+    {
+      isShown: !isSent,
+      icon: 'close-circle-outline',
+      tone: 'error',
+      title: t('chat.message.cancelSending'),
+      onPress: removeMessage,
+    },
+    {
+      isShown: isSent && !isReceived,
+      icon: 'trash-outline',
+      tone: 'error',
+      title: t('chat.message.delete'),
+      onPress: () => openOverlay('deleteMessage', message),
+    },
+    {
+      isShown: isReceived,
+      icon: 'flag-outline',
+      tone: 'warning',
+      title: t('chat.abuse.action'),
+      onPress: () => openOverlay('reportAbuse', message),
+    },
+  ];
+
+  return (
+    <MenuSheet title={MESSAGE_KINDS[message.kind].label} actions={actions} onClose={onClose}>
+      <Quote message={message} />
+    </MenuSheet>
+  );
+}
+
+export function DeleteMessageSheet({ message, onClose }) {
+  const { t } = useTranslation();
+  const { removeMessage } = useMessageRemoval(message);
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      title={t('chat.message.deleteTitle')}
+      message={t('chat.message.deleteMessage')}
+      confirmLabel={t('chat.message.deleteConfirm')}
+      onConfirm={removeMessage}
+    >
+      <Quote message={message} />
+    </ConfirmSheet>
+  );
+}
