@@ -1,4 +1,5 @@
 import { RefusalError } from '../errors/index.js';
+import { formatUsd } from '../money/index.js';
 import { DAY_MS, getCaracasDayStart, getCaracasFields } from '../time/index.js';
 
 export const MAX_INSTALMENT_COUNT = 6;
@@ -22,6 +23,18 @@ export function getDownPaymentRefusalReason({
   return downPaymentUsdCents > totalUsdCents - instalmentCount ? 'down_payment_too_high' : null;
 }
 
+export function assertDownPaymentAllowed(terms) {
+  const refusalReason = getDownPaymentRefusalReason(terms);
+  if (!refusalReason) return;
+  const { totalUsdCents, downPaymentUsdCents, instalmentCount } = terms;
+  const minUsdCents = calculateMinDownPayment(totalUsdCents);
+  throw new RefusalError(
+    refusalReason,
+    `downPaymentUsdCents ${downPaymentUsdCents} is not within ${minUsdCents}..${totalUsdCents - instalmentCount}`,
+    { minDownPayment: formatUsd(minUsdCents) },
+  );
+}
+
 /** Returns YYYY-MM-DD, on the last day of the month when that month is shorter. */
 function addMonths({ year, monthIndex, day }, monthCount) {
   const lastDay = new Date(Date.UTC(year, monthIndex + monthCount + 1, 0)).getUTCDate();
@@ -32,13 +45,7 @@ function addMonths({ year, monthIndex, day }, monthCount) {
 /** Returns `{ index, dueDate, amountUsdCents }` for each month after the Caracas date of `paidAt`. */
 export function buildInstalmentSchedule({ paidAt, ...terms }) {
   const { totalUsdCents, downPaymentUsdCents, instalmentCount } = terms;
-  const refusalReason = getDownPaymentRefusalReason(terms);
-  if (refusalReason) {
-    throw new RefusalError(
-      refusalReason,
-      `downPaymentUsdCents ${downPaymentUsdCents} is outside the range for totalUsdCents ${totalUsdCents}`,
-    );
-  }
+  assertDownPaymentAllowed(terms);
 
   const financedUsdCents = totalUsdCents - downPaymentUsdCents;
   const equalUsdCents = Math.floor(financedUsdCents / instalmentCount);
@@ -51,6 +58,14 @@ export function buildInstalmentSchedule({ paidAt, ...terms }) {
       amountUsdCents: index === instalmentCount ? lastUsdCents : equalUsdCents,
     };
   });
+}
+
+export function isInstalmentUnpaid({ status }) {
+  return UNPAID_INSTALMENT_STATUSES.includes(status);
+}
+
+export function countPaidInstalments({ payments }) {
+  return payments.filter(({ instalmentIndex }) => instalmentIndex !== null).length;
 }
 
 export function getInstalmentReminderTime({ dueDate }) {

@@ -90,3 +90,14 @@ export function calculateOrderTotals({
     cardVesCents: cardUsdCents === totalUsdCents ? totalVesCents : convertAmount(cardUsdCents),
   };
 }
+
+/** Returns the totals of a placed order at `usdToVes`. Its dollar amounts do not change. */
+export function repriceOrder(order, usdToVes) {
+  const discountCode = { amountOffUsdCents: order.discountUsdCents };
+  return calculateOrderTotals({ ...order, discountCode, usdToVes });
+}
+
+/** Returns the USD cents that the wallet and the approved payments of a placed order have paid. */
+export function calculatePaidAmount({ walletUsedUsdCents, payments }) {
+  return walletUsedUsdCents + sumBy(payments, ({ amountUsdCents }) => amountUsdCents);
+}

@@ -17,11 +17,12 @@ export const OPEN_ORDER_STATUSES = ['pending_payment', 'paid', 'preparing', 'dis
 
 export const PAYMENT_WINDOW_MS = 30 * MINUTE_MS;
 
-/** Returns `{ label, tone }`. A dispatched pickup order is waiting at the store. */
-export function getOrderStatusBadge({ status, fulfilment }) {
+/** Returns the `{ label, tone }` of an order's status. */
+export function getOrderStatusBadge({ status, fulfilment, pendingPaymentId }) {
   const badge = ORDER_STATUSES[status];
-  const isAtStore = status === 'dispatched' && fulfilment === 'pickup';
-  return isAtStore ? { ...badge, label: 'En tienda' } : badge;
+  if (status === 'pending_payment' && pendingPaymentId) return { ...badge, label: 'Confirmando' };
+  if (status === 'dispatched' && fulfilment === 'pickup') return { ...badge, label: 'En tienda' };
+  return badge;
 }
 
 /** Returns the statuses that staff can move an order to, in chain order. */

@@ -1,1 +1,10 @@
-export {};
+export { cancelExpiredOrders } from './cancelExpiredOrders.js';
+export { cancelOrder } from './cancelOrder.js';
+export { markOverdueInstalments } from './markOverdueInstalments.js';
+export { payInstalment } from './payInstalment.js';
+export { payOrder } from './payOrder.js';
+export { placeOrder } from './placeOrder.js';
+export { refundOrder } from './refundOrder.js';
+export { sendInstalmentReminders } from './sendInstalmentReminders.js';
+export { updateOrderStatus } from './updateOrderStatus.js';
+export { validateDiscountCode } from './validateDiscountCode.js';
