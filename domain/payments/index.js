@@ -1,2 +1,3 @@
 export * from './cards.js';
 export * from './paymentSchemas.js';
+export * from './servicePayments.js';

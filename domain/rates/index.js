@@ -1,1 +1,3 @@
 export * from './currentRate.js';
+export * from './rateChange.js';
+export * from './rateSchemas.js';

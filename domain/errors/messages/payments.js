@@ -5,6 +5,12 @@ export const PAYMENT_ERROR_MESSAGES = {
   amount_ambiguous: 'Usa punto para los miles y hasta dos decimales, por ejemplo 1.250,50.',
   amount_too_large: 'Ese monto es demasiado grande.',
   rate_unavailable: 'Todavía no tenemos la tasa del BCV, y sin ella no se puede pagar.',
+  rate_invalid: 'Escribe la tasa con hasta cuatro decimales, por ejemplo 950,7704.',
+  rate_ambiguous: 'Usa coma para los decimales, por ejemplo 950,770 o 1.050,00.',
+  rate_date_invalid: 'Esa fecha ya pasó. Elige hoy o uno de los próximos días.',
+  rate_change_unconfirmed: 'La tasa cambia más de 10%. Revísala antes de publicarla.',
+  nickname_required: 'Escribe un nombre para reconocerlo.',
+  nickname_too_long: 'El nombre admite hasta 24 caracteres.',
   price_changed:
     'El monto cambió y no te cobramos nada. Revisa el nuevo total y confirma otra vez.',
   wallet_balance_insufficient: 'Tu billetera no tiene saldo suficiente.',

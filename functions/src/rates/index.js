@@ -1,1 +1,2 @@
-export {};
+export { fetchExchangeRate } from './fetchExchangeRate.js';
+export { saveExchangeRate } from './saveExchangeRate.js';

@@ -1,1 +1,2 @@
-export {};
+export { saveTopupAmounts } from './saveTopupAmounts.js';
+export { sendTopup } from './sendTopup.js';

@@ -29,9 +29,15 @@ export function usePaymentRequest({ functionName, scope = '', onResult, onRefusa
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
 
+  // The offset is kept in memory only, because the user can correct the phone's clock.
+  function updateServerClock({ serverTime }) {
+    if (serverTime) serverClock.setState({ offsetMs: serverTime - Date.now() });
+  }
+
   function handleResult(result, input) {
     if (!result) return null;
     const { payment } = result;
+    updateServerClock(result);
     if (payment?.status === 'approved') dependencies.device.haptics.playSuccessFeedback();
     onResult?.(result, input);
     if (payment?.status === 'declined') {
@@ -52,8 +58,7 @@ export function usePaymentRequest({ functionName, scope = '', onResult, onRefusa
   function handleError(error) {
     const refusal = getRefusal(error);
     if (!refusal) return dependencies.reportError(error);
-    // Kept in memory only, because the user can correct the phone's clock.
-    if (refusal.serverTime) serverClock.setState({ offsetMs: refusal.serverTime - Date.now() });
+    updateServerClock(refusal);
     return onRefusal?.(refusal);
   }
 

@@ -1,9 +1,7 @@
 import { isRateStale, selectCurrentRate } from '@mapire/domain/rates';
 import { LATEST_RATES_QUERY } from '../api/rates';
-import { useStoreValue } from '../context/StoreContext';
-import { serverClockStore } from '../stores/serverClockStore';
 import { useLiveQuery } from './useLiveQuery';
-import { useNow } from './useNow';
+import { useServerNow } from './useServerNow';
 
 /**
  * Returns a query whose `data` is the rate in force: undefined while loading, null when there is
@@ -11,11 +9,12 @@ import { useNow } from './useNow';
  */
 export function useRate() {
   const query = useLiveQuery(LATEST_RATES_QUERY);
-  const now = useNow() + useStoreValue(serverClockStore, (state) => state.offsetMs);
+  const now = useServerNow();
   const rate = query.data && selectCurrentRate(query.data, now);
   return {
     ...query,
     data: rate,
+    latestRates: query.data,
     usdToVes: rate?.usdToVes ?? null,
     isStale: Boolean(rate) && isRateStale(rate, now),
   };

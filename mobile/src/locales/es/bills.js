@@ -1,1 +1,19 @@
-export const bills = {};
+export const bills = {
+  title: 'Pagar facturas',
+  unavailable: 'El pago de facturas todavía no está disponible',
+  savedContracts: 'Tus servicios',
+  billers: 'Elige la empresa',
+  moreBillers: 'Ver más empresas',
+  lookUp: 'Consultar deuda',
+  lookUpAgain: 'Consultar de nuevo',
+  lookupFailed: 'No pudimos consultar la deuda',
+  lookupFailed_contract_not_found: 'No encontramos ese contrato',
+  lookupFailed_biller_unreachable: '{{billerName}} no responde',
+  nothingOwedTitle: 'Estás al día',
+  nothingOwedMessage: 'El contrato de {{holderName}} no tiene deuda con {{billerName}}.',
+  amountDue: 'Deuda al día de hoy',
+  holder: 'Titular',
+  guarantee: 'Si la empresa no recibe el pago, el dinero vuelve a tu billetera.',
+  pay: 'Pagar {{amount}}',
+  confirmTitle: 'Confirma tu pago',
+};

@@ -4,6 +4,21 @@ export const payments = {
   offline: 'Podrás pagar cuando vuelva la señal.',
   cardsUnavailable:
     'El pago con tarjeta todavía no está disponible. Por ahora solo puedes pagar con tu billetera.',
+  atRate: 'A la tasa BCV de {{rate}} por dólar.',
+  serviceUnavailable: 'Cuando activemos este servicio podrás usarlo desde aquí.',
+  understood: 'Entendido',
+  recipient: {
+    save: { topup: 'Guardar este número', bill: 'Guardar este contrato' },
+    edit: 'Editar «{{nickname}}»',
+    nickname: 'Nombre',
+    example: { topup: 'Por ejemplo, Mamá', bill: 'Por ejemplo, Luz de la casa' },
+    submit: 'Guardar nombre',
+    listFull: 'Ya tienes {{maxCount}} guardados. Quita uno para guardar este.',
+    delete: 'Quitar de guardados',
+    deleteTitle: '¿Quitar «{{nickname}}»?',
+    deleteMessage: 'La próxima vez tendrás que escribir el número. Tus comprobantes no cambian.',
+    confirmDelete: 'Sí, quitar',
+  },
   method: {
     label: 'Pagar con',
     wallet: 'Billetera',

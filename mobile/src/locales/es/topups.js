@@ -1,1 +1,18 @@
-export const topups = {};
+export const topups = {
+  title: 'Recargar saldo',
+  unavailable: 'Las recargas todavía no están disponibles',
+  savedNumbers: 'Números guardados',
+  ownNumber: 'Mi número',
+  number: 'Número',
+  numberPlaceholder: '0412-000 00 00',
+  operator: 'Operadora',
+  operatorPlaceholder: 'Elige la operadora',
+  operatorPaused: 'Por ahora no hay recargas para {{operator}}. Intenta más tarde.',
+  amount: 'Monto',
+  amountHint: 'Escribe el número y te mostramos los montos de su operadora.',
+  guarantee: 'Si la recarga no llega, el dinero vuelve a tu billetera.',
+  submit: 'Recargar',
+  submitAmount: 'Recargar {{amount}}',
+  confirmTitle: 'Confirma tu recarga',
+  summary: 'Recarga {{operator}}',
+};

@@ -1,0 +1,2 @@
+export * from './billerCategories.js';
+export * from './billSchemas.js';

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { definePaymentQuery } from '../api/servicePayments';
+import { useDisclosure } from './useDisclosure';
+import { usePaymentRequest } from './usePaymentRequest';
+
+/** Returns the payment `sheet`'s state and the `request` of a top-up or a bill. It ends in a receipt. */
+export function useServicePayment(functionName, { onRefusal } = {}) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const sheet = useDisclosure();
+
+  function showReceipt({ payment }) {
+    // The sheet stays open, so that the user can try another card.
+    if (payment.status === 'declined') return;
+    sheet.close();
+    queryClient.setQueryData(definePaymentQuery(payment.id).queryKey, payment);
+    if (navigation.isFocused()) navigation.replace('PaymentReceipt', { paymentId: payment.id });
+  }
+
+  return { sheet, request: usePaymentRequest({ functionName, onResult: showReceipt, onRefusal }) };
+}

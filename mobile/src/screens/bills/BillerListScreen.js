@@ -1,0 +1,95 @@
+import { BILLER_CATEGORIES } from '@mapire/domain/bills';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BILLERS_QUERY } from '../../api/servicePayments';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { ListRow } from '../../components/ListRow';
+import { ServiceUnavailable } from '../../components/payment/ServiceUnavailable';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Section } from '../../components/Section';
+import { SkeletonCards } from '../../components/Skeleton';
+import { useIsProviderAvailable } from '../../hooks/useCapabilities';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSavedRecipients } from '../../hooks/useSavedRecipients';
+
+/** A biller, or with `contract` one of its saved contracts. */
+function BillerRow({ biller, contract }) {
+  const navigation = useNavigation();
+  const { icon, tone, label } = BILLER_CATEGORIES[biller.category];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={contract?.nickname ?? biller.name}
+      subtitle={contract ? `${biller.name} · ${contract.accountNumber}` : label}
+      onPress={() =>
+        navigation.navigate('Bill', { biller, contractNumber: contract?.accountNumber })
+      }
+    />
+  );
+}
+
+function BillerSections({ billersQuery }) {
+  const { t } = useTranslation();
+  const billers = billersQuery.data;
+  const savedRows = (useSavedRecipients('bill').data ?? [])
+    .map((contract) => ({ contract, biller: billers.find(({ id }) => id === contract.providerId) }))
+    .filter(({ biller }) => biller);
+
+  return (
+    <>
+      {savedRows.length > 0 && (
+        <Section title={t('bills.savedContracts')}>
+          <RowGroup>
+            {savedRows.map((row) => (
+              <BillerRow key={row.contract.id} {...row} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section title={t('bills.billers')}>
+        <RowGroup>
+          {billers.map((biller) => (
+            <BillerRow key={biller.id} biller={biller} />
+          ))}
+        </RowGroup>
+      </Section>
+      <ErrorBanner error={billersQuery.nextPageError} />
+      {billersQuery.hasNextPage && (
+        <Button
+          variant="plain"
+          label={t('bills.moreBillers')}
+          isBusy={billersQuery.isFetchingNextPage}
+          onPress={billersQuery.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}
+
+export function BillerListScreen() {
+  const { t } = useTranslation();
+  const billersQuery = usePagedQuery(BILLERS_QUERY);
+  const hasProvider = useIsProviderAvailable('billProvider');
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('bills.title')} />}
+      offlineMessage={t('payments.offline')}
+    >
+      <ScrollContent onRefresh={billersQuery.refetch}>
+        {!hasProvider || billersQuery.data?.length === 0 ? (
+          <ServiceUnavailable icon="receipt-outline" title={t('bills.unavailable')} />
+        ) : (
+          <QueryContent query={billersQuery} skeleton={<SkeletonCards count={5} />}>
+            {() => <BillerSections billersQuery={billersQuery} />}
+          </QueryContent>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

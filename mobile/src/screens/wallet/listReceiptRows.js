@@ -1,0 +1,23 @@
+import { formatTime } from '@mapire/domain/formats';
+import { formatRate, formatUsd } from '@mapire/domain/money';
+import { formatAccountNumber, formatCardName } from '@mapire/domain/payments';
+import { getCaracasDate } from '@mapire/domain/time';
+
+/** Returns the `{ label, value }` rows that the receipt shows and shares. */
+export function listReceiptRows(t, payment) {
+  const { kind, details, card, createdAt } = payment;
+  const date = getCaracasDate(createdAt).split('-').reverse().join('/');
+  const valuesByLabelKey = {
+    [`account.${kind}`]: formatAccountNumber(kind, details.accountNumber),
+    holder: details.holderName,
+    date: `${date}, ${formatTime(createdAt)}`,
+    reference: payment.fulfilmentRef,
+    method: card
+      ? formatCardName(card)
+      : t('wallet.receipt.walletAmount', { amount: formatUsd(payment.amountUsdCents) }),
+    rate: formatRate(payment.rateUsed),
+  };
+  return Object.entries(valuesByLabelKey)
+    .filter(([, value]) => value)
+    .map(([labelKey, value]) => ({ label: t(`wallet.receipt.rows.${labelKey}`), value }));
+}
