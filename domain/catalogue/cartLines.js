@@ -1,4 +1,6 @@
 import { MAX_ITEM_QTY } from '../orders/orderLines.js';
+import { calculateOrderTotals } from '../orders/orderTotals.js';
+import { calculateCashback, calculatePointsEarned } from '../orders/rewards.js';
 import { calculateUsdPrice } from './products.js';
 
 /** One Firestore `in` query, which takes 30 values, keeps the whole cart current. */
@@ -28,5 +30,36 @@ export function buildCartLine({ product, qty, acceptedPriceUsdCents = null }) {
     qty,
     availability: getAvailability(product, qty),
     previousPriceUsdCents: isSamePrice ? null : acceptedPriceUsdCents,
+  };
+}
+
+export function countUnits(lines) {
+  return lines.reduce((unitCount, { qty }) => unitCount + qty, 0);
+}
+
+/**
+ * Returns the totals and rewards of the lines that are still on sale, before any code or points.
+ * `isAvailable` is true when every line can be bought in its quantity.
+ */
+export function summarizeCart(lines, usdToVes) {
+  const items = lines
+    .filter(({ product }) => getMaxQty(product) > 0)
+    .map(({ product, qty }) => ({ ...product, qty }));
+  const { totalUsdCents, totalVesCents, lineTotalsUsdCents } = calculateOrderTotals({
+    items,
+    usdToVes,
+  });
+  const pricedItems = items.map((item, index) => ({
+    ...item,
+    lineTotalUsdCents: lineTotalsUsdCents[index],
+  }));
+
+  return {
+    isAvailable: lines.every(({ availability }) => availability === 'available'),
+    unitCount: countUnits(items),
+    totalUsdCents,
+    totalVesCents,
+    cashbackUsdCents: calculateCashback(pricedItems, totalUsdCents),
+    pointsEarned: calculatePointsEarned(items),
   };
 }

@@ -20,10 +20,15 @@ export const PRODUCT_CATEGORY_LABELS = {
 
 export const PRODUCT_MAX_IMAGE_COUNT = 6;
 const MAX_STOCK = 1_000_000;
+const LOW_STOCK_THRESHOLD = 10;
 
 /** A service is redeemed at its merchant's store, so it is never delivered. */
 export function isService(product) {
   return product.category === 'services';
+}
+
+export function isStockLow({ stock }) {
+  return stock <= LOW_STOCK_THRESHOLD;
 }
 
 /** Returns the USD cents of one unit after its discount. */

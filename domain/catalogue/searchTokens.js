@@ -33,7 +33,3 @@ export function parseSearchTerms(text) {
   );
   return [...new Set(terms)].slice(0, MAX_TERM_COUNT);
 }
-
-export function matchesSearchTerms(product, searchTerms) {
-  return searchTerms.every((term) => product.searchTokens[term] === true);
-}

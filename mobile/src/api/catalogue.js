@@ -1,13 +1,13 @@
-import { COVERAGE_PATH } from '@mapire/domain/catalogue';
+import { COVERAGE_PATH, MARKET_FILTERS } from '@mapire/domain/catalogue';
 import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
 
 export const PRODUCT_LISTS_QUERY_KEY = ['products', 'list'];
 
-function buildActiveProductsQuery(db, category) {
+function buildActiveProductsQuery(db, filter) {
+  const fields = { active: true, ...MARKET_FILTERS[filter].fields };
   return query(
     collection(db, 'products'),
-    where('active', '==', true),
-    ...(category === 'all' ? [] : [where('category', '==', category)]),
+    ...Object.entries(fields).map(([field, value]) => where(field, '==', value)),
   );
 }
 
@@ -20,14 +20,14 @@ function defineDocumentsQuery(collectionName, ids) {
   };
 }
 
-/** Newest product first. `category` can be "all". */
-export function defineProductListQuery(category) {
+/** Newest product first. `filter` is a key of MARKET_FILTERS. */
+export function defineProductListQuery(filter) {
   return {
-    queryKey: [...PRODUCT_LISTS_QUERY_KEY, category],
-    isEssential: category === 'all',
+    queryKey: [...PRODUCT_LISTS_QUERY_KEY, filter],
+    isEssential: filter === 'all',
     buildSource: (db) =>
       query(
-        buildActiveProductsQuery(db, category),
+        buildActiveProductsQuery(db, filter),
         orderBy('createdAt', 'desc'),
         orderBy(documentId(), 'desc'),
       ),
@@ -36,13 +36,13 @@ export function defineProductListQuery(category) {
 }
 
 /** Ordered by ID: any other order would need a composite index for each token. */
-export function defineProductSearchQuery(category, searchTerms) {
+export function defineProductSearchQuery(filter, searchTerms) {
   return {
-    queryKey: [...PRODUCT_LISTS_QUERY_KEY, category, { searchTerms }],
+    queryKey: [...PRODUCT_LISTS_QUERY_KEY, filter, { searchTerms }],
     isPersisted: false,
     buildSource: (db) =>
       query(
-        buildActiveProductsQuery(db, category),
+        buildActiveProductsQuery(db, filter),
         ...searchTerms.map((term) => where(`searchTokens.${term}`, '==', true)),
         orderBy(documentId()),
       ),

@@ -4,8 +4,8 @@ import { defineProductQuery, defineProductsQuery } from '../api/catalogue';
 import { useSaveState, useStoreValue } from '../context/StoreContext';
 import {
   acceptCartPrices,
-  addCartItem,
   cartStore,
+  putCartItem,
   refreshCartProducts,
   removeCartItems,
   updateCartItem,
@@ -17,7 +17,7 @@ export function useCartActions() {
   const saveCart = useSaveState(cartStore);
   return useMemo(
     () => ({
-      addItem: (product, qty) => saveCart((cart) => addCartItem(cart, product, qty)),
+      putItem: (product, qty) => saveCart((cart) => putCartItem(cart, product, qty)),
       setQty: (productId, qty) => saveCart((cart) => updateCartItem(cart, productId, { qty })),
       removeItems: (productIds) => saveCart((cart) => removeCartItems(cart, productIds)),
       acceptPrices: () => saveCart(acceptCartPrices),

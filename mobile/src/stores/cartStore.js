@@ -1,4 +1,4 @@
-import { calculateUsdPrice } from '@mapire/domain/catalogue';
+import { calculateUsdPrice, CART_MAX_LINE_COUNT } from '@mapire/domain/catalogue';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 export const cartStore = {
@@ -15,8 +15,8 @@ export function findCartItem({ items }, productId) {
   return items.find(({ product }) => product.id === productId);
 }
 
-export function countCartUnits({ items }) {
-  return items.reduce((unitCount, { qty }) => unitCount + qty, 0);
+export function isCartFull({ items }) {
+  return items.length >= CART_MAX_LINE_COUNT;
 }
 
 export function updateCartItem({ items }, productId, changes) {
@@ -25,15 +25,12 @@ export function updateCartItem({ items }, productId, changes) {
   };
 }
 
-/** Adds `qty` units to the product's line, and accepts the product's current price. */
-export function addCartItem(state, product, qty) {
-  const savedItem = findCartItem(state, product.id);
-  const item = {
-    product,
-    qty: qty + (savedItem?.qty ?? 0),
-    acceptedPriceUsdCents: calculateUsdPrice(product),
-  };
-  return savedItem ? updateCartItem(state, product.id, item) : { items: [...state.items, item] };
+/** Sets the product's line to `qty` units at its current price, so a double tap adds it once. */
+export function putCartItem(cart, product, qty) {
+  const item = { product, qty, acceptedPriceUsdCents: calculateUsdPrice(product) };
+  return findCartItem(cart, product.id)
+    ? updateCartItem(cart, product.id, item)
+    : { items: [...cart.items, item] };
 }
 
 export function removeCartItems({ items }, productIds) {

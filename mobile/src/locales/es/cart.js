@@ -1,1 +1,37 @@
-export const cart = {};
+export const cart = {
+  title: 'Tu carrito',
+  open_zero: 'Carrito',
+  open_one: 'Carrito, 1 artículo',
+  open_other: 'Carrito, {{count}} artículos',
+  emptyTitle: 'Tu carrito está vacío',
+  emptyMessage: 'Lo que agregues se queda aquí, aunque cierres la app.',
+  offlineMessage: 'Revisaremos precios y existencias cuando vuelva la señal.',
+  full: 'En el carrito caben {{maxCount}} productos distintos. Quita uno o termina tu compra.',
+  priceRose: 'Subió de {{previousPrice}} a {{price}}.',
+  priceFell: 'Bajó de {{previousPrice}} a {{price}}.',
+  availability: {
+    sold_out: 'Se agotó después de que lo agregaste.',
+    unavailable: 'Ya no está a la venta.',
+    insufficient_stock_one: 'Solo queda 1.',
+    insufficient_stock_other: 'Solo quedan {{count}}.',
+  },
+  reduceQty: 'Llevar {{qty}}',
+  remove: {
+    label: 'Quitar {{name}}',
+    title: '¿Lo quitamos del carrito?',
+    message: 'Quitaremos «{{name}}» de tu carrito.',
+    confirm: 'Quitar del carrito',
+  },
+  rewards: {
+    both: 'Al recibir tu compra ganas {{points}} y {{cashback}} de cashback.',
+    points: 'Al recibir tu compra ganas {{points}}.',
+    cashback: 'Al recibir tu compra ganas {{cashback}} de cashback.',
+    pointCount_one: '1 punto',
+    pointCount_other: '{{points}} puntos',
+  },
+  keepShopping: 'Seguir comprando',
+  subtotal_one: 'Subtotal (1 artículo)',
+  subtotal_other: 'Subtotal ({{count}} artículos)',
+  blocked: 'Resuelve los avisos de tu carrito para continuar.',
+  continue: 'Continuar',
+};

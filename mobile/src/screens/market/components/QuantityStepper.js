@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { IconButton } from '../../../components/IconButton';
+import { RADII, SPACING } from '../../../constants/theme';
+import { useDependencies } from '../../../context/DependenciesContext';
+import { useColors } from '../../../context/ThemeContext';
+
+/** Steps `qty` between 1 and `maxQty`. `name` tells screen readers which product it is for. */
+export function QuantityStepper({ name, qty, maxQty, onChange }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { haptics } = useDependencies().device;
+
+  function stepBy(step) {
+    haptics.playSelectionFeedback();
+    onChange(qty + step);
+  }
+
+  return (
+    <View style={[styles.stepper, { backgroundColor: colors.surfaceMuted }]}>
+      <IconButton
+        icon="remove"
+        label={t('market.quantity.decrease', { name })}
+        isDisabled={qty <= 1}
+        onPress={() => stepBy(-1)}
+      />
+      <AppText
+        variant="rowTitle"
+        weight="bold"
+        aria-label={t('market.quantity.label', { qty })}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        isCentered
+        isNumeric
+        style={styles.qty}
+      >
+        {qty}
+      </AppText>
+      <IconButton
+        icon="add"
+        label={t('market.quantity.increase', { name })}
+        isDisabled={qty >= maxQty}
+        onPress={() => stepBy(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.button },
+  qty: { minWidth: SPACING.xl },
+});
