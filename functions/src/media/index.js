@@ -1,1 +1,2 @@
-export {};
+export { deleteMediaItem } from './deleteMediaItem.js';
+export { saveMediaItem } from './saveMediaItem.js';

@@ -1,0 +1,3 @@
+export * from './courseProgress.js';
+export * from './courseSchemas.js';
+export * from './enrolments.js';
