@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BRAND_COLORS } from '../../constants/theme';
 import { useIsOffline } from '../../context/NetworkContext';
 import { FailureOverlay, PosterOverlay } from './PlayerOverlays';
+import { PlayerToolbar } from './PlayerToolbar';
 import { VideoPlayback } from './VideoPlayback';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
@@ -11,23 +12,26 @@ export const VIDEO_ASPECT_RATIO = 16 / 9;
 /**
  * A video with the platform's controls and its buffering, failed and offline states. It downloads
  * nothing until the user taps the poster (or `shouldAutoplay` is set), and stops when the screen
- * loses focus. Mount it with a `key` per video. `style` replaces the 16:9 size, and other props go
- * to VideoPlayback.
+ * loses focus. Mount it with a `key` per video. `style` replaces the 16:9 size, and
+ * `onPlaybackRateChange` adds a toolbar with the speeds and a full-screen button.
  */
 export function VideoPlayer({
   uri,
   posterUri,
   shouldAutoplay = false,
   startPositionSeconds = 0,
+  playbackRate = 1,
+  fullscreenOrientation = 'landscape',
+  onPlaybackRateChange,
   onProgress,
   onEnd,
   style = styles.widescreen,
-  ...playbackProps
 }) {
   const isOffline = useIsOffline() && uri.startsWith('http');
+  const viewRef = useRef(null);
   const lastPositionSeconds = useRef(startPositionSeconds);
   const [playback, setPlayback] = useState({
-    status: shouldAutoplay ? 'started' : 'stopped',
+    status: shouldAutoplay && !isOffline ? 'started' : 'stopped',
     startPositionSeconds,
   });
 
@@ -51,8 +55,10 @@ export function VideoPlayer({
     if (playback.status === 'started') {
       return (
         <VideoPlayback
-          {...playbackProps}
           uri={uri}
+          viewRef={viewRef}
+          playbackRate={playbackRate}
+          fullscreenOrientation={fullscreenOrientation}
           startPositionSeconds={playback.startPositionSeconds}
           isOffline={isOffline}
           onProgress={handleProgress}
@@ -66,7 +72,19 @@ export function VideoPlayer({
     return <PosterOverlay posterUri={posterUri} onPlay={startPlayback} />;
   }
 
-  return <View style={[styles.frame, style]}>{renderContent()}</View>;
+  return (
+    <>
+      <View style={[styles.frame, style]}>{renderContent()}</View>
+      {onPlaybackRateChange && (
+        <PlayerToolbar
+          playbackRate={playbackRate}
+          onPlaybackRateChange={onPlaybackRateChange}
+          isStarted={playback.status === 'started'}
+          onFullscreen={() => viewRef.current.enterFullscreen()}
+        />
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

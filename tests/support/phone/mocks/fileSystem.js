@@ -42,6 +42,15 @@ export class File extends Entry {
     );
   }
 
+  async move(destination, options) {
+    await this.copy(destination, options);
+    this.delete();
+  }
+
+  base64() {
+    return fs.promises.readFile(this.path, 'base64');
+  }
+
   async upload(url, { httpMethod, headers, signal, onProgress }) {
     const bytes = fs.readFileSync(this.path);
     onProgress({ bytesSent: 0, totalBytes: bytes.length });

@@ -1,1 +1,20 @@
-export {};
+// expo-print over Chromium, the engine of Android's print web view, so tests read a real PDF.
+import { requireNodeModule } from '../requireNodeModule';
+import { writeCacheFile } from './fileSystem';
+
+const POINTS_PER_INCH = 72;
+
+export async function printToFileAsync({ html, width, height }) {
+  const browser = await requireNodeModule('./dev/browser/launchBrowser.js').launchBrowser();
+  try {
+    const page = await browser.newPage();
+    await page.setContent(html);
+    const bytes = await page.pdf({
+      width: `${width / POINTS_PER_INCH}in`,
+      height: `${height / POINTS_PER_INCH}in`,
+    });
+    return { uri: writeCacheFile(bytes, 'pdf') };
+  } finally {
+    await browser.close();
+  }
+}

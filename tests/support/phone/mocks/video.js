@@ -91,3 +91,11 @@ export function findVideoPlayer() {
     return [...mountedPlayers].at(-1);
   });
 }
+
+/** Lets the newest player finish loading, and returns it once it plays. */
+export async function findPlayingVideo() {
+  const player = await findVideoPlayer();
+  await player.simulateStatus('readyToPlay');
+  await waitFor(() => expect(player.playing).toBe(true));
+  return player;
+}
