@@ -1,0 +1,98 @@
+import { readFile } from 'node:fs/promises';
+import { clickButton } from '../../dev/browser/pageActions.js';
+import { setUpBackOffice } from '../support/backOffice.js';
+import { buildLessons, saveCourse, saveMediaItem } from '../support/content.js';
+import { createStaff } from '../support/users.js';
+
+const { server, openBackOffice } = setUpBackOffice();
+
+const VIDEO_PATH = 'dev/seed/videos/weaving.mp4';
+const VIDEO_DURATION_SECONDS = 48;
+
+let editor;
+let video;
+
+beforeEach(async () => {
+  editor = await createStaff(server, 'content_admin');
+  const url = await server.providers.mediaStore.upload(await readFile(VIDEO_PATH), 'tests/a.mp4');
+  video = { url, durationSeconds: VIDEO_DURATION_SECONDS, sizeBytes: null };
+});
+
+async function submitVideoUrl(page, url) {
+  await page.getByLabel('Enlace del video').fill(url);
+  await page.getByLabel('Enlace del video').press('Enter');
+}
+
+async function saveForm(page) {
+  await clickButton(page, 'Guardar');
+  await page.getByText('Guardamos').waitFor();
+}
+
+test('an editor publishes a course with an uploaded lesson', async () => {
+  const page = await openBackOffice(editor, '/courses?status=published');
+  await clickButton(page, 'Nuevo curso');
+  await page.getByLabel('Título').fill('Tejido & cestería');
+  await page.getByLabel('Descripción').fill('Teje tu primer mapire.');
+  await page.getByLabel('Dictado por').fill('Eulalia Marcano');
+  await page.getByLabel('Precio en dólares').fill('3,50');
+  await clickButton(page, 'Agregar lección');
+  await page.getByLabel('Título de la lección 1').fill('La palma');
+  const lesson = page.getByRole('group', { name: 'Lección 1' });
+  await lesson.locator('input[type=file]').setInputFiles(VIDEO_PATH);
+  await lesson.getByText('0:48').waitFor();
+  await page.getByText('Publicado en la app').click();
+  await saveForm(page);
+
+  await expect(page.getByRole('row', { name: 'Tejido & cestería' })).toAppear();
+  expect(await server.listDocuments('courses')).toMatchObject([
+    {
+      priceUsdCents: 350,
+      lessons: [{ title: 'La palma', durationSeconds: VIDEO_DURATION_SECONDS }],
+    },
+  ]);
+});
+
+test('reordered lessons keep their IDs', async () => {
+  const lessons = buildLessons(1, 2).map((lesson) => ({ ...lesson, video }));
+  await saveCourse(server, editor, { lessons });
+  const page = await openBackOffice(editor, '/courses');
+  await clickButton(page, 'Panadería desde casa');
+  await clickButton(page.getByRole('group', { name: 'Lección 2' }), 'Mover hacia arriba');
+  await saveForm(page);
+
+  expect((await server.getDocument('courses/baking')).lessons).toMatchObject([
+    { id: 'lesson-2', title: 'Paso 2' },
+    { id: 'lesson-1', title: 'Paso 1' },
+  ]);
+});
+
+test('an editor saves a video given by URL as a draft', async () => {
+  const page = await openBackOffice(editor, '/videos?status=draft');
+  await clickButton(page, 'Nuevo video');
+  await page.getByLabel('Título').fill('Tejer un mapire');
+  await page.getByRole('combobox', { name: 'Tipo' }).click();
+  await page.getByRole('option', { name: 'Entrevista' }).click();
+  await submitVideoUrl(page, ` ${video.url} `);
+  await page.getByText('0:48').waitFor();
+  await saveForm(page);
+
+  expect(await server.listDocuments('mediaItems')).toMatchObject([
+    { status: 'draft', type: 'interview', videoUrl: video.url },
+  ]);
+});
+
+test('a URL that is not a video is refused beside its field', async () => {
+  const page = await openBackOffice(editor, '/videos');
+  await clickButton(page, 'Nuevo video');
+  await submitVideoUrl(page, await server.providers.mediaStore.upload('<p>', 'tests/page.html'));
+  await expect(page.getByText('No pudimos abrir ese video')).toAppear();
+});
+
+test('an editor deletes a video after confirming', async () => {
+  await saveMediaItem(server, editor, { video });
+  const page = await openBackOffice(editor, '/videos');
+  await clickButton(page, 'Los caños del delta');
+  await clickButton(page, 'Eliminar');
+  await clickButton(page, 'Sí, eliminar');
+  await expect(page.getByText('Aún no hay videos')).toAppear();
+});
