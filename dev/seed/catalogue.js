@@ -13,6 +13,7 @@ import { renderPicture } from './pictures.js';
 const CATALOGUE_AGE_MS = 120 * DAY_MS;
 
 const PRODUCT_DEFAULTS = {
+  expectedRevision: 0,
   discountPct: 0,
   cashbackPct: 0,
   financingEligible: false,

@@ -18,11 +18,10 @@ export const CARACAS_ZONES = ['VE-A', 'VE-M']
   .flatMap(listParishes)
   .map((parish) => ({ ...parish, neighbourhoods: NEIGHBOURHOODS_BY_PARISH_ID[parish.id] ?? [] }));
 
-export const coverageSchema = z.object({
+export const saveCoverageSchema = z.object({
+  requestId: idSchema,
   parishIds: z.array(z.enum(CARACAS_ZONES.map(({ id }) => id))).max(CARACAS_ZONES.length),
 });
-
-export const saveCoverageSchema = coverageSchema.extend({ requestId: idSchema });
 
 /** `coverage` is the document at COVERAGE_PATH, or null when it does not exist. */
 export function listCoverageZones(coverage) {

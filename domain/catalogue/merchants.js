@@ -13,7 +13,7 @@ const storeSchema = z.object({
   address: singleLineTextSchema.min(1, 'field_required').max(200, 'text_too_long'),
 });
 
-const gameSchema = z
+export const gameSchema = z
   .object({ name: nameSchema, startsAt: epochMsSchema, endsAt: epochMsSchema })
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, {
     path: ['endsAt'],

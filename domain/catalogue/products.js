@@ -60,8 +60,12 @@ export const productSchema = z
     error: 'stadium_service_invalid',
   });
 
+export const stockSchema = z.int().min(0).max(MAX_STOCK, 'number_too_large');
+
+/** `expectedRevision` is the revision that the form was opened with: 0 for a new product. */
 export const saveProductSchema = productSchema.safeExtend({
   requestId: idSchema,
   productId: idSchema,
+  expectedRevision: z.int().min(0),
   stockDelta: z.int().min(-MAX_STOCK).max(MAX_STOCK),
 });

@@ -5,6 +5,13 @@ import { writeAuditRecord } from '../core/auditLog.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
 
+function requireRevision(product, expectedRevision) {
+  const revision = product?.revision ?? 0;
+  if (revision !== expectedRevision) {
+    throw new RefusalError('product_revision_conflict', `expectedRevision is ${expectedRevision} but the product is at revision ${revision}`);
+  }
+}
+
 function requireEligibleMerchant(merchant, { merchantId, stadiumEligible }) {
   if (!merchant) {
     throw new RefusalError('merchant_not_found', `merchantId ${merchantId} was not found`);
@@ -19,20 +26,21 @@ function requireEligibleMerchant(merchant, { merchantId, stadiumEligible }) {
 
 /**
  * Creates or updates a product. Stock changes by `stockDelta`, so units that were sold while the
- * form was open stay sold.
+ * form was open stay sold. Only this function raises `revision`, so a sale causes no conflict.
  */
 export const saveProduct = {
   access: 'catalogue_admin',
   schema: saveProductSchema,
   handler(context) {
     const { db, now } = context;
-    const { requestId, productId, stockDelta, ...fields } = context.input;
+    const { requestId, productId, expectedRevision, stockDelta, ...fields } = context.input;
     const productRef = db.doc(`products/${productId}`);
     const merchantRef = db.doc(`merchants/${fields.merchantId}`);
 
     return runIdempotentTransaction(context, async (transaction) => {
       const snapshots = await transaction.getAll(productRef, merchantRef);
       const [product, merchant] = snapshots.map(readDocument);
+      requireRevision(product, expectedRevision);
       requireEligibleMerchant(merchant, fields);
       for (const imageUrl of fields.images) {
         if (!product?.images.includes(imageUrl)) requireOwnMediaUrl(context, imageUrl, 'catalogue');
@@ -42,6 +50,7 @@ export const saveProduct = {
       transaction.set(productRef, {
         ...fields,
         stock,
+        revision: expectedRevision + 1,
         searchTokens: buildSearchTokens(fields),
         createdAt: new Date(product?.createdAt ?? now),
       });

@@ -1,0 +1,50 @@
+import { idSchema } from '@mapire/domain/schemas';
+import { useTranslation } from 'react-i18next';
+import { IoPricetagsOutline } from 'react-icons/io5';
+import { z } from 'zod';
+import {
+  defineProductsQuery,
+  MERCHANT_OPTIONS_QUERY,
+  PRODUCT_STATUS_FILTERS,
+} from '../../api/catalogue.js';
+import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { useUrlState } from '../../hooks/useUrlState.js';
+import { buildProductColumns } from './components/productColumns.jsx';
+import { ProductCounts, ProductFilters, ProductSearch } from './components/ProductFilters.jsx';
+import { ProductForm } from './components/ProductForm.jsx';
+import { RecordsPage } from './components/RecordsPage.jsx';
+
+const urlSchema = z.object({
+  search: z.string().catch(''),
+  status: z.enum(Object.keys(PRODUCT_STATUS_FILTERS)).catch(null),
+  category: idSchema.catch(null),
+  merchantId: idSchema.catch(null),
+});
+
+export default function ProductsPage() {
+  const { t } = useTranslation();
+  const [filters, updateFilters] = useUrlState(urlSchema);
+  const merchantsQuery = useLiveQuery(MERCHANT_OPTIONS_QUERY);
+  const merchants = merchantsQuery.data ?? [];
+
+  return (
+    <RecordsPage
+      keyPrefix="catalogue.products"
+      icon={IoPricetagsOutline}
+      definition={defineProductsQuery(filters)}
+      columns={buildProductColumns(t, merchants)}
+      actions={
+        <ProductSearch
+          initialText={filters.search}
+          onChange={(search) => updateFilters({ search })}
+        />
+      }
+      renderForm={(product, onClose) => (
+        <ProductForm product={product} merchantsQuery={merchantsQuery} onClose={onClose} />
+      )}
+    >
+      <ProductCounts />
+      <ProductFilters filters={filters} merchants={merchants} onChange={updateFilters} />
+    </RecordsPage>
+  );
+}

@@ -1,0 +1,53 @@
+import { SimpleGrid } from '@mantine/core';
+import { DatePickerInput } from '@mantine/dates';
+import { notifications } from '@mantine/notifications';
+import { useTranslation } from 'react-i18next';
+import { FormDrawer } from '../../../components/FormDrawer.jsx';
+import { FormField } from '../../../components/FormField.jsx';
+import { SwitchField } from '../../../components/SwitchField.jsx';
+import { useCallable } from '../../../hooks/useCallable.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { buildDiscountCodeFormValues, discountCodeFormSchema } from '../forms/discountCodeForm.js';
+import { DiscountCodeOrders } from './DiscountCodeOrders.jsx';
+
+const DATE_FIELD_PROPS = { component: DatePickerInput, valueFormat: 'D MMM YYYY' };
+const AMOUNT_FIELD_PROPS = { inputMode: 'decimal', leftSection: '$' };
+
+/** `discountCode` is null for a new one. */
+export function DiscountCodeForm({ discountCode, onClose }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'catalogue.codes' });
+  const now = useNow();
+  const isNew = !discountCode;
+  const form = useSchemaForm(discountCodeFormSchema, buildDiscountCodeFormValues(discountCode, now));
+  const save = useCallable('saveDiscountCode', {
+    onSuccess(_result, { code }) {
+      notifications.show({ message: t('saved', { code }) });
+      onClose();
+    },
+  });
+  const getFieldProps = (name) => ({ control: form.control, name, label: t(`fields.${name}`) });
+
+  return (
+    <FormDrawer
+      title={isNew ? t('create') : t('edit', { code: discountCode.code })}
+      form={form}
+      mutation={save}
+      onSubmit={(fields) => save.mutate({ ...fields, isNew })}
+      onClose={onClose}
+    >
+      {isNew && <FormField {...getFieldProps('code')} description={t('codeHint')} data-autofocus />}
+      <SimpleGrid cols={2}>
+        <FormField {...getFieldProps('pctOff')} inputMode="numeric" rightSection="%" />
+        <FormField {...getFieldProps('amountOffUsdCents')} {...AMOUNT_FIELD_PROPS} />
+        <FormField {...getFieldProps('validFrom')} {...DATE_FIELD_PROPS} />
+        <FormField {...getFieldProps('validTo')} {...DATE_FIELD_PROPS} />
+        <FormField {...getFieldProps('maxUses')} inputMode="numeric" />
+        <FormField {...getFieldProps('perUserLimit')} inputMode="numeric" />
+      </SimpleGrid>
+      <FormField {...getFieldProps('minTotalUsdCents')} {...AMOUNT_FIELD_PROPS} />
+      <SwitchField {...getFieldProps('active')} description={t('activeHint')} />
+      {!isNew && <DiscountCodeOrders code={discountCode.code} />}
+    </FormDrawer>
+  );
+}

@@ -1,0 +1,43 @@
+import { notifications } from '@mantine/notifications';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDrawer } from '../../../components/FormDrawer.jsx';
+import { FormField } from '../../../components/FormField.jsx';
+import { SwitchField } from '../../../components/SwitchField.jsx';
+import { useCallable } from '../../../hooks/useCallable.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { buildMerchantFormValues, merchantFormSchema } from '../forms/merchantForm.js';
+import { GamesSection, StoresSection } from './MerchantSections.jsx';
+
+/** `merchant` is null for a new one. */
+export function MerchantForm({ merchant, onClose }) {
+  const { t } = useTranslation('translation', { keyPrefix: 'catalogue.merchants' });
+  const [merchantId] = useState(() => merchant?.id ?? crypto.randomUUID());
+  const form = useSchemaForm(merchantFormSchema, buildMerchantFormValues(merchant));
+  const save = useCallable('saveMerchant', {
+    onSuccess(_result, { name }) {
+      notifications.show({ message: t('saved', { name }) });
+      onClose();
+    },
+  });
+
+  return (
+    <FormDrawer
+      title={t(merchant ? 'edit' : 'create')}
+      form={form}
+      mutation={save}
+      onSubmit={(fields) => save.mutate({ ...fields, merchantId })}
+      onClose={onClose}
+    >
+      <FormField control={form.control} name="name" label={t('name')} data-autofocus />
+      <StoresSection control={form.control} />
+      <SwitchField
+        control={form.control}
+        name="stadiumPartner"
+        label={t('stadiumPartner')}
+        description={t('stadiumPartnerHint')}
+      />
+      <GamesSection control={form.control} />
+    </FormDrawer>
+  );
+}

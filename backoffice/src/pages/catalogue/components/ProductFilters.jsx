@@ -1,0 +1,79 @@
+import { Group, SimpleGrid, TextInput } from '@mantine/core';
+import { useDebouncedCallback } from '@mantine/hooks';
+import { formatInteger } from '@mapire/domain/formats';
+import { useTranslation } from 'react-i18next';
+import { IoSearchOutline } from 'react-icons/io5';
+import { defineProductsQuery, PRODUCT_STATUS_FILTERS } from '../../../api/catalogue.js';
+import { FilterSelect } from '../../../components/FilterSelect.jsx';
+import { StatCard } from '../../../components/StatCard.jsx';
+import { useCount } from '../../../hooks/useCount.js';
+import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
+
+const DEBOUNCE_MS = 400;
+const STATUSES = Object.keys(PRODUCT_STATUS_FILTERS);
+
+export function ProductSearch({ initialText, onChange }) {
+  const { t } = useTranslation();
+  const searchProducts = useDebouncedCallback(onChange, DEBOUNCE_MS);
+  return (
+    <TextInput
+      type="search"
+      aria-label={t('catalogue.products.search')}
+      placeholder={t('catalogue.products.search')}
+      leftSection={<IoSearchOutline size={18} />}
+      defaultValue={initialText}
+      onChange={(event) => searchProducts(event.target.value)}
+      w={240}
+    />
+  );
+}
+
+function StatusCount({ status }) {
+  const { t } = useTranslation();
+  const count = useCount(defineProductsQuery({ status }));
+  return (
+    <StatCard
+      label={t(`catalogue.products.filters.${status}`)}
+      value={count === undefined ? undefined : formatInteger(count)}
+    />
+  );
+}
+
+export function ProductCounts() {
+  return (
+    <SimpleGrid cols={STATUSES.length} spacing="sm">
+      {STATUSES.map((status) => (
+        <StatusCount key={status} status={status} />
+      ))}
+    </SimpleGrid>
+  );
+}
+
+export function ProductFilters({ filters, merchants, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Group gap="xs">
+      <FilterSelect
+        label={t('catalogue.status')}
+        data={STATUSES.map((value) => ({ value, label: t(`catalogue.products.filters.${value}`) }))}
+        value={filters.status}
+        onChange={(status) => onChange({ status })}
+        w={160}
+      />
+      <FilterSelect
+        label={t('catalogue.products.fields.category')}
+        data={CATEGORY_OPTIONS}
+        value={filters.category}
+        onChange={(category) => onChange({ category })}
+        w={160}
+      />
+      <FilterSelect
+        label={t('catalogue.products.fields.merchantId')}
+        data={buildMerchantOptions(merchants)}
+        value={filters.merchantId}
+        onChange={(merchantId) => onChange({ merchantId })}
+        w={220}
+      />
+    </Group>
+  );
+}
