@@ -62,7 +62,13 @@ export function seedStadiumMerchant(server, overrides) {
 
 /** Seeds a product with a stock of 10, and a merchant for it unless `merchantId` is given. */
 export async function seedProduct(server, { id = randomUUID(), ...overrides } = {}) {
-  const product = { ...PRODUCT_FIELDS, stock: 10, revision: 1, createdAt: new Date(), ...overrides };
+  const product = {
+    ...PRODUCT_FIELDS,
+    stock: 10,
+    revision: 1,
+    createdAt: new Date(),
+    ...overrides,
+  };
   return seedDocument(server, `products/${id}`, {
     ...product,
     merchantId: product.merchantId ?? (await seedMerchant(server)).id,

@@ -8,7 +8,10 @@ import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
 function requireRevision(product, expectedRevision) {
   const revision = product?.revision ?? 0;
   if (revision !== expectedRevision) {
-    throw new RefusalError('product_revision_conflict', `expectedRevision is ${expectedRevision} but the product is at revision ${revision}`);
+    throw new RefusalError(
+      'product_revision_conflict',
+      `expectedRevision is ${expectedRevision} but the product is at revision ${revision}`,
+    );
   }
 }
 

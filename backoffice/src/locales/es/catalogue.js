@@ -124,7 +124,8 @@ export const catalogue = {
   },
   coverage: {
     title: 'Cobertura',
-    summary: 'El delivery gratis llega a {{coveredCount}} de las {{zoneCount}} parroquias de Caracas.',
+    summary:
+      'El delivery gratis llega a {{coveredCount}} de las {{zoneCount}} parroquias de Caracas.',
     municipality: 'Municipio {{name}}',
     unsaved: 'Cambios sin guardar',
     saved: 'Guardamos la cobertura.',

@@ -31,7 +31,9 @@ function GameBadge({ merchant }) {
 
   const nextGame = findNextGame(merchant, now);
   if (!nextGame) return <Badge color="warning">{t('none')}</Badge>;
-  return <Badge color="info">{t('next', { startTime: formatDateTime(nextGame.startsAt, now) })}</Badge>;
+  return (
+    <Badge color="info">{t('next', { startTime: formatDateTime(nextGame.startsAt, now) })}</Badge>
+  );
 }
 
 export default function MerchantsPage() {

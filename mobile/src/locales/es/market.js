@@ -51,6 +51,7 @@ export const market = {
     increase: 'Una unidad más de {{name}}',
   },
   product: {
+    title: 'Producto',
     notFoundTitle: 'No encontramos este producto',
     notFoundMessage: 'Puede que el enlace esté incompleto. Búscalo en el Mercado.',
     description: 'Descripción',

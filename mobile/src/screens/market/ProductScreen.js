@@ -40,7 +40,7 @@ export function ProductScreen({ route }) {
   }
 
   return (
-    <Screen header={<ScreenHeader actions={<CartButton />} />}>
+    <Screen header={<ScreenHeader title={t('market.product.title')} actions={<CartButton />} />}>
       <ScrollContent>
         <QueryContent query={productQuery} skeleton={<ProductSkeleton />}>
           {() => (

@@ -19,7 +19,10 @@ export function DiscountCodeForm({ discountCode, onClose }) {
   const { t } = useTranslation('translation', { keyPrefix: 'catalogue.codes' });
   const now = useNow();
   const isNew = !discountCode;
-  const form = useSchemaForm(discountCodeFormSchema, buildDiscountCodeFormValues(discountCode, now));
+  const form = useSchemaForm(
+    discountCodeFormSchema,
+    buildDiscountCodeFormValues(discountCode, now),
+  );
   const save = useCallable('saveDiscountCode', {
     onSuccess(_result, { code }) {
       notifications.show({ message: t('saved', { code }) });

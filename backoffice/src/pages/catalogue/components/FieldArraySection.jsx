@@ -28,7 +28,14 @@ export function FieldArraySection({
         </Text>
       </div>
       {fields.map(({ id }, index) => (
-        <Paper key={id} withBorder p="sm" pos="relative" role="group" aria-label={t('entry', { position: index + 1 })}>
+        <Paper
+          key={id}
+          withBorder
+          p="sm"
+          pos="relative"
+          role="group"
+          aria-label={t('entry', { position: index + 1 })}
+        >
           <Stack gap="xs">{renderEntry(`${name}.${index}`)}</Stack>
           {fields.length > minCount && (
             <ActionIcon
@@ -46,7 +53,11 @@ export function FieldArraySection({
         </Paper>
       ))}
       {fields.length < maxCount && (
-        <Button variant="light" leftSection={<IoAdd size={18} />} onClick={() => append(createEntry())}>
+        <Button
+          variant="light"
+          leftSection={<IoAdd size={18} />}
+          onClick={() => append(createEntry())}
+        >
           {t('add')}
         </Button>
       )}

@@ -8,7 +8,16 @@ const THUMBNAIL_SIZE = 84;
 
 function PhotoAction({ icon: Icon, label, ...props }) {
   return (
-    <ActionIcon variant="default" radius="xl" size={24} pos="absolute" top={4} aria-label={label} title={label} {...props}>
+    <ActionIcon
+      variant="default"
+      radius="xl"
+      size={24}
+      pos="absolute"
+      top={4}
+      aria-label={label}
+      title={label}
+      {...props}
+    >
       <Icon size={14} />
     </ActionIcon>
   );

@@ -11,7 +11,15 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
  * A page that lists a query `definition` and opens `renderForm(record, onClose)` for a row, or with
  * a null record to create one. Its texts are under the locale key `keyPrefix`.
  */
-export function RecordsPage({ keyPrefix, icon, definition, columns, renderForm, actions, children }) {
+export function RecordsPage({
+  keyPrefix,
+  icon,
+  definition,
+  columns,
+  renderForm,
+  actions,
+  children,
+}) {
   const { t } = useTranslation('translation', { keyPrefix });
   const recordsQuery = usePagedQuery(definition);
   // The record does not follow the live row: a form compares against what it was opened with.

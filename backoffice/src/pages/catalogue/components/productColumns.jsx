@@ -36,7 +36,10 @@ function PriceCell({ product }) {
       </Text>
       {discountPct > 0 && (
         <Text size="xs" c="dimmed">
-          {t('catalogue.products.discountDetail', { discountPct, listPrice: formatUsd(priceUsdCents) })}
+          {t('catalogue.products.discountDetail', {
+            discountPct,
+            listPrice: formatUsd(priceUsdCents),
+          })}
         </Text>
       )}
     </>

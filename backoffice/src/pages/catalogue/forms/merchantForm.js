@@ -22,7 +22,10 @@ function formatPickerTime(instant) {
   return `${getCaracasDate(instant)} ${time}`;
 }
 
-const gameFormSchema = parseFieldsFromText(gameSchema, { startsAt: pickerTimeSchema, endsAt: pickerTimeSchema });
+const gameFormSchema = parseFieldsFromText(gameSchema, {
+  startsAt: pickerTimeSchema,
+  endsAt: pickerTimeSchema,
+});
 
 // Only a partner's games are on screen, and a hidden field must not block the form.
 export const merchantFormSchema = z.preprocess(
@@ -42,7 +45,8 @@ export function createBlankGame() {
 
 /** `merchant` is null for a new one. */
 export function buildMerchantFormValues(merchant) {
-  if (!merchant) return { name: '', stores: [createBlankStore()], stadiumPartner: false, games: [] };
+  if (!merchant)
+    return { name: '', stores: [createBlankStore()], stadiumPartner: false, games: [] };
   return {
     ...merchant,
     games: merchant.games.map(({ name, startsAt, endsAt }) => ({

@@ -1,0 +1,73 @@
+import { chooseFiles, clickButton, stallService } from '../../browser/pageActions.js';
+import { renderPicture } from '../../seed/pictures.js';
+
+const openPage = (path) => ({ client: 'backOffice', login: 'catalogueAdmin', path });
+
+export const scenarios = [
+  { ...openPage('/products'), name: 'backoffice-catalogue-products', expectedText: 'La Tribuna' },
+  {
+    ...openPage('/products?search=lavadora'),
+    name: 'backoffice-catalogue-products-empty',
+    expectedText: 'No hay productos',
+  },
+  {
+    ...openPage('/products'),
+    name: 'backoffice-catalogue-product-form',
+    expectedText: 'Quien compra paga',
+    prepare: ({ page }) => clickButton(page, 'Laptop'),
+  },
+  {
+    ...openPage('/products'),
+    name: 'backoffice-catalogue-product-errors',
+    expectedText: 'Subiendo ventilador.jpg',
+    async prepare({ page }) {
+      await clickButton(page, 'Nuevo producto');
+      await page.getByLabel('Precio de lista').fill('1,234');
+      await clickButton(page, 'Guardar');
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await stallService(page, 'media');
+      const buffer = await renderPicture('snowflake', 'info');
+      await chooseFiles(page, 'Subir foto', [
+        { name: 'ventilador.jpg', mimeType: 'image/jpeg', buffer },
+      ]);
+    },
+  },
+  {
+    ...openPage('/products'),
+    name: 'backoffice-catalogue-discard',
+    expectedText: '¿Descartar los cambios?',
+    async prepare({ page }) {
+      await clickButton(page, 'Laptop');
+      await page.getByLabel('Existencias').fill('20');
+      await clickButton(page, 'Cancelar');
+    },
+  },
+  {
+    ...openPage('/merchants'),
+    name: 'backoffice-catalogue-merchants',
+    expectedText: 'Juego en curso',
+  },
+  {
+    ...openPage('/merchants'),
+    name: 'backoffice-catalogue-merchant-form',
+    expectedText: 'Agregar juego',
+    prepare: ({ page }) => clickButton(page, 'La Tribuna'),
+  },
+  {
+    ...openPage('/discount-codes'),
+    name: 'backoffice-catalogue-codes',
+    expectedText: 'BIENVENIDA',
+  },
+  {
+    ...openPage('/discount-codes'),
+    name: 'backoffice-catalogue-code-form',
+    expectedText: 'Pedidos con este código',
+    prepare: ({ page }) => clickButton(page, 'BIENVENIDA'),
+  },
+  {
+    ...openPage('/coverage'),
+    name: 'backoffice-catalogue-coverage',
+    expectedText: 'Cambios sin guardar',
+    prepare: ({ page }) => page.getByLabel('Macarao').uncheck(),
+  },
+];

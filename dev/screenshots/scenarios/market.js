@@ -1,0 +1,141 @@
+import { clickButton, goOffline } from '../../browser/pageActions.js';
+
+const MARKET = { login: 'citizen', path: '/market' };
+const UNREACHABLE = { stalledServices: ['firestore'] };
+const openProduct = (productId) => ({ login: 'citizen', path: `/products/${productId}` });
+const searchMarket = (page, text) => page.getByLabel('Buscar productos y servicios').fill(text);
+
+async function disconnectAfterLoad({ page }) {
+  await page.getByText('Bs. 285.231,12').last().waitFor();
+  await goOffline(page);
+}
+
+/** Returns a scenario on a cart that an earlier visit saved with `lines`. */
+function openSavedCart(lines, prepareCart) {
+  async function prepare({ page, server, users }) {
+    const items = await Promise.all(
+      lines.map(async ([productId, qty, acceptedPriceUsdCents]) => ({
+        product: await server.getDocument(`products/${productId}`),
+        qty,
+        acceptedPriceUsdCents,
+      })),
+    );
+    await page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [`user:${users.citizen.uid}:store:cart`, JSON.stringify({ version: 1, state: { items } })],
+    );
+    await page.reload();
+    await prepareCart?.({ page });
+  }
+  return { login: 'citizen', path: '/cart', prepare };
+}
+
+const CART_LINES = [
+  ['laptop', 1, 30000],
+  ['coffee', 2, 650],
+];
+
+const CHANGED_CART_LINES = [
+  ['power-bank', 5, 2500],
+  ['game-controller', 1, 3500],
+  ['headphones', 1, 4000],
+];
+
+export const scenarios = [
+  { ...MARKET, name: 'market', isMain: true, expectedText: 'Bs. 285.231,12' },
+  {
+    ...MARKET,
+    name: 'market-services',
+    expectedText: 'Limpieza dental',
+    prepare: ({ page }) => page.getByRole('radio', { name: 'Servicios' }).click(),
+  },
+  {
+    ...MARKET,
+    name: 'market-search',
+    expectedText: 'Agotado',
+    async prepare({ page }) {
+      await page.getByText('Delivery gratis').waitFor();
+      await searchMarket(page, 'inalambrico');
+      await page.getByText('Delivery gratis').waitFor({ state: 'hidden' });
+    },
+  },
+  {
+    ...MARKET,
+    name: 'market-search-empty',
+    expectedText: 'No encontramos',
+    prepare: ({ page }) => searchMarket(page, 'lavadora'),
+  },
+  { ...MARKET, ...UNREACHABLE, name: 'market-loading', isLoading: true, expectedText: 'Hogar' },
+  {
+    ...MARKET,
+    ...UNREACHABLE,
+    name: 'market-error',
+    expectedText: 'Reintentar',
+    prepare: ({ page }) => goOffline(page),
+  },
+  {
+    ...MARKET,
+    name: 'market-offline',
+    hasFailedRequests: true,
+    expectedText: 'Sin conexión',
+    prepare: disconnectAfterLoad,
+  },
+  {
+    ...openProduct('laptop'),
+    name: 'market-product',
+    isMain: true,
+    expectedText: 'Bs. 285.231,12',
+  },
+  {
+    ...openProduct('hot-dog'),
+    name: 'market-product-stadium',
+    expectedText: 'Juego en curso',
+    prepare: ({ page }) => page.getByText('Retiro en tienda').scrollIntoViewIfNeeded(),
+  },
+  {
+    ...openProduct('dental-cleaning'),
+    name: 'market-product-stores',
+    expectedText: 'La Candelaria',
+    prepare: ({ page }) => clickButton(page, 'Lo canjeas en el local'),
+  },
+  {
+    ...openProduct('laptop'),
+    name: 'market-product-photo',
+    expectedText: 'Foto 1 de 3',
+    prepare: ({ page }) => clickButton(page, 'Foto 1 de 3'),
+  },
+  { ...openProduct('game-controller'), name: 'market-product-sold-out', expectedText: 'Se agotó' },
+  { ...openProduct('unknown'), name: 'market-product-not-found', expectedText: 'No encontramos' },
+  {
+    ...openProduct('laptop'),
+    ...UNREACHABLE,
+    name: 'market-product-loading',
+    isLoading: true,
+    expectedText: 'Producto',
+  },
+  {
+    ...openProduct('laptop'),
+    name: 'market-product-offline',
+    hasFailedRequests: true,
+    expectedText: 'Sin conexión',
+    prepare: disconnectAfterLoad,
+  },
+  { ...openSavedCart(CART_LINES), name: 'market-cart', isMain: true, expectedText: 'Ref. $313,00' },
+  {
+    ...openSavedCart(CHANGED_CART_LINES),
+    name: 'market-cart-changed',
+    expectedText: 'Ref. $174,00',
+  },
+  {
+    ...openSavedCart(CART_LINES, ({ page }) => clickButton(page, 'Quitar Laptop')),
+    name: 'market-cart-remove',
+    expectedText: '¿Lo quitamos del carrito?',
+  },
+  {
+    ...openSavedCart(CART_LINES, disconnectAfterLoad),
+    name: 'market-cart-offline',
+    hasFailedRequests: true,
+    expectedText: 'Sin conexión',
+  },
+  { name: 'market-cart-empty', login: 'citizen', path: '/cart', expectedText: 'está vacío' },
+];
