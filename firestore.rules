@@ -326,7 +326,35 @@ service cloud.firestore {
       }
     }
 
-    // Outages
+    // Courses and media
+
+    match /courses/{courseId} {
+      function isEnrolled() {
+        return hasCurrentSession()
+          && exists(/databases/$(database)/documents/enrolments/$(request.auth.uid + '_' + courseId));
+      }
+
+      allow read: if (isSignedIn() && resource.data.status == 'published') || hasRole('content_admin');
+      // An archived course has left the catalogue and stays open to those who enrolled before.
+      allow get: if resource.data.status == 'archived' && isEnrolled();
+
+      match /private/videos {
+        allow get: if isEnrolled() || hasRole('content_admin');
+      }
+    }
+
+    match /enrolments/{enrolmentId} {
+      // The ID starts with the owner's uid, so the app can listen to it before it exists.
+      allow get: if isUser(enrolmentId.split('_')[0]);
+      allow list: if isOwner();
+    }
+
+    match /mediaItems/{mediaItemId} {
+      allow read: if (resource.data.status == 'published' && hasCurrentSession())
+        || hasRole('content_admin');
+    }
+
+    // Outages and note templates
 
     // Citizens get counts only from getOutageSummary, which hides the small ones.
     match /outages/{outageId} {
@@ -335,6 +363,21 @@ service cloud.firestore {
 
     match /outageNotices/{outageId} {
       allow read: if isSignedIn();
+    }
+
+    match /noteTemplates/{templateId} {
+      allow read: if hasRole('operator');
+    }
+
+    // Orders
+
+    match /orders/{orderId} {
+      allow read: if (isOwner() && hasCurrentSession()) || hasRole('catalogue_admin');
+    }
+
+    // The wildcard lets the owner query the instalments of all their orders at once.
+    match /{orderPath=**}/instalments/{index} {
+      allow read: if isOwner() && hasCurrentSession();
     }
 
     // Rates, payments and the wallet
@@ -353,6 +396,38 @@ service cloud.firestore {
 
     match /walletTxns/{transactionId} {
       allow read: if isOwner() && hasCurrentSession();
+    }
+
+    match /savedCards/{savedCardId} {
+      allow get: if isUser(savedCardId.split('_')[0]) && resource == null;
+      allow read, delete: if isOwner() && hasCurrentSession();
+    }
+
+    // Top-ups and bills
+
+    match /topupOperators/{operatorId} {
+      allow read: if isSignedIn();
+    }
+
+    match /billers/{billerId} {
+      allow read: if isSignedIn();
+    }
+
+    match /savedRecipients/{recipientId} {
+      // The ID starts with the owner's uid, so no user can write over another's recipient.
+      function isValidRecipient(recipient) {
+        return hasExactKeys(recipient, ['userId', 'kind', 'providerId', 'accountNumber', 'nickname'])
+          && isUser(recipient.userId)
+          && recipient.kind in ['topup', 'bill']
+          && isText(recipient.providerId, 40)
+          && isText(recipient.accountNumber, 30)
+          && isText(recipient.nickname, 24)
+          && recipientId == [recipient.userId, recipient.providerId, recipient.accountNumber].join('_');
+      }
+
+      allow get: if isUser(recipientId.split('_')[0]) && resource == null;
+      allow read, delete: if isOwner() && hasCurrentSession();
+      allow create, update: if isValidRecipient(request.resource.data) && hasCurrentSession();
     }
   }
 }

@@ -4,6 +4,7 @@ import { findOrCreateAccount } from '@mapire/functions/src/accounts/findOrCreate
 import { runCallable } from '@mapire/functions/src/core/runCallable.js';
 import { createContext } from '@mapire/functions/src/createContext.js';
 import * as definitions from '@mapire/functions/src/definitions.js';
+import { openWallet } from '@mapire/functions/src/wallet/wallet.js';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -47,6 +48,10 @@ export function createServerClient(environment, projectId = PROJECT_ID) {
       return runCallable(name, definitions[name], request, buildContext(overrides));
     },
     findOrCreateAccount: (contact) => findOrCreateAccount(buildContext(), contact),
+    addWalletEntry: (user, entry, overrides) =>
+      db.runTransaction(async (transaction) =>
+        (await openWallet(transaction, buildContext(overrides), user.uid)).addEntry(entry),
+      ),
     runJob: (name, overrides) => definitions[name].handler(buildContext(overrides)),
     getDocument: async (documentPath) => readDocument(await db.doc(documentPath).get()),
     listDocuments: async (collectionPath) =>

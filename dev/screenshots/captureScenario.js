@@ -66,6 +66,7 @@ async function waitUntilSettled(page, { expectedText, isLoading }) {
  * - `name`, and `expectedText`, which is visible once the state has been reached
  * - `client`: "app" (default) or "backOffice"; `login`: a key of TEST_LOGINS; `path`: where to start
  * - `prepare({ page, server, users })`: the steps from `path` to the state
+ * - `cleanUp({ server, users })`: restores the seed data that `prepare` changed
  * - `isMain`: also capture it dark and at 320 × 640
  * - `stalledServices`: the services that never answer; `isLoading`: a skeleton is expected
  * - `hasFailedRequests`: the state comes from a request that is cut off or refused
@@ -100,6 +101,7 @@ export async function captureScenario(runContext, scenario) {
     }
     await page.screenshot({ path: `screenshots/${name}${suffix}.png` });
     await page.context().close();
+    await scenario.cleanUp?.(runContext);
 
     const isExpected = (text) =>
       scenario.expectedErrorLog?.test(text) ||

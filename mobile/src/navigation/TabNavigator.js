@@ -6,6 +6,7 @@ import { Icon } from '../components/Icon';
 import { BRAND_COLORS, FONTS, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
 import { useQueuedItems } from '../context/UserContext';
+import { useUnreadMessageCount } from '../hooks/useUnreadMessageCount';
 import { TAB_ROUTES } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
@@ -16,7 +17,10 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const badgeCounts = { Reports: useQueuedItems(({ kind }) => kind === 'report').length };
+  const badgeCounts = {
+    Reports: useQueuedItems(({ kind }) => kind === 'report').length,
+    Chat: useUnreadMessageCount(),
+  };
 
   function buildTabOptions({ name, icon }) {
     const label = t(`common.tabs.${name}`);

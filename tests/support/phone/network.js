@@ -3,12 +3,18 @@ import { LOOPBACK_HOST } from '../../../dev/environment.js';
 
 const networksByHost = new Map();
 
+function buildTerminationUrl(channelRequestUrl) {
+  const { origin, pathname, searchParams } = new URL(channelRequestUrl);
+  return `${origin}${pathname}?VER=8&SID=${searchParams.get('SID')}&RID=1&TYPE=terminate`;
+}
+
 /**
  * One phone's connection. The phone addresses the emulators by a host name of its own, which
  * `fetchFromPhone` maps to loopback, so each phone's traffic can be cut separately.
  */
 export function createPhoneNetwork() {
   const listeners = { connectivity: new Set(), appState: new Set() };
+  const channelUrls = new Set();
   let isOnline = true;
   let connection = new AbortController();
   let interceptor = null;
@@ -21,10 +27,16 @@ export function createPhoneNetwork() {
   function dropConnections() {
     connection.abort();
     connection = new AbortController();
+    // The emulator would keep running an abandoned channel's queries on every later write.
+    const terminations = [...channelUrls].map((url) => globalThis.nodeFetch(url));
+    channelUrls.clear();
+    return Promise.allSettled(terminations);
   }
 
   function sendRequest(url, options) {
     if (!isOnline) throw new TypeError('Network request failed');
+    if (url.includes('/Listen/channel') && url.includes('SID='))
+      channelUrls.add(buildTerminationUrl(url));
     const signal = AbortSignal.any([connection.signal, options.signal].filter(Boolean));
     const forwardRequest = () => globalThis.nodeFetch(url, { ...options, signal });
     if (!interceptor) return forwardRequest();

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { defineReportListQuery } from '../../api/reports';
+import { RateBanner } from '../../components/rates/RateBanner';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { WalletCard } from '../../components/wallet/WalletCard';
 import { useUserId } from '../../context/UserContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { HomeHeader } from './components/HomeHeader';
@@ -15,6 +17,8 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} offlineMessage={t('home.offlineMessage')}>
       <ScrollContent onRefresh={reportsQuery.refetch}>
+        <WalletCard />
+        <RateBanner />
         <ServiceTiles />
         <QuickReportTiles />
         <LatestReport reportsQuery={reportsQuery} />
