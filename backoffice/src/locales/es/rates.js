@@ -1,1 +1,28 @@
-export const rates = {};
+export const rates = {
+  title: 'Tasa del día',
+  enter: 'Registrar tasa',
+  inForce: 'Tasa vigente, por dólar',
+  valueDate: 'Fecha valor',
+  updatedAt: 'Actualizada',
+  rate: 'Bolívares por dólar',
+  rateHint: 'Como la publica el BCV, por ejemplo 950,7704.',
+  dateHint: 'El BCV publica en la tarde la tasa del próximo día hábil.',
+  origin: 'Origen',
+  sources: { provider: 'Automática', staff: 'A mano' },
+  marks: { inForce: 'Vigente', upcoming: 'Próxima' },
+  today: 'Hoy, {{date}}',
+  publish: 'Publicar tasa',
+  published: 'Publicaste la tasa de {{rate}}.',
+  noSource: 'No hay una fuente automática configurada: registra la tasa cada día hábil.',
+  noRate: 'No hay una tasa vigente, así que nadie puede pagar. Registra la de hoy.',
+  stale: 'La app está cobrando con la tasa del {{date}}. Si el BCV publicó otra, regístrala.',
+  emptyTitle: 'Aún no hay tasas',
+  emptyMessage: 'Las tasas que se publiquen aparecerán aquí.',
+  largeChange: {
+    title: 'La tasa cambia {{change}}',
+    message:
+      'Pasa de {{previousRate}} a {{rate}}, y con ella todos los precios en bolívares. Compárala con la del BCV antes de seguir.',
+    confirm: 'Sí, publicar',
+    cancel: 'Revisar',
+  },
+};

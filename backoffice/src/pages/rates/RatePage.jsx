@@ -1,0 +1,33 @@
+import { Button } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { getCaracasDate } from '@mapire/domain/time';
+import { useTranslation } from 'react-i18next';
+import { IoAdd } from 'react-icons/io5';
+import { defineRateInForceQuery } from '../../api/payments.js';
+import { Page } from '../../components/Page.jsx';
+import { useLiveQuery } from '../../hooks/useLiveQuery.js';
+import { useNow } from '../../hooks/useNow.js';
+import { RateForm } from './components/RateForm.jsx';
+import { RateInForce } from './components/RateInForce.jsx';
+import { RateTable } from './components/RateTable.jsx';
+
+export default function RatePage() {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [isFormOpen, form] = useDisclosure();
+  const { data: ratesInForce } = useLiveQuery(defineRateInForceQuery(getCaracasDate(now)));
+
+  const enterButton = (
+    <Button leftSection={<IoAdd size={18} />} onClick={form.open}>
+      {t('rates.enter')}
+    </Button>
+  );
+
+  return (
+    <Page title={t('rates.title')} actions={enterButton}>
+      {ratesInForce && <RateInForce rate={ratesInForce[0]} now={now} />}
+      <RateTable dateInForce={ratesInForce?.[0]?.date} now={now} />
+      {isFormOpen && <RateForm now={now} onClose={form.close} />}
+    </Page>
+  );
+}

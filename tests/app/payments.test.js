@@ -1,0 +1,271 @@
+import { DAY_MS, HOUR_MS } from '@mapire/domain/time';
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import {
+  TEST_CARD_NUMBERS,
+  TEST_CONTRACT_NUMBERS,
+  TEST_TOPUP_NUMBERS,
+} from '../../dev/fakes/testNumbers';
+import { setUpApp } from '../support/app';
+import { fillCardForm, payWithNewCard } from '../support/cardForm';
+import {
+  buildCardChoice,
+  getNetChargedVesCents,
+  getVerifiedWallet,
+  seedRate,
+} from '../support/money';
+import { dropReplies, stallRequests } from '../support/phone/network';
+import { buildTopupRequest, seedServicePayer, TOPUP } from '../support/servicePayments';
+
+const { server, launchSignedInPhone } = setUpApp();
+
+let citizen;
+let phone;
+beforeEach(async () => {
+  citizen = await seedServicePayer(server);
+  phone = await launchSignedInPhone(citizen);
+});
+
+const deleteRates = () => server.db.recursiveDelete(server.db.collection('rates'));
+
+async function fillTopupForm(behaviour = 'confirmed') {
+  await phone.press('Recargas');
+  await phone.type('Número', TEST_TOPUP_NUMBERS[behaviour]);
+  await phone.press('Bs. 2.000');
+}
+
+async function openPaymentSheet(behaviour) {
+  await fillTopupForm(behaviour);
+  await phone.press('Recargar Bs. 2.000,00');
+  await phone.findText('Tienes $10,00');
+}
+
+async function openCardForm() {
+  await openPaymentSheet();
+  await phone.press('Tarjeta');
+}
+
+async function findSavedRequestsEntry() {
+  const entries = await phone.storage.multiGet(await phone.storage.getAllKeys());
+  return entries.find(([key]) => key.endsWith('paymentRequests'));
+}
+
+describe('the rate', () => {
+  test('converts an amount offline after a restart', async () => {
+    await phone.findText('Bs. 950,7704 por dólar');
+    await waitFor(async () => {
+      const entries = await phone.storage.multiGet(await phone.storage.getAllKeys());
+      expect(String(entries)).toContain('950.7704');
+    });
+    await phone.goOffline();
+    await phone.restartApp();
+
+    await phone.press('Bs. 950,7704 por dólar');
+    await phone.type('Bolívares', '2.000');
+
+    await waitFor(() => expect(phone.screen.getByLabelText('Dólares')).toHaveDisplayValue('2,10'));
+  });
+
+  test('is labelled with its date when it is stale', async () => {
+    await deleteRates();
+    await seedRate(server, '900.00', Date.now() - 2 * DAY_MS);
+    expect(await phone.findText(/^Tasa del \d+ de /)).toBeOnTheScreen();
+  });
+
+  test('blocks a top-up when there is none', async () => {
+    await deleteRates();
+    await fillTopupForm();
+    await phone.findText(/sin ella no se puede pagar/);
+    expect(await phone.findLabel('Recargar Bs. 2.000,00')).toBeDisabled();
+  });
+});
+
+describe('the wallet', () => {
+  test('opens a filtered transaction as a receipt that shares its reference and rate', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
+    const { payment } = await server.call('sendTopup', citizen, buildTopupRequest());
+    await phone.press('Tu billetera');
+    await phone.findText('Compras anteriores');
+    await phone.press('Recargas');
+    await waitFor(() => expect(phone.screen.queryByText('Compras anteriores')).toBeNull());
+
+    await phone.press('Recarga Digitel');
+    await phone.press('Compartir comprobante');
+
+    expect(shareSpy.mock.calls[0][0].message.split('\n')).toEqual(
+      expect.arrayContaining([`Referencia: ${payment.fulfilmentRef}`, 'Tasa BCV: Bs. 950,7704']),
+    );
+  });
+
+  test('keeps the balance hidden after a restart', async () => {
+    await phone.press('$10,00');
+    await phone.press('Ocultar saldo');
+    await phone.findLabel('Mostrar saldo');
+    await phone.restartApp();
+    await phone.findText('Saldo oculto');
+    expect(phone.screen.queryByText('$10,00')).toBeNull();
+  });
+});
+
+describe('a top-up', () => {
+  test('to a saved number is repeated in four taps from Home', async () => {
+    await openPaymentSheet();
+    await phone.press('Confirmar pago');
+    await phone.findText('Recarga lista');
+    await phone.press('Guardar este número');
+    await phone.type('Nombre', 'Mamá');
+    await phone.press('Guardar nombre');
+    await phone.findText('Editar «Mamá»');
+    await phone.restartApp();
+
+    for (const name of ['Recargas', 'Mamá', 'Recargar Bs. 2.000,00', 'Confirmar pago']) {
+      await phone.press(name);
+    }
+
+    await phone.findText('Recarga lista');
+    expect((await getVerifiedWallet(server, citizen)).balanceUsdCents).toBe(578);
+  });
+
+  test("offers another operator's amounts when the user changes it", async () => {
+    await fillTopupForm();
+    fireEvent(await phone.findLabel('Operadora'), 'valueChange', 'movilnet');
+    await phone.press('Bs. 800');
+    await phone.press('Recargar Bs. 800,00');
+    expect(await phone.findText('Recarga Movilnet')).toBeOnTheScreen();
+  });
+
+  test('that the operator fails says what returned to the wallet', async () => {
+    await openPaymentSheet('failed');
+    await phone.press('Confirmar pago');
+    expect(await phone.findText(/Te devolvimos \$2,11 a tu billetera/)).toBeOnTheScreen();
+  });
+
+  test('that times out is completed without the scheduled job', async () => {
+    await openPaymentSheet('timeout');
+    await phone.press('Confirmar pago');
+    expect(await phone.findText('Recarga lista')).toBeOnTheScreen();
+  });
+});
+
+describe('the payment sheet', () => {
+  test('sends the card number to no server and no storage', async () => {
+    const requestBodies = [];
+    phone.network.intercept(({ body, forwardRequest }) => {
+      requestBodies.push(body);
+      return forwardRequest();
+    });
+    await openCardForm();
+    await phone.press('Guardar esta tarjeta');
+    await payWithNewCard(phone);
+    await phone.findText('Recarga lista');
+
+    const storedEntries = await phone.storage.multiGet(await phone.storage.getAllKeys());
+    const outputText = String([requestBodies, storedEntries]).replaceAll(' ', '');
+    expect(outputText).toContain('"last4":"4242"');
+    expect(outputText).not.toContain(TEST_CARD_NUMBERS.approved);
+  });
+
+  test('accepts another card after a decline', async () => {
+    await openCardForm();
+    await payWithNewCard(phone, 'declined');
+    await phone.findText(/Tu banco rechazó la tarjeta/);
+    await payWithNewCard(phone);
+    await phone.findText('Recarga lista');
+    expect(await getNetChargedVesCents(server)).toBe(TOPUP.vesCents);
+  });
+
+  test('charges once for a double tap', async () => {
+    await openCardForm();
+    await fillCardForm(phone);
+    const confirmButton = await phone.findLabel('Confirmar pago');
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+    await phone.findText('Recarga lista');
+    expect(await server.listDocuments('payments')).toHaveLength(1);
+  });
+
+  test('deletes a saved card', async () => {
+    const paymentChoice = { ...buildCardChoice(TOPUP.vesCents), shouldSaveCard: true };
+    await server.call('sendTopup', citizen, buildTopupRequest({ paymentChoice }));
+    await openCardForm();
+    await phone.press('Quitar Visa •••• 4242');
+    await phone.press('Quitar tarjeta');
+    await phone.findLabel('Número de la tarjeta');
+    expect(await server.listDocuments('savedCards')).toEqual([]);
+  });
+
+  test('cannot be confirmed offline', async () => {
+    await openPaymentSheet();
+    await phone.goOffline();
+    expect(await phone.findLabel('Confirmar pago')).toBeDisabled();
+  });
+
+  test('sends nothing when the request ID cannot be saved', async () => {
+    await openPaymentSheet();
+    phone.storage.exhaustCapacity();
+    await phone.press('Confirmar pago');
+    await phone.findText(/No pudimos guardar en tu teléfono/);
+    expect(await server.listDocuments('payments')).toEqual([]);
+  });
+
+  test('pays once when the reply is lost and the app restarts', async () => {
+    await openPaymentSheet();
+    phone.network.intercept(dropReplies('sendTopup'));
+    await phone.press('Confirmar pago');
+    await phone.findText(/Estamos confirmando tu pago/);
+    await phone.killApp();
+    phone.network.intercept(null);
+    phone.launchApp();
+
+    await phone.press('Recargas');
+
+    await phone.findText('Recarga lista');
+    expect(await server.listDocuments('payments')).toHaveLength(1);
+  });
+
+  test('does not pay an hour later for a request that never arrived', async () => {
+    await openPaymentSheet();
+    phone.network.intercept(stallRequests('sendTopup'));
+    await phone.press('Confirmar pago');
+    await waitFor(async () => expect(await findSavedRequestsEntry()).toBeDefined());
+    await phone.killApp();
+    const [key, json] = await findSavedRequestsEntry();
+    const agedJson = json.replace(/"createdAt":\d+/, `"createdAt":${Date.now() - HOUR_MS}`);
+    await phone.storage.setItem(key, agedJson);
+    phone.network.intercept(null);
+    phone.launchApp();
+
+    await phone.press('Recargas');
+
+    await phone.findText(/no llegó a enviarse/);
+    expect(await server.listDocuments('payments')).toEqual([]);
+  });
+});
+
+describe('a bill', () => {
+  async function lookUpBill(behaviour) {
+    await phone.press('Facturas');
+    await phone.press('Corpoelec');
+    await phone.type('Número de contrato', TEST_CONTRACT_NUMBERS[behaviour]);
+    await phone.press('Consultar deuda');
+  }
+
+  test('with nothing owed cannot be paid', async () => {
+    await lookUpBill('nothingOwed');
+    await phone.findText('Estás al día');
+    expect(phone.screen.queryByLabelText(/^Pagar Bs/)).toBeNull();
+  });
+
+  test('whose amount has changed is paid only after a second confirmation', async () => {
+    await lookUpBill('amountChanges');
+    await phone.press('Pagar Bs. 2.955,83');
+    await phone.press('Confirmar pago');
+    await phone.findText(/La deuda cambió/);
+
+    await phone.press('Pagar Bs. 3.368,33');
+    await phone.press('Confirmar pago');
+
+    await phone.findText('Factura pagada');
+    expect(await server.listDocuments('payments')).toMatchObject([{ amountVesCents: 336_833 }]);
+  });
+});
