@@ -1,5 +1,6 @@
-import { clickButton, stallService } from '../browser/pageActions.js';
+import { clickButton } from '../browser/pageActions.js';
 import { TEST_CARD_NUMBERS } from '../fakes/testNumbers.js';
+import { seedRates } from '../seed/rates.js';
 
 export function selectOption(page, name) {
   return page.getByRole('radio', { name }).last().click();
@@ -28,17 +29,13 @@ export async function removeProvider(page, providerName) {
   await page.reload();
 }
 
-/** Shows `expectedText` with only the rates that `isKept` accepts, then restores the others. */
-export async function hideRates({ page, server }, expectedText, isKept = () => false) {
-  const { docs } = await server.db.collection('rates').orderBy('date', 'desc').get();
-  const hiddenRates = docs.filter((_rate, index) => !isKept(index));
-  await Promise.all(hiddenRates.map(({ ref }) => ref.delete()));
-  try {
-    await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-    // The page must not see the restored rates, so its open listeners are cut first.
-    await stallService(page, 'firestore');
-    await page.evaluate(() => window.stop());
-  } finally {
-    await Promise.all(hiddenRates.map((rate) => rate.ref.set(rate.data())));
-  }
+/** Scenario fields that delete the `count` newest rates, and restore them after the capture. */
+export function removeRates(count = Infinity) {
+  return {
+    async prepare({ server }) {
+      const { docs } = await server.db.collection('rates').orderBy('date', 'desc').get();
+      await Promise.all(docs.slice(0, count).map(({ ref }) => ref.delete()));
+    },
+    cleanUp: ({ server }) => seedRates(server),
+  };
 }

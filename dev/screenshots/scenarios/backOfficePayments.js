@@ -1,5 +1,5 @@
 import { clickButton } from '../../browser/pageActions.js';
-import { hideRates } from '../paymentSteps.js';
+import { removeRates } from '../paymentSteps.js';
 
 const STAFF = { client: 'backOffice', login: 'catalogueAdmin' };
 const RATE = { ...STAFF, path: '/rate' };
@@ -7,13 +7,7 @@ const SERVICES = { ...STAFF, path: '/services' };
 
 export const scenarios = [
   { ...RATE, name: 'backoffice-rate', expectedText: 'Automática' },
-  {
-    ...RATE,
-    name: 'backoffice-rate-none',
-    hasFailedRequests: true,
-    expectedText: 'nadie puede pagar',
-    prepare: (context) => hideRates(context, 'Aún no hay tasas'),
-  },
+  { ...RATE, ...removeRates(), name: 'backoffice-rate-none', expectedText: 'nadie puede pagar' },
   {
     ...RATE,
     name: 'backoffice-rate-large-change',

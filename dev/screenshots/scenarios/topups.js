@@ -3,9 +3,9 @@ import { clickButton, goOffline } from '../../browser/pageActions.js';
 import { TEST_TOPUP_NUMBERS } from '../../fakes/testNumbers.js';
 import {
   fillCardForm,
-  hideRates,
   payWithNewCard,
   removeProvider,
+  removeRates,
   selectOption,
 } from '../paymentSteps.js';
 
@@ -81,13 +81,9 @@ export const scenarios = [
   },
   {
     ...TOPUP,
+    ...removeRates(),
     name: 'topup-no-rate',
-    hasFailedRequests: true,
     expectedText: 'no se puede pagar',
-    async prepare(context) {
-      await selectOption(context.page, 'Mamá');
-      await hideRates(context, 'no se puede pagar');
-    },
   },
   {
     ...TOPUP,

@@ -1,5 +1,5 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
-import { hideRates, selectOption } from '../paymentSteps.js';
+import { removeRates, selectOption } from '../paymentSteps.js';
 
 const WALLET = { login: 'citizen', path: '/wallet' };
 const CONVERTER = { login: 'citizen', path: '/rate' };
@@ -18,14 +18,6 @@ function goOfflineAfter(loadedText) {
       await page.getByText(loadedText).first().waitFor();
       await goOffline(page);
     },
-  };
-}
-
-function showWithoutRates(expectedText, isKept) {
-  return {
-    hasFailedRequests: true,
-    expectedText,
-    prepare: (context) => hideRates(context, expectedText, isKept),
   };
 }
 
@@ -63,7 +55,7 @@ export const scenarios = [
   { ...CONVERTER, ...goOfflineAfter('Últimas tasas'), name: 'converter-offline' },
   { ...CONVERTER, ...LOADING, name: 'converter-loading', expectedText: 'Calculadora' },
   { ...CONVERTER, ...LOAD_ERROR, name: 'converter-error' },
-  { ...CONVERTER, ...showWithoutRates('Tasa del', (index) => index > 1), name: 'converter-stale' },
-  { ...CONVERTER, ...showWithoutRates('Mientras llega'), name: 'converter-no-rate' },
-  { login: 'citizen', ...showWithoutRates('Todavía no hay tasa'), name: 'home-no-rate' },
+  { ...CONVERTER, ...removeRates(2), name: 'converter-stale', expectedText: /^Tasa del/ },
+  { ...CONVERTER, ...removeRates(), name: 'converter-no-rate', expectedText: 'Mientras llega' },
+  { login: 'citizen', ...removeRates(), name: 'home-no-rate', expectedText: 'Todavía no hay tasa' },
 ];
