@@ -1,5 +1,12 @@
+export { exportReports } from './export/exportReports.js';
+export { addReportNote } from './operator/addReportNote.js';
+export { deleteNoteTemplate } from './operator/deleteNoteTemplate.js';
+export { getReportStatistics } from './operator/getReportStatistics.js';
+export { saveNoteTemplate } from './operator/saveNoteTemplate.js';
 export { updateReportStatus } from './operator/updateReportStatus.js';
+export { updateReportStatuses } from './operator/updateReportStatuses.js';
 export { getOutageSummary } from './outages/getOutageSummary.js';
+export { listOutageReports } from './outages/listOutageReports.js';
 export { publishOutageNotice } from './outages/publishOutageNotice.js';
 export { recountOutages } from './outages/recountOutages.js';
 export { removeOutageNotice } from './outages/removeOutageNotice.js';
@@ -8,3 +15,5 @@ export { answerReportResolution } from './owner/answerReportResolution.js';
 export { attachReportPhoto } from './owner/attachReportPhoto.js';
 export { submitReport } from './owner/submitReport.js';
 export { withdrawReport } from './owner/withdrawReport.js';
+export { getReporter } from './reporter/getReporter.js';
+export { revealReporterField } from './reporter/revealReporterField.js';

@@ -1,3 +1,4 @@
+import { DELETED_USER_ID } from '@mapire/domain/accounts';
 import { REPORT_STATUSES } from '@mapire/domain/reports';
 import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
@@ -8,7 +9,7 @@ import { sendPush } from '../notifications/sendPush.js';
  */
 export function createReportNotification(transaction, context, reports, { id, body }) {
   const [report, ...otherReports] = reports;
-  if (!report.userId) return;
+  if (report.userId === DELETED_USER_ID) return;
 
   const titleSuffix = otherReports.length > 0 ? ` y ${otherReports.length} más` : '';
   createNotification(transaction, context, {

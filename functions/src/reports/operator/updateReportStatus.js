@@ -2,7 +2,7 @@ import { RefusalError } from '@mapire/domain/errors';
 import { getStatusPath, isReportOpen, updateReportStatusSchema } from '@mapire/domain/reports';
 import { writeAuditRecord } from '../../core/auditLog.js';
 import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
-import { recountOutagesOf } from '../outages/outageCounts.js';
+import { recountOutagesById } from '../outages/outageCounts.js';
 import { getReportForOperator } from '../reportDocuments.js';
 import { recordStatusChange } from '../reportEvents.js';
 import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
@@ -41,7 +41,7 @@ export const updateReportStatus = {
 
     await Promise.all([
       sendStatusPush(context, reportId, status),
-      !isReportOpen(status) && recountOutagesOf(context, [{ outageId }]),
+      !isReportOpen(status) && recountOutagesById(context, [outageId]),
     ]);
   },
 };

@@ -53,8 +53,8 @@ async function recountOutage(context, outageId) {
   });
 }
 
-/** Recounts each distinct outage of `items`: reports or recount requests. */
-export async function recountOutagesOf(context, items) {
-  const outageIds = new Set(items.map(({ outageId }) => outageId).filter(Boolean));
-  await Promise.all([...outageIds].map((outageId) => recountOutage(context, outageId)));
+/** `outageIds` can repeat an ID, and can hold the null of a report that is in no outage. */
+export async function recountOutagesById(context, outageIds) {
+  const distinctIds = [...new Set(outageIds)].filter(Boolean);
+  await Promise.all(distinctIds.map((outageId) => recountOutage(context, outageId)));
 }

@@ -1,5 +1,4 @@
-import { readDocuments } from '@mapire/domain/documents';
-import { recountOutagesOf } from './outageCounts.js';
+import { recountOutagesById } from './outageCounts.js';
 
 const PAGE_SIZE = 500;
 
@@ -12,7 +11,10 @@ export const recountOutages = {
     do {
       page = await db.collection('outageRecountRequests').limit(PAGE_SIZE).get();
       if (page.empty) return;
-      await recountOutagesOf(context, readDocuments(page));
+      await recountOutagesById(
+        context,
+        page.docs.map((request) => request.get('outageId')),
+      );
 
       const batch = db.batch();
       page.docs.forEach(({ ref }) => batch.delete(ref));
