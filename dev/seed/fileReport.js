@@ -6,13 +6,13 @@ export async function fileReport(
   server,
   user,
   values,
-  { reportId = randomUUID(), now = Date.now() } = {},
+  { reportId = randomUUID(), originalReportId, now = Date.now() } = {},
 ) {
   const content = reportSchema.parse({ mode: 'own', ...values });
   await server.db
     .doc(`reports/${reportId}`)
     .set({ ...content, userId: user.uid, status: 'draft', capturedAt: new Date(now) });
-  return server.call('submitReport', user, { reportId }, { now });
+  return server.call('submitReport', user, { reportId, originalReportId }, { now });
 }
 
 /** Moves a report to `status` from whichever status it is in. */

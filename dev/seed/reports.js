@@ -4,37 +4,44 @@ import { changeReportStatus, fileReport } from './fileReport.js';
 import { renderPicture } from './pictures.js';
 import { REPORT_DATA } from './reportData.js';
 
-async function seedReport(
+/** Files one entry of REPORT_DATA and replays its history. Returns the report as it was filed. */
+export async function seedReportHistory(
   server,
-  users,
-  { id: reportId, owner, ageHours, subject, values, photos = [], history = [] },
+  { owner, operator },
+  { id: reportId, originalReportId, ageHours, subject, values, photos = [], history = [] },
 ) {
-  const user = users[owner];
   const filedAt = Date.now() - ageHours * HOUR_MS;
   const [category, subcategory, problemType] = subject.split('/');
-  await fileReport(
+  const report = await fileReport(
     server,
-    user,
+    owner,
     { ...values, category, subcategory, problemType },
-    { reportId, now: filedAt },
+    { reportId, originalReportId, now: filedAt },
   );
 
   for (const [emojiName, tone] of photos) {
-    const path = buildMediaPath(user.uid, 'reports', `${emojiName}.jpg`);
+    const path = buildMediaPath(owner.uid, 'reports', `${emojiName}.jpg`);
     const photoUrl = await server.providers.mediaStore.upload(
       await renderPicture(emojiName, tone),
       path,
     );
-    await server.call('attachReportPhoto', user, { reportId, photoUrl }, { now: filedAt });
+    await server.call('attachReportPhoto', owner, { reportId, photoUrl }, { now: filedAt });
   }
 
   for (const [elapsedHours, status, note] of history) {
     const now = filedAt + elapsedHours * HOUR_MS;
-    if (status === 'withdrawn') await server.call('withdrawReport', user, { reportId }, { now });
-    else await changeReportStatus(server, users.operator, reportId, { status, note, now });
+    if (status === 'withdrawn') await server.call('withdrawReport', owner, { reportId }, { now });
+    else await changeReportStatus(server, operator, reportId, { status, note, now });
   }
+  return report;
 }
 
 export async function seedReports(server, users) {
-  for (const report of REPORT_DATA) await seedReport(server, users, report);
+  for (const report of REPORT_DATA) {
+    await seedReportHistory(
+      server,
+      { owner: users[report.owner], operator: users.operator },
+      report,
+    );
+  }
 }

@@ -1,5 +1,12 @@
 import { readSnapshot } from '@mapire/domain/documents';
-import { getCountFromServer, limit, onSnapshot, query, startAfter } from 'firebase/firestore';
+import {
+  getAggregateFromServer,
+  getCountFromServer,
+  limit,
+  onSnapshot,
+  query,
+  startAfter,
+} from 'firebase/firestore';
 
 /** Listens to a document or a query. Cached snapshots can be incomplete, so they are skipped. */
 export function subscribeToSource(source, onData, onError) {
@@ -13,6 +20,10 @@ export function subscribeToSource(source, onData, onError) {
 
 export async function fetchCount(source) {
   return (await getCountFromServer(source)).data().count;
+}
+
+export async function fetchAggregates(source, aggregateFields) {
+  return (await getAggregateFromServer(source, aggregateFields)).data();
 }
 
 export function buildPageQuery(baseQuery, pageSize, cursor) {

@@ -1,43 +1,51 @@
-import { isReportOpen } from '@mapire/domain/reports';
-import { DAY_MS, getCaracasDayStart } from '@mapire/domain/time';
-import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
+import { describeQueueQuery, MAX_NOTE_TEMPLATE_COUNT } from '@mapire/domain/reports';
+import { average, collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 const MAX_EVENT_COUNT = 200;
 
 // The rules hide drafts by requiring an isOpen filter in every query of an operator.
 
-function buildFilterConstraints({ status, category, stateId, municipalityId, fromDate, toDate }) {
-  const isStatusGroup = status === 'open' || status === 'closed';
-  const isOpen = status === 'open' || isReportOpen(status);
-  const equalities = { status: isStatusGroup ? null : status, category, stateId, municipalityId };
-  // Open reports are a work queue: urgent first, then oldest. Closed ones list newest first.
-  const ordering = isOpen
-    ? [orderBy('isUrgent', 'desc'), orderBy('createdAt'), orderBy(documentId())]
-    : [orderBy('createdAt', 'desc'), orderBy(documentId(), 'desc')];
-
-  return [
-    where('isOpen', '==', isOpen),
-    ...Object.entries(equalities).map(([field, value]) => value && where(field, '==', value)),
-    fromDate && where('createdAt', '>=', new Date(getCaracasDayStart(fromDate))),
-    toDate && where('createdAt', '<', new Date(getCaracasDayStart(toDate) + DAY_MS)),
-    ...ordering,
-  ].filter(Boolean);
-}
-
-/** `filters.status` is "open", "closed" or one status. `filters.number` overrides the others. */
+/** `filters` follows `queueFiltersSchema`. */
 export function defineReportQueueQuery(filters) {
-  const constraints = filters.number
-    ? [where('isOpen', 'in', [true, false]), where('number', '==', filters.number)]
-    : buildFilterConstraints(filters);
-
+  const { conditions, ordering } = describeQueueQuery(filters);
   return {
     queryKey: ['reports', 'queue', filters],
-    buildSource: (db) => query(collection(db, 'reports'), ...constraints),
+    buildSource: (db) =>
+      query(
+        collection(db, 'reports'),
+        ...conditions.map((condition) => where(...condition)),
+        ...ordering.map((order) => orderBy(...order)),
+      ),
     getCursor: ({ isOpen, isUrgent, createdAt, id }) => [
       ...(isOpen ? [isUrgent] : []),
       new Date(createdAt),
       id,
     ],
+  };
+}
+
+export function defineResolvedReportsQuery(sinceMs) {
+  return {
+    queryKey: ['reports', 'resolved', sinceMs],
+    buildSource: (db) =>
+      query(
+        collection(db, 'reports'),
+        where('isOpen', '==', false),
+        where('resolvedAt', '>=', new Date(sinceMs)),
+      ),
+  };
+}
+
+export function defineFirstResponseAverage(sinceMs) {
+  return {
+    queryKey: ['reports', 'firstResponse', sinceMs],
+    buildSource: (db) =>
+      query(
+        collection(db, 'reports'),
+        where('isOpen', 'in', [true, false]),
+        where('createdAt', '>=', new Date(sinceMs)),
+      ),
+    aggregateFields: { averageMs: average('firstResponseMs') },
   };
 }
 
@@ -56,6 +64,18 @@ export function defineReportEventsQuery(reportId) {
         collection(db, 'reports', reportId, 'events'),
         orderBy('index', 'desc'),
         limit(MAX_EVENT_COUNT),
+      ),
+  };
+}
+
+export function defineNoteTemplatesQuery() {
+  return {
+    queryKey: ['noteTemplates'],
+    buildSource: (db) =>
+      query(
+        collection(db, 'noteTemplates'),
+        orderBy('createdAt', 'desc'),
+        limit(MAX_NOTE_TEMPLATE_COUNT),
       ),
   };
 }

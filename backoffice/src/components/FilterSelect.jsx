@@ -1,6 +1,6 @@
 import { Select } from '@mantine/core';
 import { createPrefixSearch } from '@mapire/domain/text';
-import { useTranslation } from 'react-i18next';
+import { FilterPill } from './FilterPill.jsx';
 
 function filterOptions({ options, search }) {
   return createPrefixSearch(() => options.map((option) => ({ name: option.label, value: option })))(
@@ -10,17 +10,13 @@ function filterOptions({ options, search }) {
 
 /** A pill-shaped filter whose search ignores accents. */
 export function FilterSelect({ label, ...selectProps }) {
-  const { t } = useTranslation();
   return (
-    <Select
-      aria-label={label}
-      placeholder={label}
-      radius="xl"
-      w={140}
-      clearable
+    <FilterPill
+      component={Select}
+      label={label}
+      isActive={Boolean(selectProps.value)}
       searchable
       filter={filterOptions}
-      clearButtonProps={{ 'aria-label': t('common.clearFilter', { label }), 'aria-hidden': false }}
       comboboxProps={{ width: 240, position: 'bottom-start', shadow: 'md' }}
       {...selectProps}
     />

@@ -1,7 +1,8 @@
 import { Paper, Skeleton, Text } from '@mantine/core';
+import { formatInteger } from '@mapire/domain/formats';
 
-/** `value` is undefined while it loads. */
-export function StatCard({ label, value }) {
+/** `value` is an integer or formatted text, and is undefined while it loads. */
+export function StatCard({ label, value, caption }) {
   return (
     <Paper withBorder px="md" py="sm" role="group" aria-label={label}>
       <Text size="xs" c="dimmed">
@@ -11,7 +12,12 @@ export function StatCard({ label, value }) {
         <Skeleton height={28} width={64} mt={6} />
       ) : (
         <Text fz={26} fw={800} lh="34px">
-          {value}
+          {typeof value === 'number' ? formatInteger(value) : value}
+        </Text>
+      )}
+      {caption && (
+        <Text size="xs" c="dimmed">
+          {caption}
         </Text>
       )}
     </Paper>

@@ -2,6 +2,7 @@ import { clickButton, requestCode } from '../../browser/pageActions.js';
 import { changeReportStatus } from '../../seed/fileReport.js';
 
 const QUEUE = { client: 'backOffice', login: 'operator', path: '/reports' };
+const DETAIL = { ...QUEUE, path: '/reports?reportId=no-water' };
 
 export const scenarios = [
   { name: 'backoffice-sign-in', client: 'backOffice', expectedText: 'Enviar código' },
@@ -18,11 +19,53 @@ export const scenarios = [
     expectedText: 'no tiene un rol',
   },
   { ...QUEUE, name: 'backoffice-reports', expectedText: 'Fuga de gas' },
+  { ...DETAIL, name: 'backoffice-reports-detail', expectedText: 'Equipo de atención' },
+  {
+    ...DETAIL,
+    name: 'backoffice-reports-revealed',
+    expectedText: 'Consulta registrada',
+    prepare: ({ page }) => clickButton(page, 'Mostrar: Teléfono'),
+  },
+  {
+    ...DETAIL,
+    name: 'backoffice-reports-templates',
+    expectedText: 'Del equipo',
+    prepare: ({ page }) => clickButton(page, 'Plantillas'),
+  },
+  {
+    ...DETAIL,
+    name: 'backoffice-reports-rejection',
+    expectedText: 'No se puede deshacer',
+    async prepare({ page }) {
+      await page.getByLabel('Nota para quien reportó').fill('La falla es interna del edificio.');
+      await clickButton(page, 'Rechazar');
+    },
+  },
   {
     ...QUEUE,
-    name: 'backoffice-reports-detail',
-    path: '/reports?reportId=no-water',
-    expectedText: 'Equipo de atención',
+    name: 'backoffice-reports-follow-up',
+    path: '/reports?hasOwnerReply=true&stateId=VE-A&reportId=follow-up',
+    expectedText: 'sin cambiar el estatus',
+    prepare: ({ page }) => clickButton(page, 'Más acciones'),
+  },
+  {
+    ...QUEUE,
+    name: 'backoffice-reports-not-fixed',
+    path: '/reports?status=closed&reportId=resolved-78',
+    expectedText: 'dice que no se resolvió',
+  },
+  {
+    ...QUEUE,
+    name: 'backoffice-reports-selection',
+    path: '/reports?outageId=VE-K_iribarren_catedral_blackout',
+    expectedText: 'seleccionados',
+    prepare: ({ page }) => page.getByLabel('Seleccionar toda la página').click(),
+  },
+  {
+    ...QUEUE,
+    name: 'backoffice-reports-exported',
+    expectedText: 'Exportamos',
+    prepare: ({ page }) => clickButton(page, 'Exportar'),
   },
   {
     ...QUEUE,

@@ -32,6 +32,7 @@ export const REPORT_ERROR_MESSAGES = {
   comment_required: 'Escribe tu comentario.',
   report_not_resolved: 'Ese reporte no está marcado como resuelto.',
   follow_up_exists: 'Ya enviaste un seguimiento de ese reporte: es el {{number}}.',
+  export_empty: 'Ningún reporte coincide con los filtros.',
   outage_ended: 'Esta falla ya no tiene reportes abiertos.',
   notice_required: 'Escribe el aviso.',
   notice_too_long: 'El aviso admite hasta 280 caracteres. Acórtalo un poco.',

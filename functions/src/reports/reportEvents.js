@@ -50,7 +50,8 @@ export function recordStatusChange(
     status,
     isOpen,
     lastNote: note ?? report.lastNote,
-    hasOwnerReply: false,
+    // The owner's comment stays flagged until a note answers it or the report closes.
+    hasOwnerReply: report.hasOwnerReply && isOpen && note === null,
     ...(actor === 'operator' && { firstResponseMs: getFirstResponseMs(context, report) }),
     ...(status === 'resolved' && {
       resolvedAt: now,

@@ -1,1 +1,38 @@
-export const outages = {};
+export const outages = {
+  title: 'Fallas por zona',
+  outageCount: 'Fallas activas',
+  peopleCount: 'Personas afectadas',
+  reportCount: 'Reportes abiertos',
+  service: 'Servicio',
+  columns: {
+    problemType: 'Falla',
+    parishId: 'Zona',
+    peopleCount: 'Personas',
+    reportCount: 'Reportes',
+    startedAt: 'Hace',
+    notice: 'Aviso',
+  },
+  hasNotice: 'Publicado',
+  hasNoNotice: 'Sin aviso',
+  emptyTitle: 'No hay fallas activas',
+  emptyMessage:
+    'Los reportes abiertos de agua, luz, gas y telecomunicaciones se agrupan aquí por parroquia. Si buscas otra zona, cambia los filtros.',
+  detailLabel: 'Detalle de la falla',
+  endedTitle: 'Falla cerrada',
+  startedAt: 'Reporte más antiguo: {{dateTime}}',
+  showReports: 'Ver los reportes',
+  changeStatus_one: 'Cambiar el estatus del reporte',
+  changeStatus_other: 'Cambiar el estatus de los {{total}}',
+  notice: {
+    current: 'Aviso publicado',
+    label: 'Nuevo aviso para la zona',
+    description:
+      'Es público: lo ve en la app toda la gente de {{parishName}}. Reemplaza al anterior.',
+    placeholder: 'Qué pasó y cuándo vuelve el servicio',
+    publish: 'Publicar aviso',
+    published: 'El aviso ya se ve en {{parishName}}.',
+    remove: 'Retirar aviso',
+    removeTitle: '¿Retirar el aviso?',
+    removeMessage: 'Dejará de verse en la app. Los reportes no cambian.',
+  },
+};

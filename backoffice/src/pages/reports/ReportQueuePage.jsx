@@ -1,40 +1,85 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page.jsx';
 import { useUrlState } from '../../hooks/useUrlState.js';
-import { NumberSearch } from './components/NumberSearch.jsx';
-import { QueueCounts } from './components/QueueCounts.jsx';
-import { QueueFilters } from './components/QueueFilters.jsx';
-import { QueueTable } from './components/QueueTable.jsx';
-import { ReportPanel } from './components/ReportPanel.jsx';
+import { BulkStatusDialog } from './components/bulk/BulkStatusDialog.jsx';
+import { ReportPanel } from './components/detail/ReportPanel.jsx';
+import { ExportButton } from './components/queue/ExportButton.jsx';
+import { NumberSearch } from './components/queue/NumberSearch.jsx';
+import { QueueCounts } from './components/queue/QueueCounts.jsx';
+import { QueueFilters } from './components/queue/QueueFilters.jsx';
+import { QueueTable } from './components/queue/QueueTable.jsx';
+import { SelectionBar } from './components/queue/SelectionBar.jsx';
 import { queueUrlSchema } from './queueUrlSchema.js';
 
 export default function ReportQueuePage() {
   const { t } = useTranslation();
   const [{ reportId, ...filters }, updateUrl] = useUrlState(queueUrlSchema);
+  const [selectedReports, setSelectedReports] = useState([]);
+  const [bulkChange, setBulkChange] = useState(null);
+  // Unsent notes by report ID, so that looking at another report loses no text.
+  const [noteDrafts] = useState(() => new Map());
+
+  const openReport = (id) => updateUrl({ reportId: id });
+
+  // A selection must not outlive the filters that showed it.
+  function updateView(changes) {
+    setSelectedReports([]);
+    updateUrl(changes);
+  }
+
+  function finishBulkChange() {
+    // A change to an outage starts from the note of the open report, which is now sent.
+    if (bulkChange.outageId) noteDrafts.delete(reportId);
+    updateView({ reportId: null });
+  }
 
   return (
     <Page
       title={t('reports.title')}
       actions={
-        <NumberSearch initialNumber={filters.number} onChange={(number) => updateUrl({ number })} />
+        <>
+          <NumberSearch
+            initialNumber={filters.number}
+            onChange={(number) => updateView({ number })}
+          />
+          <ExportButton filters={filters} />
+        </>
       }
       panel={
         reportId && (
           <ReportPanel
             key={reportId}
             reportId={reportId}
+            noteDrafts={noteDrafts}
+            onOpenReport={openReport}
+            onBulkChange={setBulkChange}
             onClose={() => updateUrl({ reportId: null })}
           />
         )
       }
     >
       <QueueCounts />
-      {!filters.number && <QueueFilters filters={filters} onChange={updateUrl} />}
+      {!filters.number && <QueueFilters filters={filters} onChange={updateView} />}
       <QueueTable
         filters={filters}
         openReportId={reportId}
-        onOpenReport={(id) => updateUrl({ reportId: id })}
+        onOpenReport={openReport}
+        selectedReports={selectedReports}
+        onSelectionChange={setSelectedReports}
       />
+      <SelectionBar
+        count={selectedReports.length}
+        onChangeStatus={() => setBulkChange({ reports: selectedReports })}
+        onClear={() => setSelectedReports([])}
+      />
+      {bulkChange && (
+        <BulkStatusDialog
+          {...bulkChange}
+          onComplete={finishBulkChange}
+          onClose={() => setBulkChange(null)}
+        />
+      )}
     </Page>
   );
 }

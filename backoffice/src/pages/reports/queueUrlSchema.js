@@ -1,18 +1,14 @@
-import { REPORT_STATUSES } from '@mapire/domain/reports';
+import { QUEUE_STATUS_FILTERS } from '@mapire/domain/reports';
 import { idSchema } from '@mapire/domain/schemas';
 import { z } from 'zod';
 
-export const STATUS_FILTERS = [
-  'open',
-  'closed',
-  ...Object.keys(REPORT_STATUSES).filter((status) => status !== 'draft'),
-];
-
 export const queueUrlSchema = z.object({
-  status: z.enum(STATUS_FILTERS).catch('open'),
+  status: z.enum(QUEUE_STATUS_FILTERS).catch('open'),
+  hasOwnerReply: z.stringbool().catch(false),
   category: idSchema.catch(null),
   stateId: idSchema.catch(null),
   municipalityId: idSchema.catch(null),
+  outageId: idSchema.catch(null),
   fromDate: z.iso.date().catch(null),
   toDate: z.iso.date().catch(null),
   number: idSchema.catch(null),

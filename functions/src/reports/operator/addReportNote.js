@@ -33,7 +33,7 @@ export const addReportNote = {
         id,
         body: 'El equipo de atención te dejó una nota.',
       });
-      writeAuditRecord(transaction, context, `reports/${reportId}`);
+      writeAuditRecord(transaction, context, `reports/${reportId}`, { number: report.number });
       return id;
     });
 

@@ -7,9 +7,11 @@ export const deleteNoteTemplate = {
   schema: deleteNoteTemplateSchema,
   handler(context) {
     const templateRef = context.db.doc(`noteTemplates/${context.input.templateId}`);
-    return runIdempotentTransaction(context, (transaction) => {
+    return runIdempotentTransaction(context, async (transaction) => {
+      const template = await transaction.get(templateRef);
+      if (!template.exists) return;
       transaction.delete(templateRef);
-      writeAuditRecord(transaction, context, templateRef.path);
+      writeAuditRecord(transaction, context, templateRef.path, { text: template.get('text') });
     });
   },
 };

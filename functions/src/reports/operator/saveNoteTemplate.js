@@ -25,7 +25,7 @@ export const saveNoteTemplate = {
 
       const templateRef = templatesRef.doc();
       transaction.create(templateRef, { text, createdAt: context.now });
-      writeAuditRecord(transaction, context, templateRef.path);
+      writeAuditRecord(transaction, context, templateRef.path, { text });
     });
   },
 };

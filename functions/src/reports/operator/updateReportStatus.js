@@ -33,6 +33,7 @@ export const updateReportStatus = {
       recordStatusChange(transaction, context, report, { statusPath, actor: 'operator', note });
       createStatusNotification(transaction, context, [report], status);
       writeAuditRecord(transaction, context, `reports/${reportId}`, {
+        number: report.number,
         fromStatus: report.status,
         toStatus: status,
       });

@@ -8,9 +8,11 @@ export const removeOutageNotice = {
   schema: removeOutageNoticeSchema,
   handler(context) {
     const noticeRef = getOutageNoticeRef(context, context.input.outageId);
-    return runIdempotentTransaction(context, (transaction) => {
+    return runIdempotentTransaction(context, async (transaction) => {
+      const notice = await transaction.get(noticeRef);
+      if (!notice.exists) return;
       transaction.delete(noticeRef);
-      writeAuditRecord(transaction, context, noticeRef.path);
+      writeAuditRecord(transaction, context, noticeRef.path, { text: notice.get('text') });
     });
   },
 };

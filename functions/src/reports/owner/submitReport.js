@@ -45,6 +45,12 @@ async function getOriginalReport(transaction, context) {
   return original;
 }
 
+// The app fills in a follow-up from the report document, which does not hold the cédula.
+async function getOriginalAffectedId(transaction, context, original, { affectedName }) {
+  if (!affectedName || affectedName !== original?.affectedName) return null;
+  return (await transaction.get(getAffectedPersonRef(context, original.id))).get('affectedId');
+}
+
 function buildReport({ now }, { draft, content, number, original }) {
   const parish = content.parishId && getParish(content.parishId);
   return {
@@ -85,9 +91,11 @@ export const submitReport = {
       const draft = await getOwnReportOrDraft(transaction, context);
       if (draft.status !== 'draft') return;
 
-      const { affectedId, ...content } = parseInput(reportSchema, draft);
+      const { affectedId: typedAffectedId, ...content } = parseInput(reportSchema, draft);
       requireEligibleCaller(caller, content);
       const original = await getOriginalReport(transaction, context);
+      const affectedId =
+        typedAffectedId ?? (await getOriginalAffectedId(transaction, context, original, content));
       const number = await allocateReportNumber(transaction, context);
       const fields = buildReport(context, { draft, content, number, original });
       const report = { ...fields, id: draft.id };

@@ -15,6 +15,7 @@ export async function getReporterData(transaction, context) {
   const [profile, affectedPerson] = snapshots.map(readDocument);
 
   return {
+    number: report.number,
     fullName: profile?.fullName ?? null,
     identifiers: {
       nationalId: profile && formatNationalId(profile.nationalId),

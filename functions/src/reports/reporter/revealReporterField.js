@@ -15,11 +15,12 @@ export const revealReporterField = {
   handler(context) {
     const { reportId, field } = context.input;
     return context.db.runTransaction(async (transaction) => {
-      const value = (await getReporterData(transaction, context)).identifiers[field];
+      const { number, identifiers } = await getReporterData(transaction, context);
+      const value = identifiers[field];
       if (!value) {
         throw new RefusalError('reporter_field_missing', `report ${reportId} has no ${field}`);
       }
-      writeAuditRecord(transaction, context, `reports/${reportId}`, { field });
+      writeAuditRecord(transaction, context, `reports/${reportId}`, { number, field });
       return { value };
     });
   },

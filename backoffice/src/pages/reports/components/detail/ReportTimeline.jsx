@@ -2,11 +2,11 @@ import { Group, Paper, Text, Timeline } from '@mantine/core';
 import { formatDateTime } from '@mapire/domain/formats';
 import { buildReportTimeline, getStepMarker, REPORT_STATUSES } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { defineReportEventsQuery } from '../../../api/reports.js';
-import { NamedIcon } from '../../../components/NamedIcon.jsx';
-import { QueryContent } from '../../../components/QueryContent.jsx';
-import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
-import { useNow } from '../../../hooks/useNow.js';
+import { defineReportEventsQuery } from '../../../../api/reports.js';
+import { NamedIcon } from '../../../../components/NamedIcon.jsx';
+import { QueryContent } from '../../../../components/QueryContent.jsx';
+import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
+import { useNow } from '../../../../hooks/useNow.js';
 
 const BULLET_SIZE = 24;
 const TIMELINE_STYLES = {

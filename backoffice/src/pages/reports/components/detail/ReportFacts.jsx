@@ -1,4 +1,4 @@
-import { Anchor, CopyButton, Group, Stack, Text } from '@mantine/core';
+import { Anchor, CopyButton } from '@mantine/core';
 import { formatDateTime, formatInteger } from '@mapire/domain/formats';
 import { formatCoordinates, formatReportArea, wasSentLate } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +9,8 @@ import {
   IoPersonOutline,
   IoTimeOutline,
 } from 'react-icons/io5';
-import { useNow } from '../../../hooks/useNow.js';
-
-function Fact({ icon: Icon, children }) {
-  return (
-    <Group gap={8} wrap="nowrap" align="flex-start" c="dimmed">
-      <Icon aria-hidden size={18} />
-      <Text size="xs" flex={1}>
-        {children}
-      </Text>
-    </Group>
-  );
-}
+import { useNow } from '../../../../hooks/useNow.js';
+import { Fact } from './Fact.jsx';
 
 function CoordinatesFact({ report }) {
   const { t } = useTranslation();
@@ -46,17 +36,22 @@ function CoordinatesFact({ report }) {
 export function ReportFacts({ report }) {
   const { t } = useTranslation();
   const now = useNow();
+  // Deleting the owner's account erases both names.
   const { mode, affectedName, communityName, affectedCount } = report;
 
   return (
-    <Stack gap={8}>
+    <>
       {mode === 'third_party' && (
-        <Fact icon={IoPersonOutline}>{t('reports.detail.thirdParty', { affectedName })}</Fact>
+        <Fact icon={IoPersonOutline}>
+          {t('reports.detail.thirdParty', {
+            affectedName: affectedName ?? t('reports.detail.unnamedPerson'),
+          })}
+        </Fact>
       )}
       {mode === 'collective' && (
         <Fact icon={IoPeopleOutline}>
           {t('reports.detail.collective', {
-            communityName,
+            communityName: communityName ?? t('reports.detail.unnamedCommunity'),
             affectedCount: formatInteger(affectedCount),
           })}
         </Fact>
@@ -70,6 +65,6 @@ export function ReportFacts({ report }) {
           {t('reports.detail.capturedAt', { dateTime: formatDateTime(report.capturedAt, now) })}
         </Fact>
       )}
-    </Stack>
+    </>
   );
 }

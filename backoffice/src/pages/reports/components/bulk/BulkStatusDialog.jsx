@@ -1,0 +1,56 @@
+import { Modal, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '../../../../components/QueryContent.jsx';
+import { useCallableQuery } from '../../../../hooks/useCallableQuery.js';
+import { useBulkStatusChange } from '../../hooks/useBulkStatusChange.js';
+import { BulkProgress } from './BulkProgress.jsx';
+import { BulkStatusForm } from './BulkStatusForm.jsx';
+
+function OutageStatusForm({ outageId, ...formProps }) {
+  // Fetched once per dialog: the list must not change while the operator confirms it.
+  const reportsQuery = useCallableQuery(
+    'listOutageReports',
+    { outageId },
+    { staleTime: 'static', gcTime: 0 },
+  );
+  return (
+    <QueryContent query={reportsQuery}>
+      {(outageReports) => <BulkStatusForm {...outageReports} {...formProps} />}
+    </QueryContent>
+  );
+}
+
+/** Moves `reports`, or every open report of `outageId`, to one status. Mount it to open it. */
+export function BulkStatusDialog({ reports, outageId, defaultValues, onComplete, onClose }) {
+  const { t } = useTranslation();
+  const bulkChange = useBulkStatusChange({ onComplete });
+  const formProps = { defaultValues, onSubmit: bulkChange.start, onCancel: onClose };
+
+  function renderContent() {
+    if (bulkChange.progress) return <BulkProgress bulkChange={bulkChange} onClose={onClose} />;
+    if (outageId) return <OutageStatusForm outageId={outageId} {...formProps} />;
+    return <BulkStatusForm reports={reports} {...formProps} />;
+  }
+
+  return (
+    <Modal
+      opened
+      centered
+      size={500}
+      radius="lg"
+      padding="lg"
+      title={
+        <Text span fz="h2" fw={700}>
+          {t(outageId ? 'reports.bulk.outageTitle' : 'reports.bulk.selectionTitle')}
+        </Text>
+      }
+      onClose={onClose}
+      closeOnClickOutside={false}
+      closeOnEscape={bulkChange.isSuccess}
+      withCloseButton={!bulkChange.isPending}
+      closeButtonProps={{ 'aria-label': t('common.close') }}
+    >
+      {renderContent()}
+    </Modal>
+  );
+}

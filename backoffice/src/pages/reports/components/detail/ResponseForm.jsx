@@ -1,0 +1,104 @@
+import { Checkbox, Stack, Text } from '@mantine/core';
+import { formatInteger } from '@mapire/domain/formats';
+import { isReportOpen, reportResponseSchema } from '@mapire/domain/reports';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { defineOutageQuery } from '../../../../api/outages.js';
+import { ConfirmDialog } from '../../../../components/ConfirmDialog.jsx';
+import { ErrorAlert } from '../../../../components/ErrorAlert.jsx';
+import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+import { useReportResponse } from '../../hooks/useReportResponse.js';
+import { NoteField } from '../notes/NoteField.jsx';
+import { ResponseButtons } from './ResponseButtons.jsx';
+import classes from './ResponseForm.module.css';
+
+function OutageCheckbox({ outageId, isChecked, onChange }) {
+  const { t } = useTranslation();
+  const reportCount = useLiveQuery(defineOutageQuery(outageId)).data?.reportCount ?? 0;
+  if (reportCount < 2 && !isChecked) return null;
+  return (
+    <Checkbox
+      radius="sm"
+      label={t('reports.response.applyToOutage', { reportCount: formatInteger(reportCount) })}
+      checked={isChecked}
+      onChange={(event) => onChange(event.target.checked)}
+    />
+  );
+}
+
+/** `onBulkChange` receives a status change that the operator applies to the report's outage. */
+export function ResponseForm({ report, noteDrafts, onBulkChange }) {
+  const { t } = useTranslation();
+  const [appliesToOutage, setAppliesToOutage] = useState(false);
+  const [unconfirmedRejection, setUnconfirmedRejection] = useState(null);
+  const { control, handleSubmit, reset, setValue } = useSchemaForm(reportResponseSchema, {
+    status: null,
+    note: noteDrafts.get(report.id) ?? '',
+  });
+  const { expectedStatus, sendResponse, isPending, error } = useReportResponse(report, {
+    onSent: () => reset({ status: null, note: '' }),
+  });
+
+  const note = useWatch({ control, name: 'note' });
+  useEffect(() => {
+    noteDrafts.set(report.id, note);
+  }, [noteDrafts, report.id, note]);
+
+  function submitResponse(status) {
+    setValue('status', status);
+    return handleSubmit((response) => {
+      if (appliesToOutage) onBulkChange({ outageId: report.outageId, defaultValues: response });
+      else if (status === 'rejected') setUnconfirmedRejection(response);
+      else sendResponse(response);
+    })();
+  }
+
+  function confirmRejection() {
+    setUnconfirmedRejection(null);
+    sendResponse(unconfirmedRejection);
+  }
+
+  if (!isReportOpen(expectedStatus)) {
+    return (
+      <ErrorAlert error={error}>
+        {note && (
+          <Text size="sm" mt="xs">
+            {t('reports.response.conflictNote', { note })}
+          </Text>
+        )}
+      </ErrorAlert>
+    );
+  }
+
+  return (
+    <Stack gap="sm" className={classes.form}>
+      <ErrorAlert error={error} />
+      <NoteField control={control} label={t('reports.response.note')} />
+      {report.outageId && (
+        <OutageCheckbox
+          outageId={report.outageId}
+          isChecked={appliesToOutage}
+          onChange={setAppliesToOutage}
+        />
+      )}
+      <ResponseButtons
+        currentStatus={expectedStatus}
+        canSendNoteAlone={!appliesToOutage}
+        isPending={isPending}
+        onSelect={submitResponse}
+      />
+      {unconfirmedRejection && (
+        <ConfirmDialog
+          isDestructive
+          title={t('reports.rejection.title', { number: report.number })}
+          message={t('reports.rejection.message')}
+          confirmLabel={t('reports.rejection.confirm')}
+          onConfirm={confirmRejection}
+          onClose={() => setUnconfirmedRejection(null)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { Button, Group, Stack, Text, Textarea } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { getParish } from '@mapire/domain/areas';
+import { NOTICE_MAX_LENGTH, outageNoticeSchema } from '@mapire/domain/outages';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ErrorAlert } from '../../../../components/ErrorAlert.jsx';
+import { FormField } from '../../../../components/FormField.jsx';
+import { useCallable } from '../../../../hooks/useCallable.js';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+
+export function NoticeForm({ outage }) {
+  const { t } = useTranslation();
+  const parishName = getParish(outage.parishId).name;
+  const { control, handleSubmit, reset } = useSchemaForm(outageNoticeSchema, { text: '' });
+  const typedText = useWatch({ control, name: 'text' });
+  const publication = useCallable('publishOutageNotice', {
+    onSuccess() {
+      reset();
+      notifications.show({ message: t('outages.notice.published', { parishName }) });
+    },
+  });
+
+  return (
+    <Stack
+      component="form"
+      gap={8}
+      onSubmit={handleSubmit(({ text }) => publication.mutate({ outageId: outage.id, text }))}
+    >
+      <FormField
+        component={Textarea}
+        control={control}
+        name="text"
+        label={t('outages.notice.label')}
+        description={t('outages.notice.description', { parishName })}
+        placeholder={t('outages.notice.placeholder')}
+        rows={4}
+      />
+      <ErrorAlert error={publication.error} />
+      <Group justify="space-between" align="flex-start">
+        <Text size="xs" c="dimmed">{`${typedText.length}/${NOTICE_MAX_LENGTH}`}</Text>
+        <Button type="submit" variant="light" color="primary" loading={publication.isPending}>
+          {t('outages.notice.publish')}
+        </Button>
+      </Group>
+    </Stack>
+  );
+}

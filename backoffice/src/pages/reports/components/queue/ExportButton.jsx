@@ -1,0 +1,59 @@
+import { Button, DownloadTrigger } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { RefusalError, translateError } from '@mapire/domain/errors';
+import { getCaracasDate } from '@mapire/domain/time';
+import { useTranslation } from 'react-i18next';
+import { IoDownloadOutline } from 'react-icons/io5';
+import { callFunction } from '../../../../api/backend.js';
+import { useDependencies } from '../../../../hooks/useDependencies.js';
+import { buildCountValues } from '../../statisticFormats.js';
+
+async function fetchCsvFile(backend, filters, fileName) {
+  const csvPages = [];
+  let rowCount = 0;
+  let afterReportId = null;
+  do {
+    const page = await callFunction(backend, 'exportReports', { filters, afterReportId });
+    csvPages.push(page.csv);
+    rowCount += page.rowCount;
+    afterReportId = page.afterReportId;
+  } while (afterReportId);
+
+  if (rowCount === 0) throw new RefusalError('export_empty', 'no report matches the filters');
+  return { file: new File(csvPages, fileName, { type: 'text/csv' }), rowCount };
+}
+
+export function ExportButton({ filters }) {
+  const { t } = useTranslation();
+  const { backend } = useDependencies();
+
+  async function exportQueue() {
+    const fileName = t('reports.export.fileName', { date: getCaracasDate(Date.now()) });
+    const { file, rowCount } = await fetchCsvFile(backend, filters, fileName);
+    notifications.show({ message: t('reports.export.done', buildCountValues(rowCount)) });
+    return file;
+  }
+
+  function showError(error) {
+    notifications.show({
+      color: 'var(--mapire-error)',
+      title: t('reports.export.failed'),
+      message: translateError(t, error),
+    });
+  }
+
+  return (
+    <DownloadTrigger data={exportQueue} onError={showError}>
+      {({ download, loading }) => (
+        <Button
+          variant="default"
+          leftSection={<IoDownloadOutline size={18} />}
+          loading={loading}
+          onClick={download}
+        >
+          {t('reports.export.label')}
+        </Button>
+      )}
+    </DownloadTrigger>
+  );
+}

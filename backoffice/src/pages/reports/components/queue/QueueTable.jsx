@@ -1,0 +1,78 @@
+import { Badge, VisuallyHidden } from '@mantine/core';
+import { formatShortReportArea, getProblem, REPORT_STATUSES } from '@mapire/domain/reports';
+import { useTranslation } from 'react-i18next';
+import { IoFileTrayOutline } from 'react-icons/io5';
+import { defineReportQueueQuery } from '../../../../api/reports.js';
+import { EmptyState } from '../../../../components/EmptyState.jsx';
+import { PagedTable } from '../../../../components/PagedTable.jsx';
+import { useNow } from '../../../../hooks/useNow.js';
+import { usePagedQuery } from '../../../../hooks/usePagedQuery.js';
+import { AgeBadge } from '../AgeBadge.jsx';
+import { ProblemCell } from '../ProblemCell.jsx';
+import { ReportMarks } from './ReportMarks.jsx';
+
+export function QueueTable({
+  filters,
+  openReportId,
+  onOpenReport,
+  selectedReports,
+  onSelectionChange,
+}) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const queueQuery = usePagedQuery(defineReportQueueQuery(filters));
+
+  const columns = [
+    {
+      accessor: 'number',
+      title: t('reports.columns.report'),
+      render: (report) => <ProblemCell problem={getProblem(report)} subtitle={report.number} />,
+    },
+    { accessor: 'parishId', title: t('reports.columns.area'), render: formatShortReportArea },
+    {
+      accessor: 'createdAt',
+      title: t('reports.columns.age'),
+      noWrap: true,
+      render: (report) => <AgeBadge report={report} now={now} />,
+    },
+    {
+      accessor: 'status',
+      title: t('reports.columns.status'),
+      render: ({ status }) => (
+        <Badge color={REPORT_STATUSES[status].tone}>{REPORT_STATUSES[status].label}</Badge>
+      ),
+    },
+    {
+      accessor: 'marks',
+      title: <VisuallyHidden>{t('reports.columns.marks')}</VisuallyHidden>,
+      render: (report) => <ReportMarks report={report} />,
+    },
+  ];
+
+  return (
+    <PagedTable
+      query={queueQuery}
+      columns={columns}
+      horizontalSpacing="xs"
+      highlightedId={openReportId}
+      onRowClick={({ record }) => onOpenReport(record.id)}
+      selectedRecords={selectedReports}
+      onSelectedRecordsChange={onSelectionChange}
+      isRecordSelectable={({ isOpen }) => isOpen}
+      selectionTrigger="cell"
+      selectionColor="brand.0"
+      selectionCheckboxProps={{ radius: 'sm' }}
+      allRecordsSelectionCheckboxProps={{ 'aria-label': t('reports.selection.selectPage') }}
+      getRecordSelectionCheckboxProps={({ number }) => ({
+        'aria-label': t('reports.selection.select', { number }),
+      })}
+      emptyState={
+        <EmptyState
+          icon={IoFileTrayOutline}
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { ActionBar, Button, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+export function SelectionBar({ count, onChangeStatus, onClear }) {
+  const { t } = useTranslation();
+  return (
+    <ActionBar
+      opened={count > 0}
+      onClose={onClear}
+      aria-label={t('reports.selection.label')}
+      shadow="xl"
+      radius="lg"
+      zIndex="var(--mantine-z-index-app)"
+    >
+      <Text size="sm" fw={600} px="xs">
+        {t('reports.selection.count', { count })}
+      </Text>
+      <Button onClick={onChangeStatus}>{t('reports.selection.changeStatus')}</Button>
+      <ActionBar.CloseButton size="lg" aria-label={t('reports.selection.clear')} />
+    </ActionBar>
+  );
+}
