@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { DAY_MS, getCaracasDate, MINUTE_MS } from '@mapire/domain/time';
 import { clickButton } from '../../dev/browser/pageActions.js';
 import { setUpBackOffice } from '../support/backOffice.js';
-import { changeReportStatus, seedReport, WATER_REPORT } from '../support/reports.js';
+import { changeReportStatus, GAS_LEAK, seedReport, WATER_REPORT } from '../support/reports.js';
 import { createCitizen, createStaff } from '../support/users.js';
 
 const { server, openBackOffice } = setUpBackOffice();
@@ -10,12 +11,19 @@ let citizen;
 let operator;
 let report;
 beforeEach(async () => {
-  citizen = await createCitizen(server);
+  citizen = await createCitizen(server, { nationalId: 'V12345678' });
   operator = await createStaff(server, 'operator');
   report = await seedReport(server, citizen);
 });
 
 const getRow = (page, { number }) => page.getByRole('row', { name: number });
+const getNoteField = (page) => page.getByLabel('Nota para quien reportó');
+const openReportPanel = ({ id }) => openBackOffice(operator, `/reports?reportId=${id}`);
+
+async function selectMenuAction(page, name) {
+  await clickButton(page, 'Más acciones');
+  await page.getByRole('menuitem', { name }).click();
+}
 
 async function selectFilter(page, label, option) {
   await page.getByPlaceholder(label, { exact: true }).click();
@@ -32,9 +40,8 @@ test('an operator opens a report and changes its status with a note', async () =
   await getRow(page, report).click();
   await expect(page.getByText(WATER_REPORT.description)).toAppear();
 
-  await page.getByRole('radiogroup').getByText('En proceso').click();
-  await page.getByLabel('Nota para quien reportó').fill('La cuadrilla llega hoy.');
-  await clickButton(page, 'Marcar en proceso');
+  await getNoteField(page).fill('La cuadrilla llega hoy.');
+  await selectMenuAction(page, 'Marcar en proceso');
 
   await expect(
     page.getByRole('list', { name: 'Historial' }).getByText('La cuadrilla llega hoy.'),
@@ -46,9 +53,9 @@ test('an operator opens a report and changes its status with a note', async () =
 });
 
 test("an operator whose change comes second is told, and the first operator's change stays", async () => {
-  const page = await openBackOffice(operator, `/reports?reportId=${report.id}`);
-  await page.getByRole('radiogroup').getByText('Rechazado').click();
-  await page.getByLabel('Nota para quien reportó').fill('Está repetido.');
+  const page = await openReportPanel(report);
+  await getNoteField(page).fill('Está repetido.');
+  await clickButton(page, 'Rechazar');
   await changeReportStatus(server, await createStaff(server, 'admin'), report.id, {
     status: 'in_progress',
     note: 'Vamos en camino.',
@@ -110,4 +117,96 @@ test('the newest of 21 reports is on the second page', async () => {
   await clickButton(page, 'Siguiente');
   await expect(page.getByText('21–21 de 21')).toAppear();
   await expect(getRow(page, report)).toAppear();
+});
+
+test('the queue lists urgent reports first, then the oldest with its age badge', async () => {
+  const oldReport = await seedReport(server, citizen, {}, { now: Date.now() - 4 * DAY_MS });
+  const urgentReport = await seedReport(server, citizen, GAS_LEAK);
+  const page = await openBackOffice(operator, '/reports');
+
+  await expect(getRow(page, oldReport).getByTitle('Atrasado')).toAppear();
+  expect(await page.getByText(/^L58-/).allTextContents()).toEqual(
+    [urgentReport, oldReport, report].map(({ number }) => number),
+  );
+});
+
+test('a note from a template answers a reply and takes the report out of that filter', async () => {
+  const otherReport = await seedReport(server, citizen);
+  await server.call('addReportComment', citizen, {
+    requestId: 'comment',
+    reportId: report.id,
+    note: '¿Cuándo vienen?',
+  });
+  const page = await openReportPanel(report);
+  await expect(getRow(page, otherReport)).toAppear();
+  await clickButton(page, 'Con respuesta');
+  await expect(getRow(page, otherReport)).toDisappear();
+  await expect(getRow(page, report)).toAppear();
+
+  await clickButton(page, 'Plantillas');
+  await clickButton(page, 'Hay una cuadrilla');
+  await selectMenuAction(page, 'Enviar la nota sin cambiar el estatus');
+
+  await expect(getRow(page, report)).toDisappear();
+  expect(await server.getDocument(`reports/${report.id}`)).toMatchObject({
+    status: 'submitted',
+    lastNote: 'Hay una cuadrilla trabajando en el sitio.',
+  });
+});
+
+test('a filter survives a reload until it is cleared', async () => {
+  const page = await openBackOffice(operator, '/reports');
+  await selectFilter(page, 'Estado', 'Lara');
+  await page.reload();
+  await expect(page.getByText('No hay reportes que coincidan')).toAppear();
+
+  await clickButton(page, 'Quitar filtro: Estado');
+  await expect(getRow(page, report)).toAppear();
+});
+
+test('an operator saves a note as a template and deletes it', async () => {
+  const page = await openReportPanel(report);
+  const template = page.getByRole('button', { name: 'La cisterna pasa hoy.' });
+  await getNoteField(page).fill('La cisterna pasa hoy.');
+  await clickButton(page, 'Plantillas');
+  await clickButton(page, 'Guardar mi nota como plantilla');
+  await expect(template).toAppear();
+
+  await clickButton(page, 'Eliminar plantilla');
+  await clickButton(page, 'Eliminar para todo el equipo');
+  await expect(template).toDisappear();
+});
+
+test('an unsent note survives a look at the report that a follow-up contests', async () => {
+  await changeReportStatus(server, operator, report.id, { status: 'resolved', note: 'Listo.' });
+  const followUp = await seedReport(server, citizen, {}, { originalReportId: report.id });
+  const page = await openBackOffice(operator, '/reports');
+  await getRow(page, followUp).getByText('Seguimiento').click();
+  await getNoteField(page).fill('Volvemos mañana.');
+
+  await clickButton(page, `Ver ${report.number}`);
+  await clickButton(page, `Ver ${followUp.number}`);
+
+  expect(await getNoteField(page).inputValue()).toBe('Volvemos mañana.');
+});
+
+test('the cédula is masked until the operator reveals it', async () => {
+  const page = await openReportPanel(report);
+  await expect(page.getByText('V-••.•••.678')).toAppear();
+  await clickButton(page, 'Mostrar: Cédula');
+  await expect(page.getByText('V-12.345.678')).toAppear();
+});
+
+test('the export downloads the filtered queue', async () => {
+  await seedReport(server, citizen, { parishId: 'VE-K_iribarren_catedral' });
+  const page = await openBackOffice(operator, '/reports?stateId=VE-M');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    clickButton(page, 'Exportar'),
+  ]);
+
+  const csv = await readFile(await download.path(), 'utf8');
+  expect(download.suggestedFilename()).toMatch(/^reportes-[\d-]+\.csv$/);
+  expect(csv.match(/^[^;\r\n]+/gm)).toEqual(['\ufeffNúmero', report.number]);
 });

@@ -1,8 +1,14 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
-import { defineReportQueueQuery } from '../../backoffice/src/api/reports.js';
+import { defineOutageListQuery } from '../../backoffice/src/api/outages.js';
+import {
+  defineFirstResponseAverage,
+  defineNoteTemplatesQuery,
+  defineReportQueueQuery,
+  defineResolvedReportsQuery,
+} from '../../backoffice/src/api/reports.js';
 import { defineReportEventsQuery, defineReportListQuery } from '../../mobile/src/api/reports.js';
-import { buildDraft } from '../support/reports.js';
-import { isAllowed, setUpRules } from '../support/rules.js';
+import { buildDraft, WATER_OUTAGE_ID } from '../support/reports.js';
+import { isAllowed, setUpRules, SIGNED_IN_ACTORS } from '../support/rules.js';
 import { describeServerDocument } from '../support/serverDocumentRules.js';
 
 const rules = setUpRules();
@@ -23,6 +29,10 @@ const canOwnerCreate = (overrides, claims) =>
   },
   { path: 'reports/report/private/affectedPerson', data: { userId: 'owner' }, readers: ['owner'] },
   { path: 'reportNumberShards/0', data: { issuedCount: 1 }, readers: [] },
+  { path: 'outages/outage', data: { reportCount: 1 }, readers: OPERATORS },
+  { path: 'outageNotices/outage', data: { text: 'Aviso.' }, readers: SIGNED_IN_ACTORS },
+  { path: 'outageRecountRequests/request', data: { outageId: 'outage' }, readers: [] },
+  { path: 'noteTemplates/template', data: { text: 'Nota.' }, readers: OPERATORS },
 ].forEach((document) => describeServerDocument(rules, document));
 
 describe('a draft', () => {
@@ -87,12 +97,35 @@ describe('queries', () => {
     ]);
   });
 
+  const queueFilters = [
+    {},
+    { category: 'services' },
+    { stateId: 'VE-M' },
+    { municipalityId: 'VE-M_sucre' },
+    { outageId: WATER_OUTAGE_ID },
+    { hasOwnerReply: true },
+  ];
+
   test.each([
-    { status: 'open' },
-    { status: 'resolved', stateId: 'VE-M' },
+    ...['open', 'closed'].flatMap((status) =>
+      queueFilters.map((filter) => ({ status, ...filter })),
+    ),
+    { status: 'submitted' },
+    { status: 'resolved' },
     { number: 'L58-000123' },
   ])('the queue with %j is allowed for operators only', async (filters) => {
     expect(await listActorsFor(defineReportQueueQuery(filters))).toEqual(OPERATORS);
+  });
+
+  test.each([
+    ["today's resolved reports", defineResolvedReportsQuery(0)],
+    ['the first response times', defineFirstResponseAverage(0)],
+    ['the note templates', defineNoteTemplatesQuery()],
+    ['the outages', defineOutageListQuery({})],
+    ['the outages of a service', defineOutageListQuery({ subcategory: 'water' })],
+    ['the outages of a state', defineOutageListQuery({ stateId: 'VE-M' })],
+  ])('%s are listed by operators only', async (_description, definition) => {
+    expect(await listActorsFor(definition)).toEqual(OPERATORS);
   });
 
   test('a query that could return the drafts of others is denied', async () => {

@@ -1,4 +1,5 @@
-import { reportSchema } from '@mapire/domain/reports';
+import { getOutageId } from '@mapire/domain/outages';
+import { formatReportNumber, reportSchema } from '@mapire/domain/reports';
 import { fileReport } from '../../dev/seed/fileReport.js';
 
 export { changeReportStatus } from '../../dev/seed/fileReport.js';
@@ -11,6 +12,21 @@ export const WATER_REPORT = {
   description: 'Llevamos cuatro días sin agua en el edificio.',
   parishId: 'VE-M_sucre_petare',
   address: 'Calle El Carmen',
+};
+
+export const WATER_OUTAGE_ID = getOutageId(WATER_REPORT);
+
+// Overrides of WATER_REPORT.
+export const GAS_LEAK = { subcategory: 'gas', problemType: 'gas_leak' };
+export const COLLECTIVE_MODE = {
+  mode: 'collective',
+  communityName: 'Nabasanuka',
+  affectedCount: 60,
+};
+export const THIRD_PARTY_MODE = {
+  mode: 'third_party',
+  affectedName: 'Eusebio Rivero',
+  affectedId: 'V4111222',
 };
 
 /** The document that the app writes before it calls submitReport. */
@@ -26,4 +42,17 @@ export function buildDraft(userId, overrides) {
 
 export function seedReport(server, user, overrides, options) {
   return fileReport(server, user, { ...WATER_REPORT, ...overrides }, options);
+}
+
+/** Writes `count` copies of a filed report, each with an owner of its own. Returns the owners' IDs. */
+export async function copyReport(server, { id }, count) {
+  const fields = (await server.db.doc(`reports/${id}`).get()).data();
+  const userIds = Array.from({ length: count }, (_, index) => `${id}-owner-${index}`);
+  const batch = server.db.batch();
+  userIds.forEach((userId, index) => {
+    const number = formatReportNumber(500_000 + index);
+    batch.create(server.db.collection('reports').doc(), { ...fields, userId, number });
+  });
+  await batch.commit();
+  return userIds;
 }

@@ -1,0 +1,28 @@
+import { redactPersonalData } from './redactPersonalData.js';
+
+const NAMES = ["María de los Ángeles D'Alessandro"];
+
+test.each([
+  'V-12.345.678',
+  'v 12345678',
+  '12 345 678',
+  '0414-555 01 23',
+  '(0212) 555.01.23',
+  '+58 414 5550123',
+  'maria.d@correo.com.ve',
+  'María',
+  'ANGELES',
+  "d'alessandro",
+])('replaces "%s"', (personalData) => {
+  expect(redactPersonalData(`Datos: ${personalData}. Gracias.`, NAMES)).toBe(
+    'Datos: [omitido]. Gracias.',
+  );
+});
+
+test.each([
+  'Somos 120 familias sin agua desde 2026.',
+  'Es el mismo problema de los reportes L58-000123 y L58-000456.',
+  'La calle Mariana, casas 4 y 12.',
+])('keeps "%s"', (text) => {
+  expect(redactPersonalData(text, NAMES)).toBe(text);
+});
