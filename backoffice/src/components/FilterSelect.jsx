@@ -2,7 +2,8 @@ import { Select } from '@mantine/core';
 import { createPrefixSearch } from '@mapire/domain/text';
 import { FilterPill } from './FilterPill.jsx';
 
-function filterOptions({ options, search }) {
+/** The `filter` of a Mantine Select, which ignores accents. */
+export function filterOptions({ options, search }) {
   return createPrefixSearch(() => options.map((option) => ({ name: option.label, value: option })))(
     search,
   );

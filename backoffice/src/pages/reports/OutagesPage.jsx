@@ -10,9 +10,9 @@ import { Page } from '../../components/Page.jsx';
 import { StatCard } from '../../components/StatCard.jsx';
 import { useAggregates } from '../../hooks/useAggregates.js';
 import { useUrlState } from '../../hooks/useUrlState.js';
+import { buildFilterOptions } from './buildFilterOptions.js';
 import { OutagePanel } from './components/outages/OutagePanel.jsx';
 import { OutageTable } from './components/outages/OutageTable.jsx';
-import { buildFilterOptions } from './filterOptions.js';
 
 const SERVICES = getCategory({ category: 'services' }).subcategories;
 

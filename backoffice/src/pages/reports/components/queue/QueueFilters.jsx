@@ -16,7 +16,7 @@ import { FilterPill } from '../../../../components/FilterPill.jsx';
 import { FilterSelect } from '../../../../components/FilterSelect.jsx';
 import { useCount } from '../../../../hooks/useCount.js';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
-import { buildFilterOptions } from '../../filterOptions.js';
+import { buildFilterOptions } from '../../buildFilterOptions.js';
 
 function OwnerReplyFilter({ filters, onChange }) {
   const { t } = useTranslation();
