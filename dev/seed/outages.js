@@ -66,8 +66,8 @@ async function seedFollowUp(server, { owner, operator }, original) {
   });
 }
 
-async function seedResolvedReports(server, { neighbours, operator }) {
-  for (const [index, report] of RESOLVED_REPORT_DATA.entries()) {
+async function seedResolvedReports(server, { neighbours, operator }, reports) {
+  for (const [index, report] of reports.entries()) {
     const owner = neighbours[index % neighbours.length];
     await seedReportHistory(server, { owner, operator }, report);
     if (report.isFixed) {
@@ -82,9 +82,16 @@ export async function seedOutages(server, { operator }) {
   const neighbours = await Promise.all(
     NEIGHBOUR_NAMES.map((fullName, index) => createNeighbour(server, fullName, index)),
   );
+  const middleIndex = Math.floor(RESOLVED_REPORT_DATA.length / 2);
+  // More parallel submissions would meet on the number shards and wait for the emulator's locks.
   await Promise.all([
     ...OUTAGE_DATA.map((outage) => seedOutage(server, { neighbours, operator }, outage)),
-    seedResolvedReports(server, { neighbours, operator }),
+    seedResolvedReports(
+      server,
+      { neighbours, operator },
+      RESOLVED_REPORT_DATA.slice(0, middleIndex),
+    ),
+    seedResolvedReports(server, { neighbours, operator }, RESOLVED_REPORT_DATA.slice(middleIndex)),
     sendRequest(server, 'saveNoteTemplate', operator, {
       text: 'Mientras reparamos, una cisterna pasará por tu sector.',
     }),

@@ -1,5 +1,14 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
-import { defineOutageListQuery } from '../../backoffice/src/api/outages.js';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getAggregateFromServer,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
+import { defineOutageListQuery, defineOutageTotals } from '../../backoffice/src/api/outages.js';
 import {
   defineFirstResponseAverage,
   defineNoteTemplatesQuery,
@@ -119,13 +128,26 @@ describe('queries', () => {
 
   test.each([
     ["today's resolved reports", defineResolvedReportsQuery(0)],
-    ['the first response times', defineFirstResponseAverage(0)],
     ['the note templates', defineNoteTemplatesQuery()],
     ['the outages', defineOutageListQuery({})],
     ['the outages of a service', defineOutageListQuery({ subcategory: 'water' })],
     ['the outages of a state', defineOutageListQuery({ stateId: 'VE-M' })],
   ])('%s are listed by operators only', async (_description, definition) => {
     expect(await listActorsFor(definition)).toEqual(OPERATORS);
+  });
+
+  test.each([
+    ['the first response times', defineFirstResponseAverage(0)],
+    ['the outages of a service', defineOutageTotals({ subcategory: 'water' })],
+    ['the outages of a state', defineOutageTotals({ stateId: 'VE-M' })],
+    [
+      'the outages of a service in a state',
+      defineOutageTotals({ subcategory: 'water', stateId: 'VE-M' }),
+    ],
+  ])('%s are aggregated by operators only', async (_description, definition) => {
+    const fetchAggregates = (db) =>
+      getAggregateFromServer(definition.buildSource(db), definition.aggregateFields);
+    expect(await rules.listAllowedActors(fetchAggregates)).toEqual(OPERATORS);
   });
 
   test('a query that could return the drafts of others is denied', async () => {

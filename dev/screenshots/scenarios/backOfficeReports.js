@@ -63,6 +63,13 @@ export const scenarios = [
   },
   {
     ...QUEUE,
+    name: 'backoffice-reports-date-filter',
+    path: '/reports?fromDate=2026-03-02&toDate=2026-03-08',
+    expectedText: 'marzo 2026',
+    prepare: ({ page }) => clickButton(page, /^Fecha$/),
+  },
+  {
+    ...QUEUE,
     name: 'backoffice-reports-exported',
     expectedText: 'Exportamos',
     prepare: ({ page }) => clickButton(page, 'Exportar'),
