@@ -1,5 +1,6 @@
 import { ThemeIcon } from '@mantine/core';
 import {
+  IoCall,
   IoCheckmarkCircle,
   IoCloseCircle,
   IoConstruct,
@@ -12,11 +13,13 @@ import {
   IoRainy,
   IoRemoveCircle,
   IoSubway,
+  IoTv,
   IoWater,
   IoWifi,
 } from 'react-icons/io5';
 
 const ICONS_BY_NAME = {
+  call: IoCall,
   'checkmark-circle': IoCheckmarkCircle,
   'close-circle': IoCloseCircle,
   construct: IoConstruct,
@@ -29,6 +32,7 @@ const ICONS_BY_NAME = {
   rainy: IoRainy,
   'remove-circle': IoRemoveCircle,
   subway: IoSubway,
+  tv: IoTv,
   water: IoWater,
   wifi: IoWifi,
 };

@@ -6,7 +6,7 @@ export const reports = {
     submitted: 'Sin revisar',
     inProgress: 'En proceso',
     resolvedToday: 'Resueltos hoy',
-    firstResponse: 'Primera respuesta (7 d)',
+    firstResponse: 'Primera respuesta',
   },
   filters: {
     status: 'Estatus',

@@ -1,11 +1,12 @@
+import { parseReportNumber } from '@mapire/domain/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NumberSearch } from '../../components/NumberSearch.jsx';
 import { Page } from '../../components/Page.jsx';
 import { useUrlState } from '../../hooks/useUrlState.js';
 import { BulkStatusDialog } from './components/bulk/BulkStatusDialog.jsx';
 import { ReportPanel } from './components/detail/ReportPanel.jsx';
 import { ExportButton } from './components/queue/ExportButton.jsx';
-import { NumberSearch } from './components/queue/NumberSearch.jsx';
 import { QueueCounts } from './components/queue/QueueCounts.jsx';
 import { QueueFilters } from './components/queue/QueueFilters.jsx';
 import { QueueTable } from './components/queue/QueueTable.jsx';
@@ -40,6 +41,9 @@ export default function ReportQueuePage() {
       actions={
         <>
           <NumberSearch
+            label={t('reports.search')}
+            invalidMessage={t('reports.searchInvalid')}
+            parseNumber={parseReportNumber}
             initialNumber={filters.number}
             onChange={(number) => updateView({ number })}
           />

@@ -1,18 +1,16 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { parseReportNumber } from '@mapire/domain/reports';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IoSearchOutline } from 'react-icons/io5';
 
 const DEBOUNCE_MS = 400;
 
-export function NumberSearch({ initialNumber, onChange }) {
-  const { t } = useTranslation();
+/** Calls `onChange` with the result of `parseNumber(text)`, which is null for invalid text. */
+export function NumberSearch({ label, invalidMessage, parseNumber, initialNumber, onChange }) {
   const [isInvalid, setIsInvalid] = useState(false);
 
   const searchNumber = useDebouncedCallback((text) => {
-    const number = parseReportNumber(text);
+    const number = parseNumber(text);
     setIsInvalid(number === null && text.trim() !== '');
     onChange(number);
   }, DEBOUNCE_MS);
@@ -20,12 +18,12 @@ export function NumberSearch({ initialNumber, onChange }) {
   return (
     <TextInput
       type="search"
-      aria-label={t('reports.search')}
-      placeholder={t('reports.search')}
+      aria-label={label}
+      placeholder={label}
       leftSection={<IoSearchOutline size={18} />}
       defaultValue={initialNumber ?? ''}
       onChange={(event) => searchNumber(event.target.value)}
-      error={isInvalid && t('reports.searchInvalid')}
+      error={isInvalid && invalidMessage}
       w={240}
     />
   );
