@@ -1,6 +1,7 @@
 export * from './financing.js';
 export * from './fulfilment.js';
 export * from './operationSchemas.js';
+export * from './orderItems.js';
 export * from './orderLabels.js';
 export * from './orderLines.js';
 export * from './orderNumber.js';

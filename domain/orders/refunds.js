@@ -47,3 +47,19 @@ export function calculateRefund(order, wallet = { balanceUsdCents: Infinity, poi
     withheldUsdCents,
   };
 }
+
+/** Adds to `refund` a payment that was approved after the reversal, and is therefore returned whole. */
+export function addLateRefund(
+  refund,
+  { id: paymentId, method, cardName, amountUsdCents, amountVesCents },
+) {
+  if (method === 'card') {
+    const cardRefund = { paymentId, cardName, vesCents: amountVesCents };
+    return { ...refund, cardRefunds: [...refund.cardRefunds, cardRefund] };
+  }
+  return {
+    ...refund,
+    walletRefunds: [...refund.walletRefunds, { paymentId, usdCents: amountUsdCents }],
+    walletUsdCents: refund.walletUsdCents + amountUsdCents,
+  };
+}

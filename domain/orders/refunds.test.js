@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { calculateRefund } from './refunds.js';
+import { addLateRefund, calculateRefund } from './refunds.js';
 import { sumBy } from './sumBy.js';
 
 const EMPTY_WALLET = { balanceUsdCents: 0, points: 0 };
@@ -74,6 +74,14 @@ test('withholds no more than the whole refund', () => {
     withheldUsdCents: 2000,
     cardRefunds: [{ vesCents: 0 }],
   });
+});
+
+test.each([
+  ['card', { cardRefunds: [{ vesCents: 80000 }, { vesCents: 28000 }], walletUsdCents: 0 }],
+  ['wallet', { cardRefunds: [{ vesCents: 80000 }], walletUsdCents: 700 }],
+])('adds a late %s payment to the refund of its method', (method, expectedRefund) => {
+  const refund = addLateRefund(calculateRefund(buildOrder()), buildPayment(method, 700));
+  expect(refund).toMatchObject(expectedRefund);
 });
 
 test('for any order, what is returned and what is withheld add up to what was paid', () => {

@@ -44,6 +44,11 @@ export function isOrderReversed({ status }) {
   return status === 'cancelled' || status === 'refunded';
 }
 
+/** Returns whether the amount due at purchase has been paid and not returned. */
+export function isOrderPaid({ status }) {
+  return ORDER_PROGRESS_STEPS.includes(status);
+}
+
 export function isOrderDispatched({ status }) {
   return status === 'dispatched' || status === 'delivered';
 }

@@ -17,6 +17,11 @@ export function listBreakdownRows(order) {
   ].filter(Boolean);
 }
 
+/** "Ref. $90,00 a Bs. 950,7704" */
+export function formatConversion(usdCents, usdToVes) {
+  return `${formatUsdReference(usdCents)} a ${formatRate(usdToVes)}`;
+}
+
 function formatPaymentLabel({ financed }, instalmentIndex, methodName) {
   if (instalmentIndex) return `Cuota ${instalmentIndex} con ${methodName}`;
   return `${financed ? 'Inicial' : 'Pago'} con ${methodName}`;
@@ -30,7 +35,7 @@ export function listPaymentRows(order) {
     .map(({ method, instalmentIndex, cardName, amountUsdCents, amountVesCents, rateUsed }) => {
       const label = formatPaymentLabel(order, instalmentIndex, cardName ?? 'billetera');
       if (method === 'wallet') return { label, value: formatUsd(amountUsdCents) };
-      const caption = `${formatUsdReference(amountUsdCents)} · tasa ${formatRate(rateUsed)}`;
+      const caption = formatConversion(amountUsdCents, rateUsed);
       return { label, value: formatVes(amountVesCents), caption };
     });
 }

@@ -2,6 +2,7 @@ export const ORDER_ERROR_MESSAGES = {
   order_product_unavailable: 'Un producto de tu compra ya no está a la venta. Revisa tu carrito.',
   order_stock_insufficient: 'Ya no quedan suficientes unidades de «{{name}}». No te cobramos nada.',
   points_over_limit: 'Con puntos puedes pagar hasta la mitad de la compra.',
+  wallet_share_too_high: 'Es más de lo que pagas hoy.',
   down_payment_too_low: 'La inicial debe ser de al menos {{minDownPayment}}.',
   down_payment_too_high:
     'Con esa inicial no queda saldo para las cuotas. Bájala o paga de contado.',

@@ -1,4 +1,4 @@
-import { isOrderReversed } from '@mapire/domain/orders';
+import { addLateRefund, isOrderReversed } from '@mapire/domain/orders';
 import { formatCardName } from '@mapire/domain/payments';
 import { notifyLateDecline, notifyPayer } from '../payments/paymentNotifications.js';
 import { openWallet } from '../wallet/wallet.js';
@@ -21,11 +21,13 @@ function createPaymentKind(applyPayment) {
   return {
     async onApproved(transaction, context, payment) {
       const order = await findOrder(transaction, context, payment.orderId);
+      const summary = summarizePayment(payment);
+      const payments = [...order.payments, summary];
       if (isOrderReversed(order)) {
-        updateOrder(transaction, context, order, { pendingPaymentId: null });
+        const refund = addLateRefund(order.refund, summary);
+        updateOrder(transaction, context, order, { payments, refund, pendingPaymentId: null });
         return { shouldRefund: true };
       }
-      const payments = [...order.payments, summarizePayment(payment)];
       const effects = await applyPayment(transaction, context, { ...order, payments }, payment);
       updateOrder(transaction, context, order, { payments, pendingPaymentId: null });
       return effects;

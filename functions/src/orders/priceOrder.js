@@ -1,7 +1,7 @@
-import { calculateUsdPrice } from '@mapire/domain/catalogue';
 import { RefusalError } from '@mapire/domain/errors';
 import {
   assertDownPaymentAllowed,
+  buildOrderItems,
   calculateCartAmounts,
   calculateCashbackPct,
   calculateOrderTotals,
@@ -51,32 +51,11 @@ function calculateConfirmedTotals(context, cart) {
   return totals;
 }
 
-function buildItem(product, merchants, lineTotalUsdCents) {
-  const { id, merchantId, name, qty, priceUsdCents, discountPct, cashbackPct, pointsEarned } =
-    product;
-  return {
-    productId: id,
-    name,
-    imageUrl: product.images[0] ?? null,
-    merchantId,
-    merchantName: merchants.find((merchant) => merchant.id === merchantId).name,
-    qty,
-    priceUsdCents,
-    discountPct,
-    unitPriceUsdCents: calculateUsdPrice(product),
-    lineTotalUsdCents,
-    cashbackPct,
-    pointsEarned,
-  };
-}
-
 /** Returns the order's items and amounts, or refuses when they are not the confirmed ones. */
 export function priceOrder(context, cart) {
   const { financing, discountCode } = context.input;
   const { lineTotalsUsdCents, ...totals } = calculateConfirmedTotals(context, cart);
-  const items = cart.products.map((product, index) =>
-    buildItem(product, cart.merchants, lineTotalsUsdCents[index]),
-  );
+  const items = buildOrderItems(cart, lineTotalsUsdCents);
   return {
     ...totals,
     items,

@@ -1,0 +1,5 @@
+export const FULFILMENT_ICONS = {
+  delivery: 'bicycle-outline',
+  pickup: 'storefront-outline',
+  stadium: 'baseball-outline',
+};

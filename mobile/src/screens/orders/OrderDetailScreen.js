@@ -1,0 +1,76 @@
+import { formatOrderTitle } from '@mapire/domain/orders';
+import { MINUTE_MS, SECOND_MS } from '@mapire/domain/time';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonCards } from '../../components/Skeleton';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useRate } from '../../hooks/useRate';
+import { useServerNow } from '../../hooks/useServerNow';
+import { OrderContent } from './components/OrderContent';
+import { PayOrderSheet } from './components/PayOrderSheet';
+import { ShareReceiptButton } from './components/ShareReceiptButton';
+import { StatusCard } from './components/StatusCard';
+import { getOrderStage } from './getOrderStage';
+import { useOrder } from './hooks/useOrder';
+
+export function OrderDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const orderQuery = useOrder(route.params.orderId);
+  const order = orderQuery.data;
+  const isUnpaid = order?.status === 'pending_payment';
+  const now = useServerNow(isUnpaid ? SECOND_MS : MINUTE_MS);
+  const { usdToVes } = useRate();
+  const paymentSheet = useDisclosure();
+  const isDeclined = isUnpaid && getOrderStage(order, now) === 'declined';
+
+  function renderOrder() {
+    if (!order) {
+      return (
+        <EmptyState
+          icon="search-outline"
+          title={t('orders.notFoundTitle')}
+          message={t('orders.notFoundMessage')}
+          action={{ label: t('orders.viewOrders'), onPress: () => navigation.popTo('Orders') }}
+        />
+      );
+    }
+    return (
+      <>
+        <StatusCard order={order} now={now} />
+        {isUnpaid && <PayOrderSheet order={order} usdToVes={usdToVes} sheet={paymentSheet} />}
+        <OrderContent order={order} usdToVes={usdToVes} now={now} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={order ? formatOrderTitle(order) : t('orders.fallbackTitle')}
+          actions={Boolean(order?.statusTimes.paid) && <ShareReceiptButton order={order} />}
+        />
+      }
+      footer={
+        isDeclined && (
+          <Button
+            icon="card-outline"
+            label={t('orders.retry.action')}
+            isDisabled={!usdToVes}
+            onPress={paymentSheet.open}
+          />
+        )
+      }
+    >
+      <ScrollContent onRefresh={orderQuery.refetch}>
+        <QueryContent query={orderQuery} skeleton={<SkeletonCards count={3} />}>
+          {renderOrder}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}

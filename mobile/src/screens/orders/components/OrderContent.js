@@ -1,0 +1,53 @@
+import {
+  canCancelOrder,
+  isOrderPaid,
+  listDestinations,
+  listPaymentRows,
+} from '@mapire/domain/orders';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { FULFILMENT_ICONS } from '../../../components/orders/fulfilmentIcons';
+import { OrderBreakdown } from '../../../components/orders/OrderBreakdown';
+import { RewardsBanner } from '../../../components/orders/RewardsBanner';
+import { PushPrompt } from '../../../components/PushPrompt';
+import { Section } from '../../../components/Section';
+import { CancelOrderButton } from './CancelOrderButton';
+import { InstalmentSection } from './InstalmentSection';
+import { RefundSection } from './RefundSection';
+
+export function OrderContent({ order, usdToVes, now }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isPaid = isOrderPaid(order);
+
+  return (
+    <>
+      {order.refund && <RefundSection order={order} />}
+      {isPaid && order.financed && (
+        <InstalmentSection order={order} usdToVes={usdToVes} now={now} />
+      )}
+      <Section title={t('orders.purchase')}>
+        <OrderBreakdown
+          order={order}
+          paymentRows={listPaymentRows(order)}
+          onOpenItem={({ productId }) => navigation.push('Product', { productId })}
+        />
+        <RowGroup>
+          {listDestinations(order).map(({ fulfilment, title, subtitle }) => (
+            <ListRow
+              key={title}
+              icon={FULFILMENT_ICONS[fulfilment]}
+              title={title}
+              subtitle={subtitle}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      {isPaid && <RewardsBanner order={order} />}
+      {order.isOpen && <PushPrompt message={t('orders.pushPrompt')} />}
+      {canCancelOrder(order) && <CancelOrderButton order={order} />}
+    </>
+  );
+}
