@@ -6,8 +6,8 @@ import { changeOrderStatus, payInstalment, placeOrder } from './placeOrder.js';
 
 const MAX_STEP_DURATION_MS = 2 * HOUR_MS;
 
-/** Places one entry of ORDER_DATA_BY_LOGIN, takes it through its history, and returns its ID. */
-export async function seedOrder(server, { buyer, staff }, entry) {
+/** Places one entry of ORDER_DATA_BY_LOGIN and takes it through its history. */
+async function seedOrder(server, { buyer, staff }, entry) {
   const {
     qtyByProductId,
     ageMs = 0,
@@ -35,7 +35,6 @@ export async function seedOrder(server, { buyer, staff }, entry) {
     const input = { requestId: randomUUID(), orderId, note: refundNote };
     await server.call('refundOrder', staff, input, { now: getStepTime(4) });
   }
-  return orderId;
 }
 
 export async function seedOrders(server, users) {

@@ -101,3 +101,7 @@ export function repriceOrder(order, usdToVes) {
 export function calculatePaidAmount({ walletUsedUsdCents, payments }) {
   return walletUsedUsdCents + sumBy(payments, ({ amountUsdCents }) => amountUsdCents);
 }
+
+export function calculateOwedAmount(order) {
+  return order.totalUsdCents - calculatePaidAmount(order);
+}

@@ -1,6 +1,6 @@
 import { formatUsd } from '@mapire/domain/money';
 import {
-  calculatePaidAmount,
+  calculateOwedAmount,
   isInstalmentOverdue,
   isInstalmentUnpaid,
 } from '@mapire/domain/orders';
@@ -36,7 +36,7 @@ export function InstalmentSection({ order, usdToVes, now }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [instalmentToPay, setInstalmentToPay] = useState(null);
   const nextInstalment = instalmentsQuery.data?.find(isInstalmentUnpaid);
-  const owedUsdCents = order.totalUsdCents - calculatePaidAmount(order);
+  const owedUsdCents = calculateOwedAmount(order);
 
   const toggleAction = order.instalmentCount > COLLAPSED_ROW_COUNT && {
     label: isExpanded

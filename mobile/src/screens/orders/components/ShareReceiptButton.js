@@ -1,7 +1,7 @@
 import { formatTime } from '@mapire/domain/formats';
 import { formatUsd, formatVes } from '@mapire/domain/money';
 import {
-  calculatePaidAmount,
+  calculateOwedAmount,
   formatOrderTitle,
   getOrderStatusBadge,
   listBreakdownRows,
@@ -24,7 +24,7 @@ function formatItem({ qty, name, merchantName, lineTotalUsdCents }) {
 function listClosingLines(t, order) {
   if (order.refund)
     return [t('orders.refund.title'), ...listRefundRows(order.refund).map(formatRow)];
-  const owedUsdCents = order.totalUsdCents - calculatePaidAmount(order);
+  const owedUsdCents = calculateOwedAmount(order);
   return owedUsdCents > 0 ? [t('orders.receipt.owed', { amount: formatUsd(owedUsdCents) })] : [];
 }
 

@@ -1,0 +1,59 @@
+import { Badge, Group, Paper, Stack, Text, Title } from '@mantine/core';
+import { formatInteger } from '@mapire/domain/formats';
+import { ORDER_STATUSES } from '@mapire/domain/orders';
+import { useTranslation } from 'react-i18next';
+import { defineOrderListQuery } from '../../../api/orders.js';
+import { Pagination } from '../../../components/PagedTable.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
+import classes from '../OrderBoard.module.css';
+import { BoardCard } from './BoardCard.jsx';
+
+const PAGE_SIZE = 10;
+
+// The last page is live and the server's count is polled, so the page is the better source.
+function countOrders({ data, offset, hasNextPage, totalCount }) {
+  return data && !hasNextPage ? offset + data.length : totalCount;
+}
+
+export function BoardColumn({ status, openOrderId, onOpenOrder }) {
+  const { t } = useTranslation();
+  const query = usePagedQuery({ ...defineOrderListQuery({ status }), pageSize: PAGE_SIZE });
+  const title = t(`orders.board.${status}.title`);
+  const orderCount = countOrders(query);
+
+  function renderCards(orders) {
+    if (orders.length === 0) {
+      return (
+        <Text size="sm" c="dimmed" ta="center" px="sm" py="xl">
+          {t(`orders.board.${status}.empty`)}
+        </Text>
+      );
+    }
+    return orders.map((order) => (
+      <BoardCard
+        key={order.id}
+        order={order}
+        isOpen={order.id === openOrderId}
+        onOpen={() => onOpenOrder(order.id)}
+      />
+    ));
+  }
+
+  return (
+    <Paper component="section" aria-label={title} className={classes.column}>
+      <Group justify="space-between" px="md" pt="sm">
+        <Title order={2} size="h3">
+          {title}
+        </Title>
+        {orderCount !== undefined && (
+          <Badge color={ORDER_STATUSES[status].tone}>{formatInteger(orderCount)}</Badge>
+        )}
+      </Group>
+      <Stack gap={8} p={8}>
+        <QueryContent query={query}>{renderCards}</QueryContent>
+      </Stack>
+      {query.data && (query.hasNextPage || query.offset > 0) && <Pagination query={query} />}
+    </Paper>
+  );
+}

@@ -1,0 +1,36 @@
+import { Button } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { translateError } from '@mapire/domain/errors';
+import { getOrderStatusBadge } from '@mapire/domain/orders';
+import { useTranslation } from 'react-i18next';
+import { useCallable } from '../../../hooks/useCallable.js';
+
+/** Moves `order` to `status`. The outcome is a notification, because the card leaves its column. */
+export function StatusButton({ order, status, ...buttonProps }) {
+  const { t } = useTranslation();
+  const { label } = getOrderStatusBadge({ ...order, status });
+  const update = useCallable('updateOrderStatus', {
+    onSuccess: () =>
+      notifications.show({
+        message: t('orders.statusSaved', { number: order.number, status: label }),
+      }),
+    onError: (error) =>
+      notifications.show({
+        color: 'red',
+        title: order.number,
+        message: translateError(t, error),
+        autoClose: false,
+      }),
+  });
+
+  return (
+    <Button
+      fullWidth
+      loading={update.isPending}
+      onClick={() => update.mutate({ orderId: order.id, expectedStatus: order.status, status })}
+      {...buttonProps}
+    >
+      {t(`orders.actions.${status}`, { context: order.fulfilment })}
+    </Button>
+  );
+}

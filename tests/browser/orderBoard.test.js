@@ -1,0 +1,52 @@
+import { clickButton } from '../../dev/browser/pageActions.js';
+import { setUpBackOffice } from '../support/backOffice.js';
+import { seedStadiumMerchant } from '../support/catalogue.js';
+import { seedShop } from '../support/orders.js';
+
+const { server, openBackOffice } = setUpBackOffice();
+
+let shop;
+let order;
+beforeEach(async () => {
+  const { id: merchantId } = await seedStadiumMerchant(server);
+  shop = await seedShop(server, { merchantId, stadiumEligible: true, cashbackPct: 5 });
+  order = await shop.placeOrder();
+});
+
+const getCards = (page, columnName) =>
+  page.getByRole('region', { name: columnName }).getByRole('article');
+
+test('lists a seat order before an older delivery', async () => {
+  const stadiumSeat = { sector: 'A3', row: '4', seat: '13' };
+  const seatOrder = await shop.placeOrder({ fulfilment: 'stadium', stadiumSeat });
+  const page = await openBackOffice(shop.staff, '/orders');
+
+  await expect(getCards(page, 'Por preparar')).toAppear();
+  expect(await getCards(page, 'Por preparar').allTextContents()).toEqual([
+    expect.stringContaining(seatOrder.number),
+    expect.stringContaining(order.number),
+  ]);
+});
+
+test('moves an order from paid to delivered', async () => {
+  const page = await openBackOffice(shop.staff, '/orders');
+  await clickButton(page, 'Preparar');
+  await clickButton(page, 'Despachar');
+  await clickButton(page, 'Marcar entregado');
+
+  await expect(getCards(page, 'Entregados')).toAppear();
+  expect(await shop.getBalances()).toMatchObject({ balanceUsdCents: 50 });
+});
+
+test('refunds an order found by its number', async () => {
+  await shop.changeStatus(order, 'preparing');
+  const page = await openBackOffice(shop.staff, '/orders');
+  await page.getByLabel('Buscar por número').fill(order.number.toLowerCase());
+  await page.getByRole('row', { name: order.number }).click();
+  await clickButton(page, 'Reembolsar');
+  await page.getByLabel('Motivo').fill('Se agotó en el almacén.');
+  await clickButton(page, 'Sí, reembolsar');
+
+  await expect(page.getByText(`Reembolsamos el pedido ${order.number}.`)).toAppear();
+  expect(await shop.getBalances()).toMatchObject({ stock: 10, chargedVesCents: 0 });
+});
