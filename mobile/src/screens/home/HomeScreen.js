@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { defineReportListQuery } from '../../api/reports';
+import { NextInstalmentCard } from '../../components/orders/NextInstalmentCard';
 import { RateBanner } from '../../components/rates/RateBanner';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { WalletCard } from '../../components/wallet/WalletCard';
@@ -22,6 +23,7 @@ export function HomeScreen() {
         <ServiceTiles />
         <QuickReportTiles />
         <LatestReport reportsQuery={reportsQuery} />
+        <NextInstalmentCard />
       </ScrollContent>
     </Screen>
   );
