@@ -1,62 +1,43 @@
-import { StatusBar } from 'expo-status-bar';
+import { summarizeMessage } from '@mapire/domain/chat';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../../components/IconButton';
 import { PhotoViewer } from '../../../../components/PhotoViewer';
 import { VideoPlayer } from '../../../../components/video/VideoPlayer';
-import { BRAND_COLORS, SPACING } from '../../../../constants/theme';
+import { ViewerModal } from '../../../../components/ViewerModal';
+import { SIZES, SPACING } from '../../../../constants/theme';
 import { useConversationContext } from '../../ConversationContext';
-import { MessageSummary } from '../MessageSummary';
 
 export function MessagePhotoViewer({ message, onClose }) {
-  return <PhotoViewer uris={[message.mediaUrl]} onClose={onClose} />;
+  return (
+    <PhotoViewer
+      uris={[message.mediaUrl]}
+      title={summarizeMessage(message).text}
+      onClose={onClose}
+    />
+  );
 }
 
 export function MessageVideoViewer({ message, onClose }) {
-  const { t } = useTranslation();
-  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const { voicePlayer } = useConversationContext();
+  // Keeps the player's own controls clear of the toolbar and the home bar.
+  const playerStyle = {
+    flex: 1,
+    marginTop: insets.top + SIZES.touchTarget + SPACING.sm,
+    marginBottom: insets.bottom,
+  };
 
   useEffect(() => voicePlayer.pausePlayback(), [voicePlayer]);
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <StatusBar style="light" />
-      <View style={[styles.viewer, { paddingTop, paddingBottom }]}>
-        <View style={styles.toolbar}>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            color={BRAND_COLORS.white}
-            onPress={onClose}
-          />
-          <MessageSummary message={message} variant="rowTitle" color={BRAND_COLORS.white} />
-        </View>
-        <VideoPlayer
-          key={message.mediaUrl}
-          uri={message.mediaUrl}
-          shouldAutoplay
-          fullscreenOrientation="default"
-          style={styles.viewer}
-        />
-      </View>
-    </Modal>
+    <ViewerModal title={summarizeMessage(message).text} onClose={onClose}>
+      <VideoPlayer
+        key={message.mediaUrl}
+        uri={message.mediaUrl}
+        shouldAutoplay
+        fullscreenOrientation="default"
+        style={playerStyle}
+      />
+    </ViewerModal>
   );
 }
-
-const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: BRAND_COLORS.black },
-  toolbar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACING.xs,
-    paddingRight: SPACING.lg,
-  },
-});
