@@ -26,3 +26,12 @@ export function getUnreadCount(conversation, userId, queuedMarkers) {
   );
   return isReadOnPhone ? 0 : conversation.unreadCountsByMemberId[userId];
 }
+
+/** Moves the conversations that have a queued message to the top. `queuedIds` is oldest first. */
+export function sortByQueuedMessage(conversations, queuedIds) {
+  const getRank = ({ id }) => queuedIds.lastIndexOf(id);
+  return [...conversations].sort(
+    (first, second) =>
+      getRank(second) - getRank(first) || second.lastMessageAt - first.lastMessageAt,
+  );
+}

@@ -5,6 +5,10 @@ export function getConversationRef({ db }, conversationId) {
   return db.doc(`conversations/${conversationId}`);
 }
 
+export function buildDeepLink(conversationId) {
+  return `/chat/${conversationId}`;
+}
+
 export function getMessageRef({ db, input }) {
   return db.doc(`conversations/${input.conversationId}/messages/${input.messageId}`);
 }

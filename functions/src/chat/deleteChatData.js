@@ -1,5 +1,6 @@
 import { getPeer } from '@mapire/domain/chat';
 import { requireProvider } from '../providers/requireProvider.js';
+import { buildDeepLink } from './chatDocuments.js';
 import { calculateSummary } from './conversationSummary.js';
 
 const PAGE_SIZE = 100;
@@ -29,7 +30,11 @@ async function eraseMember(context, conversation, userId) {
     await deleteDocument(attachment);
   });
   await conversation.ref.collection('readMarkers').doc(userId).delete();
-  // The peer's block holds the user's name.
+  // The peer's notifications and block hold the user's name.
+  await eraseMatches(
+    context.db.collection('notifications').where('deepLink', '==', buildDeepLink(conversation.id)),
+    deleteDocument,
+  );
   await context.db.doc(`users/${peer.id}/blocks/${userId}`).delete();
 
   await context.db.runTransaction(async (transaction) => {

@@ -4,6 +4,7 @@ import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
 import { requireProvider } from '../providers/requireProvider.js';
 import {
+  buildDeepLink,
   getAttachmentRef,
   getConversationRef,
   getMessageRef,
@@ -42,7 +43,7 @@ async function recordMessage(transaction, context) {
       group: 'chat',
       title: caller.profile.fullName,
       body: MESSAGE_KINDS[message.kind].pushBody,
-      deepLink: `/chat/${conversation.id}`,
+      deepLink: buildDeepLink(conversation.id),
     });
   }
   return message;
