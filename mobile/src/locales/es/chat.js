@@ -47,7 +47,7 @@ export const chat = {
     pickPhotos: 'Elegir fotos',
     captureVideo: 'Grabar un video',
     pickVideo: 'Elegir un video',
-    hint: 'A las fotos les bajamos el peso y les quitamos la ubicación. Un video puede durar {{maxSeconds}} segundos y pesar {{maxSize}}.',
+    hint: 'Las fotos salen más livianas y sin tu ubicación. Videos de hasta {{maxSeconds}} segundos y {{maxSize}}.',
     unavailable: 'Las fotos, los videos y las notas de voz todavía no están disponibles.',
     image_one: 'Enviar foto',
     image_other: 'Enviar {{count}} fotos',

@@ -1,3 +1,4 @@
+import { sortByQueuedMessage } from '@mapire/domain/chat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { defineConversationListQuery } from '../../api/chat';
@@ -7,7 +8,7 @@ import { PagedList } from '../../components/PagedList';
 import { PushPrompt } from '../../components/PushPrompt';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { useUserId } from '../../context/UserContext';
+import { useQueuedItems, useUserId } from '../../context/UserContext';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { ConversationRow } from './components/ConversationRow';
 import { PeopleSkeleton } from './components/Skeletons';
@@ -17,6 +18,11 @@ const renderConversation = ({ item }) => <ConversationRow conversation={item} />
 export function ChatListScreen({ navigation }) {
   const { t } = useTranslation();
   const conversationsQuery = usePagedQuery(defineConversationListQuery(useUserId()));
+  const queuedItems = useQueuedItems(({ kind }) => kind === 'chatMessage');
+  const conversations = sortByQueuedMessage(
+    conversationsQuery.data ?? [],
+    queuedItems.map(({ payload }) => payload.conversationId),
+  );
   const isEmpty = conversationsQuery.data?.length === 0;
   const newChatAction = {
     icon: 'add',
@@ -31,11 +37,10 @@ export function ChatListScreen({ navigation }) {
     >
       <PagedList
         query={conversationsQuery}
+        items={conversations}
         renderItem={renderConversation}
         ItemSeparatorComponent={null}
-        header={
-          conversationsQuery.data?.length > 0 && <PushPrompt message={t('chat.list.pushPrompt')} />
-        }
+        header={conversations.length > 0 && <PushPrompt message={t('chat.list.pushPrompt')} />}
         ListHeaderComponentStyle={styles.header}
         skeleton={<PeopleSkeleton />}
         emptyState={
