@@ -1,1 +1,1 @@
-export {};
+export { askChatbot } from './askChatbot.js';
