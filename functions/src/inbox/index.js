@@ -1,1 +1,1 @@
-export {};
+export { markNotificationsRead } from './markNotificationsRead.js';
