@@ -87,3 +87,46 @@ test('the list loads the reports after its first page', async () => {
   await phone.press('Reportes');
   expect(await phone.findText(new RegExp(oldestReport.number))).toBeOnTheScreen();
 });
+
+describe('"¿Se resolvió?"', () => {
+  beforeEach(async () => {
+    const operator = await createStaff(server, 'operator');
+    await changeReportStatus(server, operator, report.id, { status: 'resolved', note: 'Listo.' });
+    await openReport();
+    await phone.findText('¿Se resolvió?');
+  });
+
+  const getReport = () => server.getDocument(`reports/${report.id}`);
+
+  test('"Sí" confirms the fix', async () => {
+    await phone.press('Sí');
+    await phone.findText(/Confirmaste que se resolvió/);
+    await waitFor(async () => expect((await getReport()).isFixed).toBe(true));
+  });
+
+  test('"No" files a linked follow-up with the same details', async () => {
+    await phone.press('No');
+    await phone.press('Enviar reporte');
+    await phone.findText('Reporte enviado');
+
+    const { followUp } = await getReport();
+    expect(await server.getDocument(`reports/${followUp.id}`)).toMatchObject({
+      ...WATER_REPORT,
+      followUpOf: { id: report.id },
+    });
+  });
+
+  test('a follow-up that is queued offline and then edited keeps its link', async () => {
+    await phone.goOffline();
+    await phone.press('No');
+    await phone.press('Enviar reporte');
+    await phone.press('Ver mis reportes');
+    await phone.press('Editar');
+    await phone.type('¿Qué está pasando?', 'Llegó un día y se volvió a ir el agua.');
+    await phone.press('Enviar reporte');
+    await phone.goOnline();
+
+    await phone.findText('Reporte enviado');
+    expect((await getReport()).followUp).not.toBeNull();
+  });
+});

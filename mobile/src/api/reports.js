@@ -3,6 +3,7 @@ import { callFunction } from './backend';
 import { runDocumentTransaction } from './firestore';
 
 const MAX_EVENT_COUNT = 200;
+const RECENT_REPORT_COUNT = 3;
 
 export const REPORT_LISTS_QUERY_KEY = ['reports', 'list'];
 
@@ -20,6 +21,30 @@ export function defineReportListQuery(userId, filter) {
         orderBy(documentId(), 'desc'),
       ),
     getCursor: (report) => [new Date(report.createdAt), report.id],
+  };
+}
+
+export function defineRecentReportsQuery(userId) {
+  const { buildSource } = defineReportListQuery(userId, 'all');
+  return {
+    queryKey: [...REPORT_LISTS_QUERY_KEY, 'recent'],
+    isEssential: true,
+    buildSource: (db) => query(buildSource(db), limit(RECENT_REPORT_COUNT)),
+  };
+}
+
+/** `fields` is a result of `getDuplicateFields`. */
+export function defineOpenDuplicateQuery(userId, fields) {
+  const filters = Object.entries({ ...fields, userId, isOpen: true });
+  return {
+    queryKey: ['reports', 'openDuplicate', fields],
+    isPersisted: false,
+    buildSource: (db) =>
+      query(
+        collection(db, 'reports'),
+        ...filters.map(([name, value]) => where(name, '==', value)),
+        limit(1),
+      ),
   };
 }
 
@@ -63,8 +88,8 @@ export function deleteReportDraft(backend, reportId) {
   });
 }
 
-export function submitReport(backend, reportId) {
-  return callFunction(backend, 'submitReport', { reportId });
+export function submitReport(backend, input) {
+  return callFunction(backend, 'submitReport', input);
 }
 
 export function attachReportPhoto(backend, input) {
@@ -73,6 +98,10 @@ export function attachReportPhoto(backend, input) {
 
 export function addReportComment(backend, input) {
   return callFunction(backend, 'addReportComment', input);
+}
+
+export function answerReportResolution(backend, input) {
+  return callFunction(backend, 'answerReportResolution', input);
 }
 
 export function withdrawReport(backend, reportId) {

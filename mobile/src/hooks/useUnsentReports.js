@@ -10,11 +10,11 @@ function getQueuedStage({ refusal, isDispatched }) {
 }
 
 function describeQueuedReport(item) {
-  const { content, photoNames } = item.payload;
+  const { content, photoNames, followUpOf } = item.payload;
   return {
     id: item.id,
     stage: getQueuedStage(item),
-    values: { ...content, photoNames },
+    values: { ...content, photoNames, followUpOf },
     savedAt: item.createdAt,
     refusal: item.refusal,
   };

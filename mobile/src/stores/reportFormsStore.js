@@ -9,6 +9,8 @@ export const reportFormsStore = {
     openReportId: null,
     /** `{ parishId, address }` of the last own report; `address` is null when GPS was used. */
     lastLocation: null,
+    /** The parish whose outage notices the user asked for on Home. */
+    chosenParishId: null,
     /** Unsent comment text by report ID. */
     commentDrafts: {},
   },

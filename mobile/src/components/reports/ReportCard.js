@@ -41,6 +41,11 @@ export const ReportCard = memo(function ReportCard({ report }) {
         completedCount={countCompletedSteps(report.status)}
         color={report.isOpen ? 'primary' : status.tone}
       />
+      {report.followUpOf && (
+        <IconText icon="repeat">
+          {t('reports.links.followUpOf.title', { number: report.followUpOf.number })}
+        </IconText>
+      )}
       {report.lastNote && (
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {t('reports.quotedNote', { note: report.lastNote })}

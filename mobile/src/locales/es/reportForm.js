@@ -11,6 +11,18 @@ export const reportForm = {
     message: 'Un reporte no reemplaza una llamada de emergencia.',
     call: 'Llamar al 911',
   },
+  followUp: {
+    title: 'Seguimiento',
+    bannerTitle: 'Copiamos los datos del {{number}}.',
+    bannerMessage: 'Cuenta cómo sigue la falla y envíalo: el equipo sabrá que no se resolvió.',
+  },
+  duplicate: {
+    title: 'Ya reportaste este problema',
+    open: 'Tu reporte {{number}} está «{{status}}».',
+    queued: 'Tu reporte está guardado y sale cuando haya señal.',
+    advice: 'Repetirlo no lo adelanta. Envía otro solo si es un caso distinto.',
+    sendAnyway: 'Es otro caso, enviarlo',
+  },
   mode: {
     label: '¿Para quién es el reporte?',
     own: 'Para mí',

@@ -90,6 +90,21 @@ export const reports = {
     replyPlaceholder: 'Responde al equipo',
     sendComment: 'Enviar comentario',
   },
+  resolution: {
+    question: '¿Se resolvió?',
+    hint: 'Si la falla sigue, preparamos un seguimiento con los mismos datos.',
+    yes: 'Sí',
+    no: 'No',
+    thanks: '¡Gracias!',
+    confirmed: 'Confirmaste que se resolvió.',
+    failedAgain: 'La falla volvió',
+    followUpTitle: 'Tu seguimiento',
+    refused: 'Tu respuesta no se envió.',
+  },
+  links: {
+    followUp: { title: 'Sigue en el {{number}}', subtitle: 'Nos dijiste que no se resolvió' },
+    followUpOf: { title: 'Seguimiento del {{number}}', subtitle: 'Se cerró, pero la falla seguía' },
+  },
   withdraw: {
     action: 'Retirar reporte',
     title: '¿Retirar este reporte?',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import {
   addReportComment,
+  answerReportResolution,
   attachReportPhoto,
   defineReportListQuery,
   defineReportQuery,
@@ -10,7 +11,7 @@ import {
 } from '../../api/reports';
 
 /** The text goes first: each photo waits until the report has its number. */
-export function buildReportWrites(reportId, content, photoNames) {
+export function buildReportWrites(reportId, content, { photoNames, followUpOf }) {
   const photoWrites = photoNames.map((name) => ({
     id: name,
     kind: 'reportPhoto',
@@ -19,7 +20,7 @@ export function buildReportWrites(reportId, content, photoNames) {
     payload: { reportId },
     file: { name, contentType: 'image/jpeg', area: 'reports' },
   }));
-  const payload = { reportId, content, photoNames, capturedAt: Date.now() };
+  const payload = { reportId, content, photoNames, followUpOf, capturedAt: Date.now() };
   return [{ id: reportId, kind: 'report', groupId: reportId, payload }, ...photoWrites];
 }
 
@@ -29,6 +30,15 @@ export function buildCommentWrite(reportId, note) {
     kind: 'reportComment',
     groupId: reportId,
     payload: { reportId, note },
+  };
+}
+
+export function buildResolutionWrite(reportId, isFixed) {
+  return {
+    id: randomUUID(),
+    kind: 'reportResolution',
+    groupId: reportId,
+    payload: { reportId, isFixed },
   };
 }
 
@@ -42,23 +52,42 @@ export function buildDraftDeletionWrite(reportId) {
   };
 }
 
+function updateCachedReport(queryClient, reportId, changes) {
+  queryClient.setQueryData(
+    defineReportQuery(reportId).queryKey,
+    (cached) => cached && { ...cached, ...changes },
+  );
+}
+
 // Keeps the report on screen if the connection drops before the listeners deliver it.
 function cacheSubmittedReport(queryClient, userId, report) {
   queryClient.setQueryData(defineReportQuery(report.id).queryKey, (cached) => cached ?? report);
   queryClient.setQueryData(defineReportListQuery(userId, 'all').queryKey, (reports = []) =>
     reports.some(({ id }) => id === report.id) ? reports : [report, ...reports],
   );
+  if (report.followUpOf) {
+    const followUp = { id: report.id, number: report.number };
+    updateCachedReport(queryClient, report.followUpOf.id, { followUp });
+  }
 }
 
 export const REPORT_WRITE_HANDLERS = {
   report: async ({ payload }, { backend, userId, queryClient, markDispatched }) => {
     await saveReportDraft(backend, { ...payload, userId });
     await markDispatched();
-    cacheSubmittedReport(queryClient, userId, await submitReport(backend, payload.reportId));
+    const report = await submitReport(backend, {
+      reportId: payload.reportId,
+      originalReportId: payload.followUpOf?.id,
+    });
+    cacheSubmittedReport(queryClient, userId, report);
   },
   reportPhoto: ({ payload, mediaUrl }, { backend }) =>
     attachReportPhoto(backend, { ...payload, photoUrl: mediaUrl }),
   reportComment: ({ id, payload }, { backend }) =>
     addReportComment(backend, { ...payload, requestId: id }),
+  reportResolution: async ({ payload }, { backend, queryClient }) => {
+    await answerReportResolution(backend, payload);
+    updateCachedReport(queryClient, payload.reportId, { isFixed: payload.isFixed });
+  },
   reportDraftDeletion: ({ payload }, { backend }) => deleteReportDraft(backend, payload.reportId),
 };

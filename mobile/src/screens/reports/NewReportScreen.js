@@ -2,12 +2,14 @@ import { getProblem } from '@mapire/domain/reports';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { IconText } from '../../components/IconText';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useProfile } from '../../hooks/useProfile';
 import { CategoryList } from './components/form/CategoryList';
 import { DescriptionField } from './components/form/DescriptionField';
+import { DuplicateOffer } from './components/form/DuplicateOffer';
 import { EmergencyBanner } from './components/form/EmergencyBanner';
 import { LocationFields } from './components/form/LocationFields';
 import { MetroStationField } from './components/form/MetroStationField';
@@ -16,6 +18,8 @@ import { PhotosField } from './components/form/PhotosField';
 import { SaveIndicator } from './components/form/SaveIndicator';
 import { SubjectFields } from './components/form/SubjectFields';
 import { SubmitBar } from './components/form/SubmitBar';
+import { OutageSummary } from './components/OutageSummary';
+import { useDuplicateReport } from './hooks/useDuplicateReport';
 import { useGpsPosition } from './hooks/useGpsPosition';
 import { useReportForm } from './hooks/useReportForm';
 import { useReportPhotos } from './hooks/useReportPhotos';
@@ -30,24 +34,35 @@ export function NewReportScreen({ route }) {
   );
   const gps = useGpsPosition(form, shouldLocateOnOpen);
   const photos = useReportPhotos({ form, saveForm, isResumed });
+  const [mode, category, subcategory, problemType, parishId, metroStation, followUpOf] = useWatch({
+    control: form.control,
+    name: [
+      'mode',
+      'category',
+      'subcategory',
+      'problemType',
+      'parishId',
+      'metroStation',
+      'followUpOf',
+    ],
+  });
+  const subject = { mode, category, subcategory, problemType, parishId, metroStation };
+  const problem = getProblem(subject);
+  const duplicate = useDuplicateReport(reportId, subject);
   const submission = useReportSubmission({
     form,
     reportId,
     gps,
     wasQueued: route.params?.wasQueued,
+    hasDuplicate: Boolean(duplicate),
   });
-  const [category, subcategory, problemType] = useWatch({
-    control: form.control,
-    name: ['category', 'subcategory', 'problemType'],
-  });
-  const problem = getProblem({ category, subcategory, problemType });
 
   return (
     <FormProvider {...form}>
       <Screen
         header={
           <ScreenHeader
-            title={t('reportForm.title')}
+            title={t(followUpOf ? 'reportForm.followUp.title' : 'reportForm.title')}
             actions={<SaveIndicator status={saveStatus} />}
           />
         }
@@ -56,9 +71,19 @@ export function NewReportScreen({ route }) {
       >
         {subcategory ? (
           <ScrollContent key="fields">
-            <SubjectFields subject={{ category, subcategory }} />
+            {followUpOf && (
+              <Banner
+                tone="orange"
+                icon="repeat"
+                title={t('reportForm.followUp.bannerTitle', { number: followUpOf.number })}
+                message={t('reportForm.followUp.bannerMessage')}
+              />
+            )}
+            <SubjectFields subject={subject} />
             {problem?.isUrgent && <EmergencyBanner />}
             {isIndigenous && <ModeFields gps={gps} />}
+            {duplicate && <DuplicateOffer duplicate={duplicate} submission={submission} />}
+            <OutageSummary report={subject} />
             <DescriptionField openingSentence={problem?.openingSentence} />
             {category === 'metro' ? <MetroStationField /> : <LocationFields gps={gps} />}
             <PhotosField photos={photos} />

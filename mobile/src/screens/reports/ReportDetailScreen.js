@@ -16,10 +16,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { SIZES } from '../../constants/theme';
 import { CommentBar } from './components/detail/CommentBar';
+import { LinkedReportRow } from './components/detail/LinkedReportRow';
 import { ReportSummary } from './components/detail/ReportSummary';
 import { ReportTimeline } from './components/detail/ReportTimeline';
+import { Resolution } from './components/detail/Resolution';
 import { ShareReportButton } from './components/detail/ShareReportButton';
 import { WithdrawButton } from './components/detail/WithdrawButton';
+import { OutageSummary } from './components/OutageSummary';
 import { useReportDetail } from './hooks/useReportDetail';
 
 function ReportContent({ report, eventsQuery }) {
@@ -37,6 +40,9 @@ function ReportContent({ report, eventsQuery }) {
         subtitle={`${getCategory(report).label} · ${formatShortReportArea(report)}`}
         badge={REPORT_STATUSES[report.status]}
       />
+      {report.followUpOf && <LinkedReportRow report={report} linkField="followUpOf" />}
+      {report.isOpen && <OutageSummary report={report} />}
+      {report.status === 'resolved' && <Resolution report={report} />}
       <ReportTimeline reportId={report.id} eventsQuery={eventsQuery} />
       <ReportSummary report={report} />
       {getCommentRefusalReason(report) === 'report_awaiting_note' && (
@@ -49,7 +55,7 @@ function ReportContent({ report, eventsQuery }) {
 
 export function ReportDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { reportQuery, eventsQuery } = useReportDetail(route.params.reportId);
+  const { reportQuery, eventsQuery, refreshDetail } = useReportDetail(route.params.reportId);
   const report = reportQuery.data;
 
   const notFoundState = (
@@ -74,7 +80,7 @@ export function ReportDetailScreen({ navigation, route }) {
       }
       footer={report && !getCommentRefusalReason(report) && <CommentBar report={report} />}
     >
-      <ScrollContent onRefresh={reportQuery.refetch}>
+      <ScrollContent onRefresh={refreshDetail}>
         <QueryContent query={reportQuery} skeleton={<SkeletonCards count={3} />}>
           {() =>
             report ? <ReportContent report={report} eventsQuery={eventsQuery} /> : notFoundState

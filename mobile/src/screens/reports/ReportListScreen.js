@@ -4,6 +4,7 @@ import { defineReportListQuery } from '../../api/reports';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
+import { HelpButton } from '../../components/HelpButton';
 import { PagedList } from '../../components/PagedList';
 import { ReportCard } from '../../components/reports/ReportCard';
 import { UnsentReportCard } from '../../components/reports/UnsentReportCard';
@@ -42,7 +43,7 @@ export function ReportListScreen({ navigation }) {
 
   return (
     <Screen
-      header={<TabHeader title={t('reports.title')} />}
+      header={<TabHeader title={t('reports.title')} actions={<HelpButton />} />}
       offlineMessage={hasQueuedReport ? t('reports.offlineMessage') : undefined}
     >
       <ChipGroup

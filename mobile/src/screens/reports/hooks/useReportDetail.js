@@ -1,5 +1,6 @@
 import { getRefusal } from '@mapire/domain/errors';
 import { useQueryClient } from '@tanstack/react-query';
+import { OUTAGE_SUMMARIES_QUERY_KEY } from '../../../api/outages';
 import {
   defineReportEventsQuery,
   defineReportQuery,
@@ -27,5 +28,10 @@ export function useReportDetail(reportId) {
   return {
     reportQuery: { ...detailQuery, data: newestCopy ?? (hasServerAnswered ? null : undefined) },
     eventsQuery,
+    refreshDetail: () =>
+      Promise.all([
+        detailQuery.refetch(),
+        queryClient.invalidateQueries({ queryKey: OUTAGE_SUMMARIES_QUERY_KEY }),
+      ]),
   };
 }

@@ -1,4 +1,4 @@
-import { getSubcategory, reportSchema, requiresIndigenousProfile } from '@mapire/domain/reports';
+import { reportSchema } from '@mapire/domain/reports';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useState } from 'react';
 import { usePersistedStore, useSaveState } from '../../../context/StoreContext';
@@ -9,36 +9,12 @@ import {
   reportFormsStore,
   upsertReportForm,
 } from '../../../stores/reportFormsStore';
+import { buildNewValues } from '../reportFormValues';
 
 // Choosing a category or receiving a GPS position does not yet make a form worth keeping.
 const TYPED_FIELD_NAMES = ['description', 'address', 'affectedName', 'affectedId', 'affectedCount'];
 
-function buildNewValues({ category, subcategory }, profile, lastLocation) {
-  const isSubjectAllowed =
-    getSubcategory({ category, subcategory }) &&
-    (profile.isIndigenous || !requiresIndigenousProfile({ category }));
-  return {
-    category: isSubjectAllowed ? category : null,
-    subcategory: isSubjectAllowed ? subcategory : null,
-    problemType: null,
-    mode: 'own',
-    affectedName: '',
-    affectedId: '',
-    communityName: profile.community ?? '',
-    affectedCount: '',
-    description: '',
-    parishId: lastLocation?.parishId ?? null,
-    metroStation: null,
-    address: lastLocation?.address ?? '',
-    lat: null,
-    lng: null,
-    accuracyMeters: null,
-    photoNames: [],
-  };
-}
-
 function buildInitialState(params, profile, storeState) {
-  const { lastLocation } = storeState;
   const savedForm = findReportForm(storeState, params.reportId);
   if (savedForm) {
     // The mode cannot be changed on screen once the indigenous profile has been removed.
@@ -47,8 +23,8 @@ function buildInitialState(params, profile, storeState) {
   }
   return {
     reportId: randomUUID(),
-    values: buildNewValues(params, profile, lastLocation),
-    shouldLocateOnOpen: !lastLocation?.address,
+    values: buildNewValues(params, profile, storeState),
+    shouldLocateOnOpen: !storeState.lastLocation?.address,
   };
 }
 

@@ -6,6 +6,7 @@ import { usePersistedStore, useSaveState } from '../../../context/StoreContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useWriteQueue } from '../../../context/UserContext';
 import { useAction } from '../../../hooks/useAction';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { buildReportWrites } from '../../../offline/writes/reportWrites';
 import {
   findReportForm,
@@ -18,20 +19,22 @@ function selectLastLocation({ lastLocation }, { mode, parishId, address, lat }) 
   return { parishId, address: lat === null ? address : null };
 }
 
-/** An action that validates the form, moves it to the write queue and opens the confirmation. */
-export function useReportSubmission({ form, reportId, gps, wasQueued }) {
+/**
+ * An action that validates the form, moves it to the write queue and opens the confirmation. With
+ * `hasDuplicate` it opens `duplicateSheet` instead, unless it runs with `isDuplicateAccepted`.
+ */
+export function useReportSubmission({ form, reportId, gps, wasQueued, hasDuplicate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writeQueue = useWriteQueue();
   const store = usePersistedStore(reportFormsStore);
   const saveForms = useSaveState(reportFormsStore);
   const showToast = useShowToast();
+  const duplicateSheet = useDisclosure();
   const [formAtOpening] = useState(() => findReportForm(store.getState(), reportId));
 
   async function enqueueReport(content) {
-    await writeQueue.enqueueWrites(
-      buildReportWrites(reportId, content, form.getValues('photoNames')),
-    );
+    await writeQueue.enqueueWrites(buildReportWrites(reportId, content, form.getValues()));
     await saveForms((state) => ({
       ...removeReportForm(state, reportId),
       openReportId: null,
@@ -52,12 +55,18 @@ export function useReportSubmission({ form, reportId, gps, wasQueued }) {
 
   useEffect(() => navigation.addListener('beforeRemove', () => handleLeave()), [navigation]);
 
-  return useAction(async () => {
+  const submission = useAction(async ({ isDuplicateAccepted = false } = {}) => {
     if (form.getValues('category') === 'metro') gps.clearPosition();
     await gps.waitForPosition();
     await form.handleSubmit(async (content) => {
+      if (hasDuplicate && !isDuplicateAccepted) {
+        duplicateSheet.open();
+        return;
+      }
       await enqueueReport(content);
       navigation.replace('ReportConfirmation', { reportId });
     })();
   });
+
+  return { ...submission, duplicateSheet };
 }

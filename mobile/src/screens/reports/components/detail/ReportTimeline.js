@@ -2,34 +2,20 @@ import { formatDateTime } from '@mapire/domain/formats';
 import { buildReportTimeline } from '@mapire/domain/reports';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
+import { View } from 'react-native';
 import { Card } from '../../../../components/Card';
 import { QueryContent } from '../../../../components/QueryContent';
 import { RefusedItemBanner } from '../../../../components/RefusedItemBanner';
+import { ReportNote } from '../../../../components/reports/ReportNote';
 import { Skeleton, SkeletonRow } from '../../../../components/Skeleton';
-import { RADII, SPACING } from '../../../../constants/theme';
-import { useColors } from '../../../../context/ThemeContext';
 import { useQueuedItems } from '../../../../context/UserContext';
 import { useNow } from '../../../../hooks/useNow';
 import { TimelineStep } from './TimelineStep';
 
 function Note({ actor, detail, text }) {
   const { t } = useTranslation();
-  const colors = useColors();
-  return (
-    <View
-      style={[
-        styles.note,
-        { backgroundColor: actor === 'user' ? colors.primaryTint : colors.surfaceMuted },
-      ]}
-    >
-      <AppText variant="caption" weight="semibold" color="textSecondary">
-        {[t(`reports.detail.actors.${actor}`), detail].filter(Boolean).join(' · ')}
-      </AppText>
-      <AppText selectable>{text}</AppText>
-    </View>
-  );
+  const heading = [t(`reports.detail.actors.${actor}`), detail].filter(Boolean).join(' · ');
+  return <ReportNote heading={heading} text={text} isOwn={actor === 'user'} />;
 }
 
 function QueuedComments({ reportId, events = [] }) {
@@ -89,7 +75,3 @@ export function ReportTimeline({ reportId, eventsQuery }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.input },
-});

@@ -1,22 +1,12 @@
-import { getParish, searchParishes } from '@mapire/domain/areas';
+import { getParish } from '@mapire/domain/areas';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components/ListRow';
-import { SearchSheet } from '../../../../components/SearchSheet';
+import { buildParishOption, ParishSheet } from '../../../../components/reports/ParishSheet';
 import { useDisclosure } from '../../../../hooks/useDisclosure';
-import { useProfile } from '../../../../hooks/useProfile';
-
-function buildParishOption({ id, name, municipalityName, stateName, neighbourhood }) {
-  return {
-    value: id,
-    title: neighbourhood ? `${name} (${neighbourhood})` : name,
-    subtitle: `${municipalityName}, ${stateName}`,
-  };
-}
 
 export function ParishRow({ parishId, onChange }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const { state: homeStateId } = useProfile();
   const { title, subtitle } = parishId
     ? buildParishOption(getParish(parishId))
     : {
@@ -34,15 +24,7 @@ export function ParishRow({ parishId, onChange }) {
         aria-label={`${t('reportForm.location.parish')}: ${title}`}
         onPress={sheet.open}
       />
-      <SearchSheet
-        title={t('reportForm.location.parish')}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        searchLabel={t('reportForm.location.parishSearch')}
-        searchOptions={(query) => searchParishes(query, homeStateId).map(buildParishOption)}
-        value={parishId}
-        onChange={onChange}
-      />
+      <ParishSheet sheet={sheet} parishId={parishId} onChange={onChange} />
     </>
   );
 }

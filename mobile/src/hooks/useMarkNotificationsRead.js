@@ -1,0 +1,42 @@
+import { isCoveredByReadMarker } from '@mapire/domain/inbox';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { INBOX_LISTS_QUERY_KEY, UNREAD_COUNT_QUERY_KEY } from '../api/inbox';
+import { useDependencies } from '../context/DependenciesContext';
+import { useWriteQueue } from '../context/UserContext';
+import { buildInboxReadWrite } from '../offline/writes/inboxWrites';
+
+function markCachedNotificationsRead(queryClient, readMarker) {
+  const markedIds = new Set();
+
+  function markPage(notifications) {
+    return notifications?.map((notification) => {
+      if (notification.isRead || !isCoveredByReadMarker(notification, readMarker))
+        return notification;
+      markedIds.add(notification.id);
+      return { ...notification, isRead: true };
+    });
+  }
+
+  queryClient.setQueriesData({ queryKey: INBOX_LISTS_QUERY_KEY }, (data) =>
+    data?.pages ? { ...data, pages: data.pages.map(markPage) } : markPage(data),
+  );
+  queryClient.setQueryData(UNREAD_COUNT_QUERY_KEY, (count = 0) =>
+    readMarker.deepLink ? Math.max(0, count - markedIds.size) : 0,
+  );
+}
+
+/** Returns `markRead(readMarker)`, which updates the screen at once and queues the write. */
+export function useMarkNotificationsRead() {
+  const { reportError } = useDependencies();
+  const queryClient = useQueryClient();
+  const writeQueue = useWriteQueue();
+
+  return useCallback(
+    (readMarker) => {
+      markCachedNotificationsRead(queryClient, readMarker);
+      writeQueue.enqueueWrites([buildInboxReadWrite(readMarker)]).catch(reportError);
+    },
+    [queryClient, reportError, writeQueue],
+  );
+}

@@ -1,0 +1,66 @@
+import { formatDateTime } from '@mapire/domain/formats';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { SPACING } from '../../../constants/theme';
+import { useMarkNotificationsRead } from '../../../hooks/useMarkNotificationsRead';
+import { useNow } from '../../../hooks/useNow';
+import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
+
+const TILES_BY_GROUP = {
+  reports: { icon: 'megaphone', tone: 'orange' },
+  orders: { icon: 'cube', tone: 'primary' },
+  payments: { icon: 'wallet', tone: 'success' },
+  instalments: { icon: 'calendar', tone: 'warning' },
+};
+
+export const NotificationCard = memo(function NotificationCard({
+  group,
+  title,
+  body,
+  deepLink,
+  isRead,
+  createdAt,
+}) {
+  const { t } = useTranslation();
+  const markRead = useMarkNotificationsRead();
+  const openDeepLink = useOpenDeepLink();
+  const dateTime = formatDateTime(createdAt, useNow());
+  const { icon, tone } = TILES_BY_GROUP[group];
+
+  function openNotification() {
+    // The screen shows the latest state, so its earlier notifications count as read too.
+    if (!isRead) markRead({ deepLink, createdUntil: createdAt });
+    openDeepLink(deepLink);
+  }
+
+  return (
+    <Card
+      aria-label={[!isRead && t('inbox.unread'), title, body, dateTime].filter(Boolean).join(', ')}
+      onPress={openNotification}
+      style={styles.card}
+    >
+      <IconTile icon={isRead ? `${icon}-outline` : icon} tone={isRead ? 'neutral' : tone} />
+      <View style={styles.texts}>
+        <AppText variant="rowTitle" weight={isRead ? 'semibold' : 'bold'}>
+          {title}
+        </AppText>
+        <AppText color={isRead ? 'textSecondary' : 'text'}>{body}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {dateTime}
+        </AppText>
+      </View>
+      {!isRead && <Icon name="ellipse" size="xs" color="primary" style={styles.unreadMark} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: SPACING.md },
+  texts: { flex: 1, gap: SPACING.xxs },
+  unreadMark: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,65 @@
+import { waitFor } from '@testing-library/react-native';
+import { setUpApp } from '../support/app';
+import { seedNotification } from '../support/notifications';
+import { seedReport, WATER_REPORT } from '../support/reports';
+import { createCitizen } from '../support/users';
+
+const { server, launchSignedInPhone } = setUpApp();
+
+let citizen;
+let phone;
+beforeEach(async () => {
+  citizen = await createCitizen(server);
+  await seedReport(server, citizen);
+  await seedNotification(server, citizen, { group: 'payments', title: 'Pago aprobado' });
+  await seedNotification(server, citizen, { id: 'chat', group: 'chat', title: 'Mensaje nuevo' });
+  phone = await launchSignedInPhone(citizen);
+});
+
+const openInbox = () => phone.press('Avisos, 2 sin leer');
+
+test('the bell counts a notification as it arrives', async () => {
+  await phone.findLabel('Avisos, 2 sin leer');
+  await seedNotification(server, citizen, { group: 'instalments' });
+  expect(await phone.findLabel('Avisos, 3 sin leer')).toBeOnTheScreen();
+});
+
+test('a notification opens its screen and becomes read', async () => {
+  await openInbox();
+  await phone.press(/^Sin leer, Reporte L58/);
+  await phone.findText(WATER_REPORT.description);
+  await phone.press('Volver');
+  await phone.findLabel(/^Reporte L58/);
+  await phone.press('Volver');
+  expect(await phone.findLabel('Avisos, 1 sin leer')).toBeOnTheScreen();
+});
+
+test('a filter lists only its group', async () => {
+  await openInbox();
+  await phone.press('Pagos');
+  await phone.findText('Pago aprobado');
+  expect(phone.screen.queryByText(/Reporte L58|Mensaje nuevo/)).toBeNull();
+});
+
+test('marking all read offline is sent later, and spares what arrived meanwhile', async () => {
+  await openInbox();
+  await phone.findText('Pago aprobado');
+  await phone.goOffline();
+  await phone.press('Marcar leídos todos los avisos');
+  await phone.findLabel(/^Pago aprobado/);
+  await seedNotification(server, citizen, { id: 'later' });
+  await phone.goOnline();
+
+  await waitFor(async () => {
+    const notifications = await server.listDocuments('notifications');
+    const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+    expect(unreadIds).toEqual(['chat', 'later']);
+  });
+});
+
+test('a link to a screen that this version lacks asks for an update', async () => {
+  await openInbox();
+  await seedNotification(server, citizen, { title: 'Novedad', deepLink: '/future-screen' });
+  await phone.press(/Novedad/);
+  expect(await phone.findText(/Actualiza Mapire/)).toBeOnTheScreen();
+});
