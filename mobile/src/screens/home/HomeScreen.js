@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { defineReportListQuery } from '../../api/reports';
 import { NextInstalmentCard } from '../../components/orders/NextInstalmentCard';
 import { RateBanner } from '../../components/rates/RateBanner';
+import { ParishOutageNotices } from '../../components/reports/ParishOutageNotices';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { WalletCard } from '../../components/wallet/WalletCard';
 import { useUserId } from '../../context/UserContext';
@@ -22,6 +23,7 @@ export function HomeScreen() {
         <RateBanner />
         <ServiceTiles />
         <QuickReportTiles />
+        <ParishOutageNotices />
         <LatestReport reportsQuery={reportsQuery} />
         <NextInstalmentCard />
       </ScrollContent>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
+import { HelpButton } from '../../../components/HelpButton';
+import { InboxButton } from '../../../components/InboxButton';
 import { TabHeader } from '../../../components/ScreenHeader';
 import { SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
@@ -21,7 +23,14 @@ export function HomeHeader() {
   const dayPeriod = getDayPeriod(useNow());
 
   return (
-    <TabHeader>
+    <TabHeader
+      actions={
+        <>
+          <HelpButton />
+          <InboxButton />
+        </>
+      }
+    >
       <View style={styles.greeting}>
         <Avatar fullName={fullName} />
         <View style={styles.texts}>
