@@ -1,7 +1,6 @@
 export * from './bulkStatusChange.js';
 export * from './categories.js';
 export * from './duplicates.js';
-export * from './operationSchemas.js';
 export * from './operatorSchemas.js';
 export * from './ownerSchemas.js';
 export * from './queue.js';
