@@ -23,6 +23,11 @@ export function formatContact(contact) {
   return getContactKind(contact) === 'email' ? contact : formatPhoneNumber(contact);
 }
 
+/** Formats the e-mail address of an account, or its phone number when it has none. */
+export function formatAccountContact({ email, phone }) {
+  return formatContact(email ?? phone);
+}
+
 function getContactErrorReason(text) {
   if (sanitizeText(text) === '') return 'contact_required';
   return getContactKind(text) === 'email' ? 'email_invalid' : getPhoneNumberErrorReason(text);
@@ -35,3 +40,13 @@ export const CONTACT_SCHEMAS_BY_KIND = {
   phone: createParsedTextSchema(parsePhoneNumber, getPhoneNumberErrorReason),
   email: createParsedTextSchema(parseEmailAddress, () => 'email_invalid'),
 };
+
+/** Returns the schema of a form whose `contact` is of `contactKind` and is not `currentContact`. */
+export function createNewContactSchema(contactKind, currentContact) {
+  return z.object({
+    contact: CONTACT_SCHEMAS_BY_KIND[contactKind].refine(
+      (contact) => contact !== currentContact,
+      'contact_unchanged',
+    ),
+  });
+}

@@ -1,1 +1,3 @@
 export * from './adminSchemas.js';
+export * from './auditActions.js';
+export * from './auditDetails.js';

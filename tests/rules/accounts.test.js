@@ -1,5 +1,19 @@
-import { collection, getDocs } from 'firebase/firestore';
-import { setUpRules } from '../support/rules.js';
+import { ROLES } from '@mapire/domain/accounts';
+import { NOTIFICATION_GROUPS, resolveUserSettings } from '@mapire/domain/settings';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { buildFeedback } from '../../dev/seed/feedback.js';
+import { isAllowed, setUpRules } from '../support/rules.js';
 import { describeServerDocument } from '../support/serverDocumentRules.js';
 
 const rules = setUpRules();
@@ -11,9 +25,93 @@ const rules = setUpRules();
   { path: 'identities/hash', data: { userId: 'owner' }, readers: [] },
   { path: 'otpChallenges/hash', data: { attemptCount: 0 }, readers: [] },
   { path: 'rateLimits/key', data: { count: 0 }, readers: [] },
-  { path: 'auditLog/record', data: { actorId: 'operator' }, readers: [] },
+  { path: 'auditLog/record', data: { actorId: 'operator' }, readers: ['admin'] },
+  { path: 'abuseReports/report', data: { userId: 'owner' }, readers: ['admin'] },
+  { path: 'nationalIdDisputes/owner', data: { userId: 'owner' }, readers: ['admin'] },
 ].forEach((document) => describeServerDocument(rules, document));
 
-test('no client can list the profiles', async () => {
-  expect(await rules.listAllowedActors((db) => getDocs(collection(db, 'users')))).toEqual([]);
+test.each(['users', 'accounts'])('no client can list all of %s', async (collectionName) => {
+  expect(await rules.listAllowedActors((db) => getDocs(collection(db, collectionName)))).toEqual(
+    [],
+  );
+});
+
+test.each([
+  ['staff', where('roles', 'array-contains-any', ROLES)],
+  ['suspended', where('isSuspended', '==', true)],
+])('only an admin can list the %s accounts', async (_description, filter) => {
+  expect(
+    await rules.listAllowedActors((db) => getDocs(query(collection(db, 'accounts'), filter))),
+  ).toEqual(['admin']);
+});
+
+test.each([
+  [99, false],
+  [100, true],
+])('with minAuthTimeSeconds 100, a session of second %i is allowed: %s', async (time, expected) => {
+  await rules.seedDocuments({ 'accounts/admin': { roles: ['admin'], minAuthTimeSeconds: 100 } });
+  const db = rules.getDb('admin', { auth_time: time });
+  expect(await isAllowed(getDocs(collection(db, 'auditLog')))).toBe(expected);
+});
+
+describe('userSettings', () => {
+  const PATH = 'userSettings/owner';
+  const saveSettings = (db, changes) =>
+    setDoc(doc(db, PATH), resolveUserSettings({ userId: 'owner', ...changes }));
+
+  test('is written only by its owner', async () => {
+    expect(
+      await rules.listAllowedActors((db) => saveSettings(db, { mutedGroups: NOTIFICATION_GROUPS })),
+    ).toEqual(['owner']);
+  });
+
+  test('is read only by its owner', async () => {
+    expect(await rules.listAllowedActors((db) => getDoc(doc(db, PATH)))).toEqual(['owner']);
+  });
+
+  test.each([
+    { userId: 'otherUser' },
+    { roles: ['admin'] },
+    { isDiscoverable: 'no' },
+    { mutedGroups: ['unknown'] },
+    { quietStartHour: 24 },
+    { quietEndHour: 6.5 },
+  ])('rejects %j', async (changes) => {
+    expect(await isAllowed(saveSettings(rules.getDb('owner'), changes))).toBe(false);
+  });
+});
+
+describe('feedback', () => {
+  const PATH = 'feedback/feedback';
+  const createFeedback = (db, fields) =>
+    setDoc(doc(db, PATH), buildFeedback('owner', { createdAt: serverTimestamp(), ...fields }));
+
+  test('is created only by its author', async () => {
+    expect(await rules.listAllowedActors((db) => createFeedback(db))).toEqual(['owner']);
+  });
+
+  test.each([
+    ['an unknown type', { type: 'praise' }],
+    ['1,001 characters', { text: 'a'.repeat(1001) }],
+    ['a reviewed status', { status: 'reviewed' }],
+    ["the phone's time", { createdAt: new Date() }],
+    ['an extra field', { isPinned: true }],
+  ])('is rejected with %s', async (_description, fields) => {
+    expect(await isAllowed(createFeedback(rules.getDb('owner'), fields))).toBe(false);
+  });
+
+  test('is rejected from a suspended account', async () => {
+    await rules.seedDocuments({ 'accounts/owner': { roles: [], isSuspended: true } });
+    expect(await isAllowed(createFeedback(rules.getDb('owner')))).toBe(false);
+  });
+
+  test.each([
+    ['read', ['owner', 'admin'], (db) => getDoc(doc(db, PATH))],
+    ['listed', ['admin'], (db) => getDocs(collection(db, 'feedback'))],
+    ['updated', [], (db) => updateDoc(doc(db, PATH), { status: 'reviewed' })],
+    ['deleted', [], (db) => deleteDoc(doc(db, PATH))],
+  ])('can be %s by %j', async (_operationName, expectedActors, operate) => {
+    await rules.seedDocuments({ [PATH]: buildFeedback('owner') });
+    expect(await rules.listAllowedActors(operate)).toEqual(expectedActors);
+  });
 });

@@ -1,5 +1,6 @@
 import { profileSchema } from '@mapire/domain/accounts';
 import { readDocument } from '@mapire/domain/documents';
+import { copyNameToConversations } from './copyNameToConversations.js';
 import { mergeCustomClaims } from './customClaims.js';
 import { NATIONAL_ID_RATE_LIMIT, reserveNationalId } from './reserveNationalId.js';
 
@@ -21,6 +22,9 @@ export const createProfile = {
 
     const profile = readDocument(await userRef.get());
     await mergeCustomClaims(context, caller.uid, { isIndigenous: profile.isIndigenous });
+    if (caller.account.nationalIdReleasedAt) {
+      await copyNameToConversations(context, profile.fullName);
+    }
     return { profile };
   },
 };

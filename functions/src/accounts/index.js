@@ -1,5 +1,8 @@
 export { addContact } from './addContact.js';
 export { createProfile } from './createProfile.js';
+export { deleteAccount } from './deletion/deleteAccount.js';
+export { finishAccountDeletions } from './deletion/finishAccountDeletions.js';
+export { getAccountDeletionStatus } from './deletion/getAccountDeletionStatus.js';
 export { disputeNationalId } from './disputeNationalId.js';
 export { requestOtp } from './requestOtp.js';
 export { signOutEverywhere } from './signOutEverywhere.js';

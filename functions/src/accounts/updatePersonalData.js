@@ -1,5 +1,6 @@
 import { personalDataSchema } from '@mapire/domain/accounts';
 import { getIdentityRef } from '../core/identities.js';
+import { copyNameToConversations } from './copyNameToConversations.js';
 import { NATIONAL_ID_RATE_LIMIT, reserveNationalId } from './reserveNationalId.js';
 
 /** Replaces the caller's name, cédula and state. A corrected cédula frees the previous one. */
@@ -19,6 +20,7 @@ export const updatePersonalData = {
       }
       transaction.update(userRef, input);
     });
+    await copyNameToConversations(context, input.fullName);
     return { profile: { ...caller.profile, ...input } };
   },
 };

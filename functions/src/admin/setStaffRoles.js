@@ -1,9 +1,16 @@
 import { setStaffRolesSchema } from '@mapire/domain/admin';
 import { RefusalError } from '@mapire/domain/errors';
-import { isLastAdmin } from '../core/isLastAdmin.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { getManagedAccount } from './getManagedAccount.js';
 import { replaceRoles } from './staffRoles.js';
+
+// Read in the transaction, so that two admins cannot remove each other at once.
+async function requireAnotherAdmin(transaction, { db }) {
+  const admins = await transaction.get(
+    db.collection('accounts').where('roles', 'array-contains', 'admin').limit(2),
+  );
+  if (admins.size < 2) throw new RefusalError('last_admin', 'only one account has the admin role');
+}
 
 /** Replaces an account's roles. Callables and rules read them on every request. */
 export const setStaffRoles = {
@@ -13,8 +20,8 @@ export const setStaffRoles = {
     const { roles } = context.input;
     return runIdempotentTransaction(context, async (transaction) => {
       const { account } = await getManagedAccount(transaction, context);
-      if (!roles.includes('admin') && (await isLastAdmin(transaction, context, account))) {
-        throw new RefusalError('last_admin', `account ${account.id} is the only admin`);
+      if (account.roles.includes('admin') && !roles.includes('admin')) {
+        await requireAnotherAdmin(transaction, context);
       }
       replaceRoles(transaction, context, account, roles);
     });

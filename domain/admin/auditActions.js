@@ -1,0 +1,38 @@
+/** The label of each `action` of the audit log, which is the name of the function or script. */
+export const AUDIT_ACTION_LABELS = {
+  updateReportStatus: 'Cambió el estatus de un reporte',
+  updateReportStatuses: 'Cambió el estatus de varios reportes',
+  addReportNote: 'Respondió un reporte',
+  revealReporterField: 'Destapó un dato personal',
+  exportReports: 'Exportó reportes',
+  publishOutageNotice: 'Publicó un aviso de falla',
+  removeOutageNotice: 'Quitó un aviso de falla',
+  saveNoteTemplate: 'Guardó una plantilla de nota',
+  deleteNoteTemplate: 'Eliminó una plantilla de nota',
+
+  updateOrderStatus: 'Cambió el estatus de un pedido',
+  refundOrder: 'Reembolsó un pedido',
+  saveProduct: 'Guardó un producto',
+  saveMerchant: 'Guardó un comercio',
+  saveDiscountCode: 'Guardó un código de descuento',
+  saveCoverage: 'Cambió las zonas de delivery',
+  saveExchangeRate: 'Cargó la tasa del día',
+  saveBiller: 'Guardó una empresa de servicios',
+  saveTopupAmounts: 'Cambió los montos de recarga',
+
+  saveCourse: 'Guardó un curso',
+  deleteCourse: 'Eliminó un curso',
+  saveMediaItem: 'Guardó un video',
+  deleteMediaItem: 'Eliminó un video',
+
+  grantAdmin: 'Dio el rol de Administración',
+  addStaffMember: 'Agregó a una persona al equipo',
+  setStaffRoles: 'Cambió los roles de una persona',
+  findAccount: 'Buscó una cuenta',
+  suspendAccount: 'Suspendió una cuenta',
+  reactivateAccount: 'Reactivó una cuenta',
+  releaseNationalId: 'Liberó una cédula',
+  dismissNationalIdDispute: 'Descartó un reclamo de cédula',
+  dismissAbuseReport: 'Descartó una denuncia',
+  markFeedbackReviewed: 'Marcó una opinión como leída',
+};
