@@ -1,4 +1,9 @@
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  getIdTokenResult,
+  onAuthStateChanged,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 
 export function signInWithToken({ auth }, token) {
@@ -7,6 +12,11 @@ export function signInWithToken({ auth }, token) {
 
 export function subscribeToAuthUserId({ auth }, onUserId) {
   return onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null));
+}
+
+/** Returns when the current session began. */
+export async function fetchAuthTimeSeconds({ auth }) {
+  return (await getIdTokenResult(auth.currentUser)).claims.auth_time;
 }
 
 export function endAuthSession({ auth }) {

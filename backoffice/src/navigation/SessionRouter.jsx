@@ -1,19 +1,28 @@
-import { hasRole } from '@mapire/domain/accounts';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { formatAccountContact, getSessionStatus, hasRole } from '@mapire/domain/accounts';
+import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
-import { defineAccountQuery, subscribeToAuthUserId } from '../api/accounts.js';
+import {
+  defineAccountQuery,
+  fetchAuthTimeSeconds,
+  subscribeToAuthUserId,
+} from '../api/accounts.js';
 import { QueryContent } from '../components/QueryContent.jsx';
 import { useDependencies } from '../hooks/useDependencies.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
-import { NoRolePage } from '../pages/auth/NoRolePage.jsx';
+import { NoAccessPage } from '../pages/auth/NoAccessPage.jsx';
 import { SignInPage } from '../pages/auth/SignInPage.jsx';
 import { ROUTES } from './routes/index.js';
 import { Shell } from './Shell.jsx';
 
-function StaffRoutes({ account }) {
+function StaffRoutes({ account, authTimeSeconds }) {
+  const sessionStatus = getSessionStatus(account, authTimeSeconds);
+  if (sessionStatus !== 'active') return <NoAccessPage reason={sessionStatus} />;
+
   const routes = ROUTES.filter(({ role }) => hasRole(account.roles, role));
-  if (routes.length === 0) return <NoRolePage account={account} />;
+  if (routes.length === 0) {
+    return <NoAccessPage reason="noRole" contact={formatAccountContact(account)} />;
+  }
 
   return (
     <Routes>
@@ -28,10 +37,22 @@ function StaffRoutes({ account }) {
 }
 
 function SignedInRoutes({ userId }) {
+  const { backend } = useDependencies();
   const accountQuery = useLiveQuery(defineAccountQuery(userId));
+  const authTimeQuery = useQuery({
+    queryKey: ['authTime'],
+    queryFn: () => fetchAuthTimeSeconds(backend),
+    staleTime: 'static',
+    networkMode: 'always',
+  });
+
   return (
-    <QueryContent query={accountQuery}>
-      {(account) => (account ? <StaffRoutes account={account} /> : <SignInPage />)}
+    <QueryContent query={authTimeQuery}>
+      {(authTimeSeconds) => (
+        <QueryContent query={accountQuery}>
+          {(account) => <StaffRoutes account={account} authTimeSeconds={authTimeSeconds} />}
+        </QueryContent>
+      )}
     </QueryContent>
   );
 }

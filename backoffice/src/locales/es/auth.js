@@ -11,7 +11,24 @@ export const auth = {
   resend: 'Enviar otro código',
   resent: 'Te enviamos un código nuevo.',
   changeContact: 'Usar otra cuenta',
-  noRoleTitle: 'Tu cuenta no tiene un rol',
-  noRoleMessage:
-    'Entraste como {{contact}}. Pídele a quien administra Mapire que te asigne un rol; esta página se abrirá sola cuando lo tengas.',
+  signInAgain: 'Entrar de nuevo',
+  noAccess: {
+    noRole: {
+      title: 'Tu cuenta no tiene un rol',
+      message:
+        'Entraste como {{contact}}. Pídele a quien administra Mapire que te asigne un rol; esta página se abrirá sola cuando lo tengas.',
+    },
+    revoked: {
+      title: 'Tu sesión se cerró',
+      message: 'Desde la app se cerraron las sesiones de esta cuenta en todos los equipos.',
+    },
+    suspended: {
+      title: 'Tu cuenta está suspendida',
+      message: 'Habla con quien administra Mapire si crees que es un error.',
+    },
+    deleted: {
+      title: 'Esta cuenta se eliminó',
+      message: 'Para volver al equipo, pídele a quien administra Mapire que te agregue de nuevo.',
+    },
+  },
 };

@@ -1,0 +1,41 @@
+import { Title } from '@mantine/core';
+import { parseNationalId } from '@mapire/domain/accounts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorAlert } from '../../components/ErrorAlert.jsx';
+import { Page } from '../../components/Page.jsx';
+import { useCallable } from '../../hooks/useCallable.js';
+import { AccountPanel } from './components/AccountPanel.jsx';
+import { AccountSearchForm } from './components/AccountSearchForm.jsx';
+import { DisputeTable } from './components/DisputeTable.jsx';
+import { SuspendedAccountTable } from './components/SuspendedAccountTable.jsx';
+
+export default function AccountsPage() {
+  const { t } = useTranslation();
+  // Not in the URL, because the browser's history would keep the cédula.
+  const [selection, setSelection] = useState(null);
+  const search = useCallable('findAccount', {
+    onSuccess: ({ userId }, { identifier }) =>
+      setSelection({ userId, nationalId: parseNationalId(identifier) }),
+  });
+  const findAccount = (identifier) => search.mutate({ identifier });
+
+  return (
+    <Page
+      title={t('admin.accounts.title')}
+      actions={<AccountSearchForm isBusy={search.isPending} onSearch={findAccount} />}
+      panel={selection && <AccountPanel {...selection} onClose={() => setSelection(null)} />}
+    >
+      <ErrorAlert error={search.error} />
+      <Title order={2}>{t('admin.disputes.title')}</Title>
+      <DisputeTable onFindHolder={findAccount} />
+      <Title order={2} mt="sm">
+        {t('admin.suspensions.title')}
+      </Title>
+      <SuspendedAccountTable
+        openUserId={selection?.userId}
+        onOpenAccount={(userId) => setSelection({ userId })}
+      />
+    </Page>
+  );
+}
