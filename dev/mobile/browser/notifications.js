@@ -15,6 +15,10 @@ export async function getPushToken() {
   return null;
 }
 
+export async function invalidatePushToken() {}
+
+export async function dismissNotifications() {}
+
 export function setForegroundFilter() {}
 
 export function subscribeToNotificationTaps() {

@@ -37,6 +37,12 @@ export const scenarios = [
     },
   },
   {
+    name: 'sign-in-privacy',
+    isMain: true,
+    expectedText: 'Quién ve qué',
+    prepare: ({ page }) => page.getByRole('link', { name: 'Cómo cuidamos tus datos' }).click(),
+  },
+  {
     name: 'verify-code',
     isMain: true,
     expectedText: 'Puedes pedir otro',

@@ -27,14 +27,58 @@ export async function refreshStaleClaims({ auth }, profile) {
   if (Boolean(claims.isIndigenous) !== profile.isIndigenous) await getIdToken(user, true);
 }
 
-export async function createProfile(backend, input) {
-  const { profile } = await callFunction(backend, 'createProfile', input);
+/** Calls a function that writes the profile, and returns the profile once the token agrees. */
+async function callProfileFunction(backend, name, input) {
+  const { profile } = await callFunction(backend, name, input);
   await refreshStaleClaims(backend, profile);
   return profile;
 }
 
+export function createProfile(backend, input) {
+  return callProfileFunction(backend, 'createProfile', input);
+}
+
+export function updatePersonalData(backend, input) {
+  return callProfileFunction(backend, 'updatePersonalData', input);
+}
+
+export function updateIndigenousProfile(backend, input) {
+  return callProfileFunction(backend, 'updateIndigenousProfile', input);
+}
+
+export function addContact(backend, input) {
+  return callProfileFunction(backend, 'addContact', input);
+}
+
+export function disputeNationalId(backend, { fullName, nationalId }) {
+  return callFunction(backend, 'disputeNationalId', { fullName, nationalId });
+}
+
+export function signOutEverywhere(backend) {
+  return callFunction(backend, 'signOutEverywhere');
+}
+
+export function fetchDeletionStatus(backend) {
+  return callFunction(backend, 'getAccountDeletionStatus');
+}
+
+/** `forfeitedUsdCents` is the wallet balance that the user agreed to lose. */
+export function deleteAccount(backend, forfeitedUsdCents) {
+  return callFunction(backend, 'deleteAccount', { forfeitedUsdCents });
+}
+
 export function subscribeToAuthUserId({ auth }, onUserId) {
   return onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null));
+}
+
+/** Calls `onAccount(account, authTimeSeconds)`, with the time at which this session began. */
+export function subscribeToAccount({ auth, db }, userId, onAccount, onError) {
+  const user = auth.currentUser;
+  const handleAccount = (account) =>
+    getIdTokenResult(user).then(({ claims }) => {
+      if (auth.currentUser === user) onAccount(account, claims.auth_time);
+    }, onError);
+  return subscribeToSource(doc(db, 'accounts', userId), handleAccount, onError);
 }
 
 export function subscribeToProfile({ db }, userId, onProfile, onError) {

@@ -30,6 +30,17 @@ export async function getPushToken() {
   return (await Notifications.getDevicePushTokenAsync()).data;
 }
 
+/** Makes the current push token undeliverable. `getPushToken` then obtains a working one. */
+export function invalidatePushToken() {
+  return Notifications.unregisterForNotificationsAsync();
+}
+
+/** Removes the app's notifications from the tray, and forgets a tap that has not been handled. */
+export function dismissNotifications() {
+  Notifications.clearLastNotificationResponse();
+  return Notifications.dismissAllNotificationsAsync();
+}
+
 /** `shouldShow(deepLink)` decides whether a push that arrives in the foreground is shown. */
 export function setForegroundFilter(shouldShow) {
   Notifications.setNotificationHandler({

@@ -3,7 +3,7 @@ import { useDependencies } from '../context/DependenciesContext';
 
 const PERMISSION_QUERY_KEY = ['pushPermission'];
 
-/** Returns `{ isGranted, requestPermission }`. `isGranted` is undefined until it has been read. */
+/** Returns `{ isGranted, canAskAgain, requestPermission }`. The flags are undefined until read. */
 export function usePushPermission() {
   const { notifications, systemApps } = useDependencies().device;
   const queryClient = useQueryClient();
@@ -23,5 +23,9 @@ export function usePushPermission() {
     }
   }
 
-  return { isGranted: permission?.granted, requestPermission };
+  return {
+    isGranted: permission?.granted,
+    canAskAgain: permission?.canAskAgain,
+    requestPermission,
+  };
 }

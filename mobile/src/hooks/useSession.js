@@ -1,35 +1,60 @@
+import { getSessionStatus } from '@mapire/domain/accounts';
 import { useEffect, useState } from 'react';
-import { refreshStaleClaims, subscribeToAuthUserId, subscribeToProfile } from '../api/accounts';
+import {
+  refreshStaleClaims,
+  subscribeToAccount,
+  subscribeToAuthUserId,
+  subscribeToProfile,
+} from '../api/accounts';
 import { useDependencies } from '../context/DependenciesContext';
 import { useSaveState, useStoreValue } from '../context/StoreContext';
-import { sessionStore } from '../stores/sessionStore';
+import { endSession, getSessionStage, sessionStore, updateSession } from '../stores/sessionStore';
+import { useSessionCleanup } from './useSessionCleanup';
 
-/** Returns the saved session at once, and keeps it in step with Firebase Auth and the profile. */
+function applyAccount(session, account, authTimeSeconds) {
+  const status = getSessionStatus(account, authTimeSeconds);
+  if (status === 'revoked' || status === 'deleted') return endSession(session, status);
+  return updateSession(session, {
+    isSuspended: status === 'suspended',
+    wasNationalIdReleased: Boolean(account.nationalIdReleasedAt),
+  });
+}
+
+/** Returns the saved session at once, and keeps it in step with Firebase Auth and the server. */
 export function useSession() {
   const { backend, reportError } = useDependencies();
-  const userId = useStoreValue(sessionStore, (state) => state.userId);
-  const hasProfile = useStoreValue(sessionStore, (state) => state.profile !== null);
+  const userId = useStoreValue(sessionStore, (session) => session.userId);
+  const stage = useStoreValue(sessionStore, getSessionStage);
   const saveSession = useSaveState(sessionStore);
   const [authUserId, setAuthUserId] = useState(null);
   const isAuthConfirmed = userId !== null && authUserId === userId;
+  useSessionCleanup();
 
   useEffect(
     () =>
       subscribeToAuthUserId(backend, (currentUserId) => {
         setAuthUserId(currentUserId);
-        if (currentUserId === null) saveSession(sessionStore.initialState);
+        // Auth signs out by itself when its refresh token has been revoked.
+        if (currentUserId === null) saveSession((session) => endSession(session, 'revoked'));
       }),
     [backend, saveSession],
   );
 
   useEffect(() => {
-    if (!isAuthConfirmed || !hasProfile) return undefined;
+    if (!isAuthConfirmed) return undefined;
+    const handleAccount = (account, authTimeSeconds) =>
+      saveSession((session) => applyAccount(session, account, authTimeSeconds));
+    return subscribeToAccount(backend, userId, handleAccount, reportError);
+  }, [backend, isAuthConfirmed, reportError, saveSession, userId]);
+
+  useEffect(() => {
+    if (!isAuthConfirmed || stage !== 'active') return undefined;
     const handleProfile = (profile) => {
-      saveSession({ profile });
+      saveSession((session) => updateSession(session, { profile }));
       if (profile) refreshStaleClaims(backend, profile).catch(reportError);
     };
     return subscribeToProfile(backend, userId, handleProfile, reportError);
-  }, [backend, hasProfile, isAuthConfirmed, reportError, saveSession, userId]);
+  }, [backend, isAuthConfirmed, reportError, saveSession, stage, userId]);
 
-  return { userId, hasProfile, isAuthConfirmed };
+  return { userId, stage, isAuthConfirmed };
 }

@@ -11,10 +11,10 @@ import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 
 function SessionNavigator() {
-  const { userId, hasProfile, isAuthConfirmed } = useSession();
+  const { userId, stage, isAuthConfirmed } = useSession();
   useCapabilitiesSync();
 
-  if (!userId || !hasProfile) return <AuthNavigator isSignedIn={userId !== null} />;
+  if (stage !== 'active') return <AuthNavigator stage={stage} />;
   return (
     <UserProvider key={userId} userId={userId} isAuthConfirmed={isAuthConfirmed}>
       <MainNavigator />

@@ -1,9 +1,7 @@
 import { searchIndigenousPeoples } from '@mapire/domain/accounts';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../hooks/useSchemaForm';
-import { RowGroup } from '../Card';
 import { SelectField } from '../SelectField';
-import { SwitchRow } from '../SwitchRow';
 import { FormTextField } from '../TextField';
 
 function searchPeopleOptions(query) {
@@ -16,42 +14,27 @@ function searchPeopleOptions(query) {
 
 export function IndigenousProfileFields({ control }) {
   const { t } = useTranslation();
-  const isIndigenous = useFormField(control, 'isIndigenous');
   const people = useFormField(control, 'indigenousPeople');
 
   return (
     <>
-      <RowGroup>
-        <SwitchRow
-          icon="leaf"
-          tone="success"
-          title={t('auth.createProfile.indigenousTitle')}
-          subtitle={t('auth.createProfile.indigenousHint')}
-          value={isIndigenous.value}
-          onChange={isIndigenous.onChange}
-        />
-      </RowGroup>
-      {isIndigenous.value && (
-        <>
-          <SelectField
-            label={t('auth.createProfile.people')}
-            placeholder={t('auth.createProfile.peoplePlaceholder')}
-            searchLabel={t('auth.createProfile.peopleSearch')}
-            searchOptions={searchPeopleOptions}
-            value={people.value}
-            valueLabel={people.value}
-            onChange={people.onChange}
-            error={people.error}
-          />
-          <FormTextField
-            control={control}
-            name="community"
-            label={t('auth.createProfile.community')}
-            autoCapitalize="words"
-            enterKeyHint="done"
-          />
-        </>
-      )}
+      <SelectField
+        label={t('profile.fields.people')}
+        placeholder={t('profile.fields.peoplePlaceholder')}
+        searchLabel={t('profile.fields.peopleSearch')}
+        searchOptions={searchPeopleOptions}
+        value={people.value}
+        valueLabel={people.value}
+        onChange={people.onChange}
+        error={people.error}
+      />
+      <FormTextField
+        control={control}
+        name="community"
+        label={t('profile.fields.community')}
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
     </>
   );
 }

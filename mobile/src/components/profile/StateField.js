@@ -12,9 +12,9 @@ export function StateField({ control }) {
   const { value, onChange, error } = useFormField(control, 'state');
   return (
     <SelectField
-      label={t('auth.createProfile.state')}
-      placeholder={t('auth.createProfile.statePlaceholder')}
-      searchLabel={t('auth.createProfile.stateSearch')}
+      label={t('profile.fields.state')}
+      placeholder={t('profile.fields.statePlaceholder')}
+      searchLabel={t('profile.fields.stateSearch')}
       searchOptions={searchStateOptions}
       value={value}
       valueLabel={getState(value)?.name}

@@ -1,6 +1,7 @@
 export const auth = {
   tagline: 'Reporta fallas, compra, paga y aprende. Todo en un solo lugar.',
   offlineMessage: 'Necesitas señal para este paso.',
+  privacyNote: 'Tus reportes no son públicos.',
   signIn: {
     title: 'Entra o crea tu cuenta',
     contactLabel: 'Teléfono o correo',
@@ -11,7 +12,6 @@ export const auth = {
     hint_phone: 'Te enviaremos un código de 6 dígitos por SMS.',
     hint_email: 'Te enviaremos un código de 6 dígitos a tu correo.',
     submit: 'Enviar código',
-    privacyNote: 'Tus reportes no son públicos.',
   },
   code: {
     title: 'Escribe el código',
@@ -29,20 +29,21 @@ export const auth = {
   createProfile: {
     title: 'Cuéntanos quién eres',
     subtitle: 'Solo te lo pediremos una vez.',
-    fullName: 'Nombre y apellido',
-    nationalId: 'Cédula',
-    nationalIdPlaceholder: 'V-12.345.678',
-    nationalIdHint: 'Si tu cédula es de extranjero, empieza con E.',
-    state: 'Estado donde vives',
-    statePlaceholder: 'Elige tu estado',
-    stateSearch: 'Buscar estado',
+    released:
+      'La cédula que tenías registrada es de otra persona. Escribe tus datos de nuevo; tus reportes, compras y saldo siguen en tu cuenta.',
     indigenousTitle: 'Soy de un pueblo indígena',
     indigenousHint: 'Opcional. Podrás reportar por otra persona o por tu comunidad.',
-    people: 'Pueblo',
-    peoplePlaceholder: 'Elige tu pueblo',
-    peopleSearch: 'Buscar pueblo',
-    community: 'Comunidad',
     submit: 'Crear mi cuenta',
     switchAccount: 'Entrar con otra cuenta',
+  },
+  endedSession: {
+    revoked: { title: 'Tu sesión se cerró.', message: 'Entra de nuevo con un código.' },
+    deleted: { title: 'Eliminamos tu cuenta.', message: 'Gracias por usar Mapire.' },
+  },
+  suspended: {
+    title: 'Tu cuenta está suspendida',
+    message:
+      'El equipo de Mapire la suspendió. Por ahora no puedes reportar, pagar ni chatear. Tu saldo y lo que tenías por enviar se conservan, y la app se abrirá sola si la reactivan.',
+    offlineMessage: 'Necesitas señal para saber si ya la reactivaron.',
   },
 };

@@ -1,20 +1,27 @@
 import { profileSchema } from '@mapire/domain/accounts';
-import { getRefusal } from '@mapire/domain/errors';
 import { useTranslation } from 'react-i18next';
-import { createProfile, endAuthSession } from '../../api/accounts';
+import { createProfile } from '../../api/accounts';
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IndigenousProfileFields } from '../../components/profile/IndigenousProfileFields';
-import { StateField } from '../../components/profile/StateField';
+import {
+  isNationalIdInUse,
+  PersonalDataFields,
+  showNationalIdError,
+} from '../../components/profile/PersonalDataFields';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { FormTextField } from '../../components/TextField';
+import { SwitchRow } from '../../components/SwitchRow';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSaveState } from '../../context/StoreContext';
+import { useSaveState, useStoreValue } from '../../context/StoreContext';
 import { useAction } from '../../hooks/useAction';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { sessionStore } from '../../stores/sessionStore';
+import { useFormField, useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSignOut } from '../../hooks/useSignOut';
+import { sessionStore, updateSession } from '../../stores/sessionStore';
+import { PrivacyLink } from './components/PrivacyLink';
 
 const EMPTY_PROFILE = {
   fullName: '',
@@ -25,22 +32,28 @@ const EMPTY_PROFILE = {
   community: '',
 };
 
-function isNationalIdInUse(error) {
-  return getRefusal(error)?.reason === 'national_id_in_use';
+function Introduction() {
+  const { t } = useTranslation();
+  const wasReleased = useStoreValue(sessionStore, (session) => session.wasNationalIdReleased);
+  if (wasReleased) {
+    return (
+      <Banner tone="warning" icon="id-card-outline" message={t('auth.createProfile.released')} />
+    );
+  }
+  return <AppText color="textSecondary">{t('auth.createProfile.subtitle')}</AppText>;
 }
 
 export function CreateProfileScreen() {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const saveSession = useSaveState(sessionStore);
-  const { control, handleSubmit, setError, setFocus } = useSchemaForm(profileSchema, EMPTY_PROFILE);
+  const signOut = useSignOut();
+  const form = useSchemaForm(profileSchema, EMPTY_PROFILE);
+  const isIndigenous = useFormField(form.control, 'isIndigenous');
 
   const creation = useAction((input) => createProfile(backend, input), {
-    onSuccess: (profile) => saveSession({ profile }),
-    onError(error) {
-      if (isNationalIdInUse(error))
-        setError('nationalId', { message: 'national_id_in_use' }, { shouldFocus: true });
-    },
+    onSuccess: (profile) => saveSession((session) => updateSession(session, { profile })),
+    onError: (error) => showNationalIdError(form, error),
   });
 
   const footer = (
@@ -49,7 +62,7 @@ export function CreateProfileScreen() {
       <Button
         label={t('auth.createProfile.submit')}
         isBusy={creation.isPending}
-        onPress={handleSubmit(creation.run)}
+        onPress={form.handleSubmit(creation.run)}
       />
     </>
   );
@@ -61,34 +74,21 @@ export function CreateProfileScreen() {
       footer={footer}
     >
       <ScrollContent>
-        <AppText color="textSecondary">{t('auth.createProfile.subtitle')}</AppText>
-        <FormTextField
-          control={control}
-          name="fullName"
-          label={t('auth.createProfile.fullName')}
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('nationalId')}
-        />
-        <FormTextField
-          control={control}
-          name="nationalId"
-          label={t('auth.createProfile.nationalId')}
-          placeholder={t('auth.createProfile.nationalIdPlaceholder')}
-          hint={t('auth.createProfile.nationalIdHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-        <StateField control={control} />
-        <IndigenousProfileFields control={control} />
-        <Button
-          variant="plain"
-          label={t('auth.createProfile.switchAccount')}
-          onPress={() => endAuthSession(backend)}
-        />
+        <Introduction />
+        <PersonalDataFields form={form} />
+        <RowGroup>
+          <SwitchRow
+            icon="leaf"
+            tone="success"
+            title={t('auth.createProfile.indigenousTitle')}
+            subtitle={t('auth.createProfile.indigenousHint')}
+            value={isIndigenous.value}
+            onChange={isIndigenous.onChange}
+          />
+        </RowGroup>
+        {isIndigenous.value && <IndigenousProfileFields control={form.control} />}
+        <PrivacyLink />
+        <Button variant="plain" label={t('auth.createProfile.switchAccount')} onPress={signOut} />
       </ScrollContent>
     </Screen>
   );

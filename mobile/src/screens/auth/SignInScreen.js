@@ -11,9 +11,11 @@ import { FormTextField } from '../../components/TextField';
 import { RADII, SPACING } from '../../constants/theme';
 import { useColors } from '../../context/ThemeContext';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
+import { useOtpRequest } from '../../hooks/useOtpRequest';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { BrandHero } from './components/BrandHero';
-import { useOtpRequest } from './hooks/useOtpRequest';
+import { EndedSessionNotice } from './components/EndedSessionNotice';
+import { PrivacyLink } from './components/PrivacyLink';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,6 +38,7 @@ export function SignInScreen({ navigation }) {
           <AppText variant="title" role="heading">
             {t('auth.signIn.title')}
           </AppText>
+          <EndedSessionNotice />
           <OfflineBanner message={t('auth.offlineMessage')} />
           <FormTextField
             control={control}
@@ -66,9 +69,7 @@ export function SignInScreen({ navigation }) {
           isBusy={otpRequest.isPending}
           onPress={submitContact}
         />
-        <AppText variant="caption" color="textSecondary" isCentered>
-          {t('auth.signIn.privacyNote')}
-        </AppText>
+        <PrivacyLink />
       </ScreenFooter>
     </View>
   );

@@ -1,57 +1,60 @@
-import { formatContact, formatNationalId } from '@mapire/domain/accounts';
-import { getState } from '@mapire/domain/areas';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
+import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { SIZES } from '../../constants/theme';
-import { useProfile } from '../../hooks/useProfile';
-import { SignOutButton } from './components/SignOutButton';
-import { ThemeSelector } from './components/ThemeSelector';
+import { APP_VERSION } from '../../constants/appVersion';
+import { AccountRows } from './components/AccountRows';
+import { PreferencesSection } from './components/PreferencesSection';
+import { PrivacySection } from './components/PrivacySection';
+import { ProfileCard } from './components/ProfileCard';
+import { SignOutEverywhereRow } from './components/SignOutEverywhereRow';
+import { SignOutRow } from './components/SignOutRow';
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const profile = useProfile();
 
   return (
     <Screen header={<TabHeader title={t('profile.title')} />}>
       <ScrollContent>
-        <RowGroup>
-          <ListRow
-            leading={<Avatar fullName={profile.fullName} size={SIZES.control} />}
-            title={profile.fullName}
-            subtitle={formatContact(profile.phone ?? profile.email)}
-          />
-        </RowGroup>
-        <Section title={t('profile.personalData')}>
+        <ProfileCard />
+        <AccountRows />
+        <PreferencesSection />
+        <PrivacySection />
+        <Section title={t('profile.sections.help')}>
           <RowGroup>
             <ListRow
-              icon="id-card"
+              icon="help-buoy"
               tone="info"
-              title={formatNationalId(profile.nationalId)}
-              subtitle={t('profile.nationalId')}
+              title={t('profile.reportHelp')}
+              onPress={() => navigation.navigate('Help')}
             />
             <ListRow
-              icon="location"
-              tone="orange"
-              title={getState(profile.state).name}
-              subtitle={t('profile.state')}
+              icon="bulb"
+              tone="warning"
+              title={t('profile.feedback.title')}
+              subtitle={t('profile.feedback.rowHint')}
+              onPress={() => navigation.navigate('Feedback')}
             />
-            {profile.isIndigenous && (
-              <ListRow
-                icon="leaf"
-                tone="success"
-                title={`${profile.indigenousPeople} · ${profile.community}`}
-                subtitle={t('profile.indigenousProfile')}
-              />
-            )}
           </RowGroup>
         </Section>
-        <ThemeSelector />
-        <SignOutButton />
+        <Section title={t('profile.sections.session')}>
+          <RowGroup>
+            <SignOutRow />
+            <SignOutEverywhereRow />
+            <ListRow
+              icon="trash"
+              tone="error"
+              title={t('profile.deletion.title')}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </RowGroup>
+        </Section>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('profile.version', { version: APP_VERSION })}
+        </AppText>
       </ScrollContent>
     </Screen>
   );

@@ -7,8 +7,8 @@ export const DEVICE_PUSH_TOKEN = 'device-push-token';
 
 export const AndroidImportance = { HIGH: 6 };
 export const setNotificationChannelAsync = async () => {};
-export const dismissAllNotificationsAsync = async () => {};
-export const unregisterForNotificationsAsync = async () => {};
+export const dismissAllNotificationsAsync = jest.fn(async () => {});
+export const unregisterForNotificationsAsync = jest.fn(async () => {});
 export const getPermissionsAsync = () => getPermission('notifications');
 export const requestPermissionsAsync = () => requestPermission('notifications');
 export const getDevicePushTokenAsync = async () => ({ data: DEVICE_PUSH_TOKEN });

@@ -1,8 +1,8 @@
 import { getRefusal } from '@mapire/domain/errors';
 import { SECOND_MS } from '@mapire/domain/time';
-import { requestOtp } from '../../../api/accounts';
-import { useDependencies } from '../../../context/DependenciesContext';
-import { useAction } from '../../../hooks/useAction';
+import { requestOtp } from '../api/accounts';
+import { useDependencies } from '../context/DependenciesContext';
+import { useAction } from './useAction';
 
 // A code that was sent moments ago is still valid, so this refusal lets the user go on.
 function acceptRecentCode(error) {

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { useNow } from '../../../hooks/useNow';
+import { useNow } from '../../hooks/useNow';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
 
 /** A countdown until `resendAt`, and then the button. */
 export function ResendCodeButton({ resendAt, isBusy, onPress }) {

@@ -1,0 +1,48 @@
+import { randomInt } from 'node:crypto';
+import { signIn } from '../../browser/pageActions.js';
+import { callAccountAction } from '../../seed/adminActions.js';
+import { createUser } from '../../seed/createUser.js';
+
+/** These scenarios end a session, so each signs in with an account of its own. */
+async function signInAsNewUser({ page, server }, client) {
+  const digits = randomInt(1_000_000, 10_000_000);
+  const nationalId = `V3${digits}`;
+  const user = await createUser(server, {
+    contact: `+58422${digits}`,
+    profile: { fullName: 'Pedro Guevara', nationalId, state: 'VE-M', isIndigenous: false },
+  });
+  await signIn(page, client, user.contact);
+  return { ...user, nationalId };
+}
+
+const ACCOUNT_CHANGES = {
+  revoked: ({ server }, user) => server.call('signOutEverywhere', user),
+  deleted: ({ server }, user) => server.call('deleteAccount', user, { forfeitedUsdCents: 0 }),
+  suspended: ({ server, users }, user) =>
+    callAccountAction(server, users.admin, 'suspendAccount', user),
+  released: ({ server, users }, user) =>
+    callAccountAction(server, users.admin, 'releaseNationalId', user, {
+      nationalId: user.nationalId,
+    }),
+};
+
+function defineSessionScenario(client, changeName, expectedText) {
+  return {
+    name: `${client === 'app' ? '' : 'backoffice-'}session-${changeName}`,
+    client,
+    expectedText,
+    hasFailedRequests: true,
+    async prepare(runContext) {
+      await ACCOUNT_CHANGES[changeName](runContext, await signInAsNewUser(runContext, client));
+    },
+  };
+}
+
+export const scenarios = [
+  defineSessionScenario('app', 'revoked', 'Tu sesión se cerró'),
+  defineSessionScenario('app', 'deleted', 'Eliminamos tu cuenta'),
+  defineSessionScenario('app', 'released', 'La cédula que tenías registrada'),
+  { ...defineSessionScenario('app', 'suspended', 'Tu cuenta está suspendida'), isMain: true },
+  defineSessionScenario('backOffice', 'revoked', 'Tu sesión se cerró'),
+  defineSessionScenario('backOffice', 'suspended', 'Tu cuenta está suspendida'),
+];

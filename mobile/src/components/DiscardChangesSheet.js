@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before the user leaves a screen whose form `hasChanges`. */
+export function DiscardChangesSheet({ hasChanges }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      title={t('profile.discardChanges.title')}
+      message={t('profile.discardChanges.message')}
+      confirmLabel={t('profile.discardChanges.confirm')}
+      cancelLabel={t('profile.discardChanges.cancel')}
+      onConfirm={() => navigation.dispatch(blockedAction)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { FEEDBACK_MAX_LENGTH, FEEDBACK_TYPES } from '@mapire/domain/feedback';
+import { formatInteger } from '@mapire/domain/formats';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { IconText } from '../../../components/IconText';
+import { OptionCards } from '../../../components/OptionCards';
+import { FormTextField } from '../../../components/TextField';
+import { APP_VERSION } from '../../../constants/appVersion';
+import { useFormField } from '../../../hooks/useSchemaForm';
+
+const TYPE_OPTIONS = [
+  { value: 'bug', icon: 'bug-outline', title: FEEDBACK_TYPES.bug.label },
+  { value: 'idea', icon: 'bulb-outline', title: FEEDBACK_TYPES.idea.label },
+];
+
+export function FeedbackFields({ control }) {
+  const { t } = useTranslation();
+  const type = useFormField(control, 'type');
+  const text = useWatch({ control, name: 'text' });
+
+  return (
+    <>
+      <OptionCards
+        label={t('profile.feedback.type')}
+        options={TYPE_OPTIONS}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t(`profile.feedback.${type.value}.label`)}
+        placeholder={t(`profile.feedback.${type.value}.placeholder`)}
+        hint={`${formatInteger(text.length)} / ${formatInteger(FEEDBACK_MAX_LENGTH)}`}
+        multiline
+      />
+      <IconText icon="information-circle-outline">
+        {t('profile.feedback.attachedData', { version: APP_VERSION })}
+      </IconText>
+    </>
+  );
+}
