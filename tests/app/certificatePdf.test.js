@@ -1,4 +1,6 @@
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { deleteTemporaryFiles } from '@mapire/mobile/src/device/files';
 import * as printing from '@mapire/mobile/src/device/printing';
 import { i18n } from '@mapire/mobile/src/locales/i18n';
 import { printCertificate } from '@mapire/mobile/src/screens/courses/certificate/printCertificate';
@@ -14,10 +16,12 @@ const CERTIFICATE = {
   issuedAt: Date.parse('2027-01-01T02:00:00Z'),
 };
 
+let pdfPath;
 let pdf;
 
 beforeAll(async () => {
-  pdf = readPdf(fileURLToPath(await printCertificate(printing, CERTIFICATE, i18n.t)));
+  pdfPath = fileURLToPath(await printCertificate(printing, CERTIFICATE, i18n.t));
+  pdf = readPdf(pdfPath);
 });
 
 test.each(['fullName', 'courseTitle', 'instructorName', 'serial'])('prints %s as text', (field) => {
@@ -31,4 +35,9 @@ test('prints the Caracas date of issue', () => {
 test('is one landscape page', () => {
   expect(pdf.pageCount).toBe(1);
   expect(pdf.width).toBeGreaterThan(pdf.height);
+});
+
+test('is deleted with the temporary files', async () => {
+  await deleteTemporaryFiles();
+  expect(existsSync(pdfPath)).toBe(false);
 });

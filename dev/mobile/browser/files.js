@@ -19,5 +19,7 @@ export async function loadBrowserFiles() {
       urisByName.delete(name);
       await del(name);
     },
+    // The browser holds picked, recorded and printed files in memory only.
+    async deleteTemporaryFiles() {},
   };
 }

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 /** Reads a bundled font. The print web view loads no local file, so the HTML must inline it. */
@@ -12,7 +12,8 @@ export async function readFontAsBase64(fontModule) {
 export async function printToPdf(html, { fileName, width, height }) {
   // Without textZoom, Android applies the user's font scale to the page.
   const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-  const namedFile = new File(Paths.cache, fileName);
-  await new File(uri).move(namedFile, { overwrite: true });
+  const printedFile = new File(uri);
+  const namedFile = new File(printedFile.parentDirectory, fileName);
+  await printedFile.move(namedFile, { overwrite: true });
   return namedFile.uri;
 }

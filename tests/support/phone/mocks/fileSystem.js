@@ -14,6 +14,10 @@ class Entry {
     this.name = path.basename(this.path);
   }
 
+  get parentDirectory() {
+    return new Directory(path.dirname(this.path));
+  }
+
   get exists() {
     return fs.existsSync(this.path);
   }

@@ -1,6 +1,6 @@
 // expo-print over Chromium, the engine of Android's print web view, so tests read a real PDF.
 import { requireNodeModule } from '../requireNodeModule';
-import { writeCacheFile } from './fileSystem';
+import { File, Paths } from './fileSystem';
 
 const POINTS_PER_INCH = 72;
 
@@ -9,11 +9,13 @@ export async function printToFileAsync({ html, width, height }) {
   try {
     const page = await browser.newPage();
     await page.setContent(html);
-    const bytes = await page.pdf({
+    const { path, uri } = new File(Paths.cache, 'Print', `${crypto.randomUUID()}.pdf`);
+    await page.pdf({
+      path,
       width: `${width / POINTS_PER_INCH}in`,
       height: `${height / POINTS_PER_INCH}in`,
     });
-    return { uri: writeCacheFile(bytes, 'pdf') };
+    return { uri };
   } finally {
     await browser.close();
   }
