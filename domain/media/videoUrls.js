@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { RefusalError } from '../errors/index.js';
 import { mediaUrlSchema } from '../schemas/index.js';
 import { sanitizeLine } from '../text/index.js';
@@ -5,7 +6,9 @@ import { sanitizeLine } from '../text/index.js';
 /** Returns the normalised URL of a pasted link, whose scheme can be missing, or null. */
 export function parseVideoUrl(text) {
   const line = sanitizeLine(text);
-  const url = /^[a-z]+:\/\//i.test(line) ? line : `https://${line}`;
+  const [firstSegment, ...pathSegments] = line.split('/');
+  const isSchemeMissing = z.regexes.domain.test(firstSegment) && pathSegments.length > 0;
+  const url = isSchemeMissing ? `https://${line}` : line;
   return mediaUrlSchema.safeParse(url).success ? new URL(url).href : null;
 }
 

@@ -8,6 +8,9 @@ test.each([
   expect(parseVideoUrl(text)).toBe(expectedUrl);
 });
 
-test.each(['', 'mi video', 'javascript:alert(1)', 'file:///C:/a.mp4'])('rejects %j', (text) => {
-  expect(parseVideoUrl(text)).toBeNull();
-});
+test.each(['', 'mi video', 'video.mov', 'javascript:alert(1)', 'file:///C:/a.mp4'])(
+  'rejects %j',
+  (text) => {
+    expect(parseVideoUrl(text)).toBeNull();
+  },
+);

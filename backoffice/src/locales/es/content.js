@@ -11,7 +11,7 @@ export const content = {
   noMatchesMessage: 'Elige otro estatus para ver el resto.',
   titleField: 'Título',
   publish: 'Publicado en la app',
-  draftHint: 'Mientras sea un borrador, solo lo ve el equipo de contenido.',
+  draftHint: 'Si está apagado queda como borrador y solo lo ve el equipo de contenido.',
   preview: 'Vista previa',
   untitled: 'Sin título',
   saved: 'Guardamos «{{title}}».',

@@ -1,7 +1,7 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import { BufferingOverlay } from './PlayerOverlays';
 
 const BUFFERING_TIMEOUT_MS = 45_000;
@@ -46,8 +46,9 @@ export function VideoPlayback({
     [player, startPositionSeconds],
   );
 
+  // On a slow link, the user can switch to another app before the video has loaded.
   useEffect(() => {
-    if (hasLoaded) player.play();
+    if (hasLoaded && AppState.currentState !== 'background') player.play();
   }, [player, hasLoaded]);
 
   useEffect(() => {
@@ -67,6 +68,7 @@ export function VideoPlayback({
       <VideoView
         ref={viewRef}
         player={player}
+        nativeControls={hasLoaded}
         contentFit="contain"
         fullscreenOptions={{ enable: true, orientation: fullscreenOrientation }}
         style={styles.view}

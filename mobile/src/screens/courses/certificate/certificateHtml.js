@@ -10,10 +10,11 @@ const { primary, textSecondary, border } = PALETTES.light;
 /** A4 landscape, in points. */
 export const CERTIFICATE_PAGE_SIZE = { width: 842, height: 595 };
 
-// The body is one pixel shorter than the page, so that rounding never adds a second page.
+// The body is slightly shorter than the page, so that rounding never adds a second page. Without
+// print-color-adjust, the web view darkens white text.
 const STYLES = `
   @page { size: A4 landscape; margin: 0; }
-  * { margin: 0; box-sizing: border-box; }
+  * { margin: 0; box-sizing: border-box; -webkit-print-color-adjust: exact; }
   body { position: relative; width: 1122px; height: 792px; font: 21px/1.4 Figtree, sans-serif; color: ${textSecondary}; font-variant-ligatures: none; }
   h1, strong, dd { color: ${BRAND_COLORS.dark}; font-weight: 700; }
   strong { display: block; line-height: 1.15; text-wrap: balance; }
@@ -71,9 +72,9 @@ export function buildCertificateHtml(certificate, fonts, t) {
       </header>
       <section>
         <p>${translate('awardedTo')}</p>
-        <strong class="name" style="font-size: ${fitFontSize(fullName, 56, 38)}px">${escapeHtml(fullName)}</strong>
+        <strong class="name" style="font-size: ${fitFontSize(fullName, 58, 32)}px">${escapeHtml(fullName)}</strong>
         <p>${translate('reason')}</p>
-        <strong class="course" style="font-size: ${fitFontSize(courseTitle, 34, 56)}px">${escapeHtml(courseTitle)}</strong>
+        <strong class="course" style="font-size: ${fitFontSize(courseTitle, 34, 46)}px">${escapeHtml(courseTitle)}</strong>
         <p>${escapeHtml(summary)}</p>
       </section>
       <dl>
