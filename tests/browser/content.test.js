@@ -40,7 +40,7 @@ test('an editor publishes a course with an uploaded lesson', async () => {
   const lesson = page.getByRole('group', { name: 'Lección 1' });
   await lesson.locator('input[type=file]').setInputFiles(VIDEO_PATH);
   await lesson.getByText('0:48').waitFor();
-  await page.getByText('Publicado en la app').click();
+  await page.getByRole('switch', { name: 'Publicado en la app' }).check();
   await saveForm(page);
 
   await expect(page.getByRole('row', { name: 'Tejido & cestería' })).toAppear();

@@ -1,11 +1,5 @@
 export const content = {
   status: 'Estatus',
-  statusFilters: {
-    all: 'Todos',
-    published: 'Publicados',
-    draft: 'Borradores',
-    archived: 'Retirados',
-  },
   updatedAt: 'Último cambio',
   noMatchesTitle: 'No hay nada con ese estatus',
   noMatchesMessage: 'Elige otro estatus para ver el resto.',

@@ -1,4 +1,4 @@
-import { Badge, Button, Chip, Group } from '@mantine/core';
+import { Badge, Button } from '@mantine/core';
 import { formatDateTime } from '@mapire/domain/formats';
 import { PUBLICATION_STATUSES } from '@mapire/domain/media';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { IoAdd } from 'react-icons/io5';
 import { z } from 'zod';
 import { defineContentListQuery } from '../../../api/content.js';
 import { EmptyState } from '../../../components/EmptyState.jsx';
+import { FilterSelect } from '../../../components/FilterSelect.jsx';
 import { Page } from '../../../components/Page.jsx';
 import { PagedTable } from '../../../components/PagedTable.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -45,15 +46,13 @@ export function ContentListPage({ collectionName, icon, statuses, columns, edito
         </Button>
       }
     >
-      <Chip.Group value={status ?? 'all'} onChange={(value) => updateUrl({ status: value })}>
-        <Group role="radiogroup" aria-label={t('content.status')} gap="xs">
-          {['all', ...statuses].map((value) => (
-            <Chip key={value} value={value}>
-              {t(`content.statusFilters.${value}`)}
-            </Chip>
-          ))}
-        </Group>
-      </Chip.Group>
+      <FilterSelect
+        label={t('content.status')}
+        w={160}
+        data={statuses.map((value) => ({ value, label: PUBLICATION_STATUSES[value].label }))}
+        value={status}
+        onChange={(value) => updateUrl({ status: value })}
+      />
       <PagedTable
         query={listQuery}
         columns={[
