@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { saveMediaItem } from '../support/content';
 import { countVideoPlayers, findPlayingVideo } from '../support/phone/mocks/video';
@@ -30,6 +31,19 @@ test('the feed is filtered by type', async () => {
   await phone.press('Eventos');
   expect(await phone.findText('El juego')).toBeOnTheScreen();
   expect(phone.screen.queryByText('Los caños del delta')).toBeNull();
+});
+
+test('the end of the feed loads the next page', async () => {
+  const batch = server.db.batch();
+  const item = await server.getDocument('mediaItems/delta');
+  for (let number = 1; number <= 25; number += 1) {
+    const olderItem = { ...item, title: `Archivo ${number}`, publishedAt: new Date(number) };
+    batch.set(server.db.doc(`mediaItems/archive-${number}`), olderItem);
+  }
+  await batch.commit();
+
+  fireEvent(await phone.findText('Archivo 25'), 'endReached');
+  expect(await phone.findText('Archivo 1')).toBeOnTheScreen();
 });
 
 test('opening a related item stops the video', async () => {
