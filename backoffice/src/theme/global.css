@@ -20,3 +20,7 @@ body {
 .mantine-Badge-root {
   min-width: max-content;
 }
+
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--mapire-borderStrong);
+}
