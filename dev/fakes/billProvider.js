@@ -1,4 +1,4 @@
-import { createIfAbsent, createLedger, sumAmounts } from './ledger.js';
+import { createIfAbsent, createLedger } from './ledger.js';
 import { findBehaviour, TEST_CONTRACT_NUMBERS } from './testNumbers.js';
 
 const HOLDER_NAMES = ['María Rodríguez', 'Carmen Rodríguez', 'Luis Paredes'];
@@ -12,11 +12,10 @@ export function createFakeBillProvider(db) {
 
   async function getPaidVesCents({ billerId, contractNumber }) {
     const operations = await payments.listOperations('contractNumber', contractNumber);
-    return sumAmounts(
-      operations.filter(
-        (operation) => operation.billerId === billerId && operation.outcome.status === 'confirmed',
-      ),
-    );
+    return operations
+      .filter((operation) => operation.billerId === billerId)
+      .filter(({ outcome }) => outcome.status === 'confirmed')
+      .reduce((total, { amountVesCents }) => total + amountVesCents, 0);
   }
 
   async function getLateFeeVesCents({ billerId, contractNumber }) {

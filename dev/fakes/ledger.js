@@ -52,7 +52,3 @@ export function createLedger(db, collectionName) {
 
   return { getOutcome, recordOperation, listOperations };
 }
-
-export function sumAmounts(operations) {
-  return operations.reduce((total, { amountVesCents }) => total + amountVesCents, 0);
-}

@@ -6,12 +6,11 @@ import { detectOperator } from '@mapire/domain/topups';
 import { requireCurrentRate } from '@mapire/functions/src/rates/currentRate.js';
 import { buildCardChoice } from '../fakes/cardTokenizer.js';
 import { TEST_CONTRACT_NUMBERS, TEST_TOPUP_NUMBERS } from '../fakes/testNumbers.js';
-import { fundWallet } from './fundWallet.js';
 import { BILLERS, TOPUP_AMOUNTS_BY_OPERATOR } from './servicePaymentData.js';
 
 const WATER_CONTRACT = { billerId: 'hidrocapital', contractNumber: '70412260' };
 
-export async function seedBillersAndTopupAmounts(server, catalogueAdmin) {
+async function seedBillersAndTopupAmounts(server, catalogueAdmin) {
   const saveAsStaff = (name, input) =>
     server.call(name, catalogueAdmin, { ...input, requestId: randomUUID() });
   await Promise.all([
@@ -37,6 +36,7 @@ function seedRecipients(server, { citizen, neighbour }) {
   );
 }
 
+/** The wallet payments spend the cashback of the seeded orders. */
 async function seedPaymentHistory(server, { citizen, neighbour }) {
   async function payService(functionName, method, ageMs, input) {
     const now = Date.now() - ageMs;
@@ -56,7 +56,6 @@ async function seedPaymentHistory(server, { citizen, neighbour }) {
       amountVesCents,
     });
 
-  await fundWallet(server, citizen, { balanceUsdCents: 1500, now: Date.now() - 20 * DAY_MS });
   await sendTopup('card', 9 * DAY_MS, neighbour.contact, 100_000);
   await sendTopup('card', 4 * DAY_MS, TEST_TOPUP_NUMBERS.failed, 300_000);
   const { amountVesCents } = await server.call('getBill', citizen, WATER_CONTRACT);

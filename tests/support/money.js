@@ -1,11 +1,26 @@
+import { randomUUID } from 'node:crypto';
 import { EMPTY_WALLET } from '@mapire/domain/wallet';
 
 export { buildCardChoice } from '../../dev/fakes/cardTokenizer.js';
-export { fundWallet } from '../../dev/seed/fundWallet.js';
 export { seedRate } from '../../dev/seed/rates.js';
 
 function sumField(items, fieldName) {
   return items.reduce((total, item) => total + item[fieldName], 0);
+}
+
+/** Credits cashback through the wallet module, without the order that would have earned it. */
+export function fundWallet(server, user, { balanceUsdCents = 0, points = 0, now }) {
+  const entry = {
+    id: randomUUID(),
+    type: 'cashback',
+    refId: null,
+    title: 'Cashback',
+    subtitle: 'Compras anteriores',
+    deepLink: '/orders',
+    amountUsdCents: balanceUsdCents,
+    pointsDelta: points,
+  };
+  return server.addWalletEntry(user, entry, { now });
 }
 
 export function buildWalletChoice(amountUsdCents) {

@@ -4,8 +4,9 @@ import { EMPTY_WALLET } from '@mapire/domain/wallet';
 import { FieldValue } from 'firebase-admin/firestore';
 
 // The only writer of `wallets` and `walletTxns`. An entry is `{ id, type, refId, title, subtitle,
-// deepLink }` with the signed amounts `amountUsdCents`, `pointsDelta` and `cardVesCents`. `id` is
-// derived from the event, so a second entry for the same event fails its whole transaction.
+// deepLink }` with the signed amounts `amountUsdCents`, `pointsDelta` and `cardVesCents`, and for
+// display `equivalentVesCents`. `id` is derived from the event, so a second entry for the same
+// event fails its whole transaction.
 
 function createEntry(transaction, { db, now }, userId, { id, ...fields }) {
   transaction.create(db.doc(`walletTxns/${id}`), {
@@ -18,8 +19,13 @@ function createEntry(transaction, { db, now }, userId, { id, ...fields }) {
   });
 }
 
-function addToTotal(total, delta, refusalReason) {
+function normalizeDelta(delta = 0) {
   if (!Number.isSafeInteger(delta)) throw new TypeError(`delta ${delta} is not an integer`);
+  // Negating a zero amount gives -0, which Firestore would store as a floating-point number.
+  return delta === 0 ? 0 : delta;
+}
+
+function addToTotal(total, delta, refusalReason) {
   if (total + delta < 0) {
     throw new RefusalError(refusalReason, `the debit ${-delta} exceeds the available ${total}`);
   }
@@ -37,9 +43,8 @@ export async function openWallet(transaction, context, userId) {
   const wallet = { balanceUsdCents, points, addEntry };
 
   function addEntry(entry) {
-    // Negating a zero amount gives -0, which Firestore would store as a floating-point number.
-    const amountUsdCents = entry.amountUsdCents === undefined ? 0 : entry.amountUsdCents + 0;
-    const pointsDelta = entry.pointsDelta === undefined ? 0 : entry.pointsDelta + 0;
+    const amountUsdCents = normalizeDelta(entry.amountUsdCents);
+    const pointsDelta = normalizeDelta(entry.pointsDelta);
     wallet.balanceUsdCents = addToTotal(
       wallet.balanceUsdCents,
       amountUsdCents,

@@ -84,5 +84,6 @@ export function usePaymentRequest({ functionName, scope = '', onResult, onRefusa
     isUnconfirmed,
     isAccepted: Boolean(action.data),
     error: action.error,
+    clearError: () => action.error && action.reset(),
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { Keyboard } from 'react-native';
 import { definePaymentQuery } from '../api/servicePayments';
 import { useDisclosure } from './useDisclosure';
 import { usePaymentRequest } from './usePaymentRequest';
@@ -18,5 +19,13 @@ export function useServicePayment(functionName, { onRefusal } = {}) {
     if (navigation.isFocused()) navigation.replace('PaymentReceipt', { paymentId: payment.id });
   }
 
-  return { sheet, request: usePaymentRequest({ functionName, onResult: showReceipt, onRefusal }) };
+  const request = usePaymentRequest({ functionName, onResult: showReceipt, onRefusal });
+
+  function openSheet() {
+    Keyboard.dismiss();
+    request.clearError();
+    sheet.open();
+  }
+
+  return { sheet, openSheet, request };
 }

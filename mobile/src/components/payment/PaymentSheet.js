@@ -1,7 +1,8 @@
 import { formatUsd, formatUsdReference, formatVes } from '@mapire/domain/money';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../context/NetworkContext';
 import { useAction } from '../../hooks/useAction';
@@ -42,6 +43,7 @@ export function PaymentSheet({
 }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const amounts = { amountVesCents, amountUsdCents };
   const choice = usePaymentChoice({ ...amounts, isCardOnly });
   const { cardForm } = choice;
@@ -54,18 +56,30 @@ export function PaymentSheet({
     if (request.isAccepted) cardForm.reset();
   }, [request.isAccepted, cardForm]);
 
-  const footer = (
+  function confirmNewCard(cardFormValues) {
+    Keyboard.dismiss();
+    confirmation.run(cardFormValues);
+  }
+
+  const notices = (
     <>
       {!request.isUnconfirmed && <OfflineBanner message={t('payments.offline')} />}
       <ErrorBanner error={confirmation.error} />
       <PaymentRequestStatus request={request} />
+    </>
+  );
+
+  // Above the keyboard of a small phone, a notice would leave no room for the focused field.
+  const footer = (
+    <>
+      {!isKeyboardOpen && notices}
       <TotalRow method={choice.method} {...amounts} />
       <Button
         icon="lock-closed"
         label={t('payments.confirm')}
         isBusy={isBusy && !request.isUnconfirmed}
         isDisabled={request.isUnconfirmed || (!isBusy && (isOffline || !choice.canPay))}
-        onPress={choice.isNewCard ? cardForm.handleSubmit(confirmation.run) : confirmation.run}
+        onPress={choice.isNewCard ? cardForm.handleSubmit(confirmNewCard) : confirmation.run}
       />
     </>
   );

@@ -58,7 +58,7 @@ export const wallet = {
     },
     walletAmount: 'Billetera ({{amount}})',
     refundTitle: 'Te devolvimos {{amount}} a tu billetera.',
-    refundMessage: 'Puedes usarlos de una vez.',
+    refundMessage: 'Usamos la misma tasa de tu pago.',
     share: 'Compartir comprobante',
     shareTitle: 'Comprobante de Mapire',
     done: 'Listo',

@@ -3,6 +3,8 @@ import { formatVes } from '@mapire/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { PaymentRequestStatus } from '../../components/payment/PaymentRequestStatus';
 import { PaymentUnavailableBanner } from '../../components/payment/PaymentUnavailableBanner';
 import { SaveRecipientButton } from '../../components/payment/SaveRecipientButton';
@@ -17,7 +19,7 @@ import { useServicePayment } from '../../hooks/useServicePayment';
 import { BillStatus } from './components/BillStatus';
 import { useBillLookup } from './hooks/useBillLookup';
 
-export function BillScreen({ route }) {
+export function BillScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { biller, contractNumber: savedContractNumber } = route.params;
   const isOffline = useIsOffline();
@@ -26,6 +28,8 @@ export function BillScreen({ route }) {
   const lookup = useBillLookup(biller.id, savedContractNumber);
   const payment = useServicePayment('payBill', { onRefusal: showCurrentBill });
   const { bill, contractNumber } = lookup;
+  const { icon, tone, label } = BILLER_CATEGORIES[biller.category];
+  const billerRow = { icon, tone, title: biller.name, subtitle: label };
 
   function showCurrentBill(refusal) {
     if (!refusal.bill) return;
@@ -37,6 +41,7 @@ export function BillScreen({ route }) {
     form.setValue('contractNumber', text);
     form.clearErrors();
     lookup.clearBill();
+    payment.request.clearError();
   }
 
   const submitContract = form.handleSubmit((values) => {
@@ -49,14 +54,9 @@ export function BillScreen({ route }) {
       <ServicePaymentAction
         payment={payment}
         label={t('bills.pay', { amount: formatVes(bill.amountVesCents) })}
-        onPress={payment.sheet.open}
+        onPress={payment.openSheet}
         title={t('bills.confirmTitle')}
-        summary={{
-          icon: BILLER_CATEGORIES[biller.category].icon,
-          tone: BILLER_CATEGORIES[biller.category].tone,
-          title: biller.name,
-          subtitle: `${contractNumber} · ${bill.holderName}`,
-        }}
+        summary={{ ...billerRow, subtitle: `${contractNumber} · ${bill.holderName}` }}
         input={{ billerId: biller.id, contractNumber, amountVesCents: bill.amountVesCents }}
         usdToVes={usdToVes}
       />
@@ -74,12 +74,15 @@ export function BillScreen({ route }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={biller.name} />}
+      header={<ScreenHeader title={t('bills.title')} />}
       footer={footer}
       offlineMessage={t('payments.offline')}
     >
       <ScrollContent>
         <PaymentUnavailableBanner />
+        <RowGroup>
+          <ListRow {...billerRow} actionLabel={t('common.change')} onPress={navigation.goBack} />
+        </RowGroup>
         <FormTextField
           control={form.control}
           name="contractNumber"

@@ -57,7 +57,7 @@ export function TopupScreen() {
           ? t('topups.submitAmount', { amount: formatVes(amountVesCents) })
           : t('topups.submit')
       }
-      onPress={form.handleSubmit(payment.sheet.open)}
+      onPress={form.handleSubmit(payment.openSheet)}
       title={t('topups.confirmTitle')}
       summary={{
         icon: 'phone-portrait',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { defineWalletTransactionsQuery } from '../../api/wallet';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
+import { NextInstalmentCard } from '../../components/orders/NextInstalmentCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -60,6 +61,7 @@ export function WalletScreen() {
   const listHeader = (
     <View style={styles.listHeader}>
       <WalletCard isStatic />
+      <NextInstalmentCard />
       <View style={styles.edgeToEdge}>
         <ChipGroup
           isScrollable

@@ -60,7 +60,9 @@ export function Receipt({ payment }) {
           <AppText variant="display" isCentered maxFontSizeMultiplier={1.2}>
             {formatVes(payment.amountVesCents)}
           </AppText>
-          <AppText color="textSecondary">{formatUsdReference(payment.amountUsdCents)}</AppText>
+          {stage !== 'refunded' && (
+            <AppText color="textSecondary">{formatUsdReference(payment.amountUsdCents)}</AppText>
+          )}
         </View>
         <Divider />
         {listReceiptRows(t, payment).map((row) => (
