@@ -1,6 +1,5 @@
 import { formatRelativeDay, formatWeekdayDate } from '@mapire/domain/formats';
 import { DAY_MS, getCaracasDate } from '@mapire/domain/time';
-import { useLinkTo } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useColors } from '../../../context/ThemeContext';
 import { useNow } from '../../../hooks/useNow';
+import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
 import { listAmountLines } from '../listAmountLines';
 
 const ICONS_BY_TYPE = {
@@ -57,7 +57,7 @@ export const TransactionRow = memo(function TransactionRow({
   isAmountHidden,
 }) {
   const colors = useColors();
-  const openPath = useLinkTo();
+  const openDeepLink = useOpenDeepLink();
 
   return (
     <View>
@@ -75,7 +75,7 @@ export const TransactionRow = memo(function TransactionRow({
           title={transaction.title}
           subtitle={transaction.subtitle}
           trailing={<Amounts transaction={transaction} isHidden={isAmountHidden} />}
-          onPress={() => openPath(transaction.deepLink)}
+          onPress={() => openDeepLink(transaction.deepLink)}
         />
       </View>
     </View>
