@@ -129,6 +129,19 @@ describe('a bill', () => {
     expect(phone.screen.queryByLabelText(/^Pagar Bs/)).toBeNull();
   });
 
+  test('has its contract saved and then deleted', async () => {
+    await lookUpBill('confirmed');
+    await phone.press('Guardar este contrato');
+    await phone.type('Nombre', 'Casa');
+    await phone.press('Guardar nombre');
+    await waitFor(() => expect(phone.screen.queryByLabelText('Nombre')).toBeNull());
+    for (const name of ['Editar «Casa»', 'Quitar de guardados', 'Sí, quitar']) {
+      await phone.press(name);
+    }
+    await phone.findLabel('Guardar este contrato');
+    expect(await server.listDocuments('savedRecipients')).toEqual([]);
+  });
+
   test('whose amount has changed is paid only after a second confirmation', async () => {
     await lookUpBill('amountChanges');
     await phone.press('Pagar Bs. 2.955,83');

@@ -2,6 +2,7 @@ import { formatUsd } from '@mapire/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../Field';
 import { OptionCards } from '../OptionCards';
+import { SkeletonCards } from '../Skeleton';
 import { CardForm } from './CardForm';
 import { SavedCardList } from './SavedCardList';
 
@@ -42,6 +43,8 @@ function MethodOptions({ choice }) {
 export function PaymentMethodFields({ choice, isCardOnly }) {
   const { savedCards, savedCard } = choice;
   const isCardShown = choice.method === 'card' && choice.canPayByCard;
+
+  if (choice.isLoading) return <SkeletonCards count={1} />;
   return (
     <>
       {!isCardOnly && <MethodOptions choice={choice} />}

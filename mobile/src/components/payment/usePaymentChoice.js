@@ -27,13 +27,19 @@ function useCardForm() {
 /** The payment sheet's state. It preselects the wallet when that suffices, else the last card. */
 export function usePaymentChoice({ amountVesCents, amountUsdCents, isCardOnly }) {
   const { cardTokenizer } = useDependencies();
-  const wallet = useWallet().data;
-  const savedCards = useSavedCards().data ?? [];
+  const walletQuery = useWallet();
+  const savedCardsQuery = useSavedCards();
   const canPayByCard = useCanPayByCard();
   const cardForm = useCardForm();
   const [selectedMethod, selectMethod] = useState(null);
   const [selectedCardId, selectCardId] = useState(null);
 
+  // Until both have loaded, the preselection could change under the user's thumb.
+  const isLoading = [walletQuery, savedCardsQuery].some(
+    ({ data, error }) => data === undefined && !error,
+  );
+  const wallet = walletQuery.data;
+  const savedCards = savedCardsQuery.data ?? [];
   const canPayByWallet = !isCardOnly && wallet?.balanceUsdCents >= amountUsdCents;
   const method = selectedMethod ?? (canPayByWallet ? 'wallet' : 'card');
   const savedCard =
@@ -58,10 +64,11 @@ export function usePaymentChoice({ amountVesCents, amountUsdCents, isCardOnly })
   }
 
   return {
+    isLoading,
     wallet,
     canPayByWallet,
     canPayByCard,
-    canPay: method === 'wallet' ? canPayByWallet : canPayByCard,
+    canPay: !isLoading && (method === 'wallet' ? canPayByWallet : canPayByCard),
     method,
     selectMethod,
     savedCards,
