@@ -1,0 +1,100 @@
+import { buildDeletionFields } from '@mapire/domain/chat';
+import * as messageBubbleModule from '@mapire/mobile/src/screens/chat/components/messages/MessageBubble';
+import { waitFor } from '@testing-library/react-native';
+import { setUpApp } from '../support/app';
+import { createChat } from '../support/chat';
+import { listShownTexts, openConversation, waitForEmptyQueue } from '../support/chatScreens';
+import { StreamingXMLHttpRequest } from '../support/phone/StreamingXMLHttpRequest';
+
+const { server, launchSignedInPhone } = setUpApp();
+const renderBubble = jest.spyOn(messageBubbleModule, 'MessageBubble');
+
+async function launchWithHistory(messageCount) {
+  const chat = await createChat(server);
+  await chat.seedHistory(messageCount);
+  return { chat, phone: await launchSignedInPhone(chat.user) };
+}
+
+/** Returns a function that counts the documents in the Firestore streams opened from now on. */
+function recordDocumentReads() {
+  const openRequest = jest.spyOn(StreamingXMLHttpRequest.prototype, 'open');
+  return () =>
+    openRequest.mock.contexts.flatMap(
+      ({ responseText }) => responseText.match(/"documentChange"/g) ?? [],
+    ).length;
+}
+
+async function loadOlderPage(phone, expectedRowCount) {
+  await phone.press('Ver mensajes anteriores');
+  await waitFor(() => expect(listShownTexts(phone)).toHaveLength(expectedRowCount));
+}
+
+test('a conversation of 5,000 messages opens with at most 40 document reads', async () => {
+  const { phone } = await launchWithHistory(5000);
+  await phone.killApp();
+  const countDocumentReads = recordDocumentReads();
+  phone.launchApp();
+  await phone.press(/^Chat/);
+  await phone.findText('Luis Paredes');
+  const initialReadCount = countDocumentReads();
+
+  await openConversation(phone);
+
+  const readCount = countDocumentReads() - initialReadCount;
+  expect(listShownTexts(phone).at(-1)).toBe('Mensaje 5000');
+  expect(readCount).toBeGreaterThanOrEqual(listShownTexts(phone).length);
+  expect(readCount).toBeLessThanOrEqual(40);
+});
+
+describe('in a conversation of 60 messages', () => {
+  let chat;
+  let phone;
+  beforeEach(async () => {
+    ({ chat, phone } = await launchWithHistory(60));
+    await openConversation(phone);
+    await phone.findText('Mensaje 60');
+  });
+
+  test('paging reaches the first message, with each one once', async () => {
+    await loadOlderPage(phone, 50);
+    await loadOlderPage(phone, 60);
+
+    const expectedTexts = Array.from({ length: 60 }, (_, index) => `Mensaje ${index + 1}`);
+    expect(listShownTexts(phone)).toEqual(expectedTexts);
+    expect(phone.screen.queryByLabelText('Ver mensajes anteriores')).toBeNull();
+  });
+
+  test('a new message keeps the older pages', async () => {
+    await loadOlderPage(phone, 50);
+    await chat.sendMessage(chat.peer, { body: 'Nuevo' });
+    await waitFor(() => expect(listShownTexts(phone)).toHaveLength(51));
+  });
+
+  test('a deletion reaches a message on an older page', async () => {
+    await loadOlderPage(phone, 50);
+    await server.db
+      .doc(`conversations/${chat.conversationId}/messages/message20`)
+      .update(buildDeletionFields(new Date()));
+    await waitFor(() => expect(listShownTexts(phone)).not.toContain('Mensaje 20'));
+  });
+
+  test('typing re-renders no message row', async () => {
+    expect(renderBubble).toHaveBeenCalled();
+    renderBubble.mockClear();
+
+    for (const text of ['H', 'Ho', 'Hola']) await phone.type('Mensaje', text);
+    await phone.findLabel('Enviar mensaje');
+
+    expect(renderBubble).not.toHaveBeenCalled();
+  });
+
+  test('a new message renders only its own row', async () => {
+    renderBubble.mockClear();
+
+    await chat.sendMessage(chat.peer, { body: 'Nuevo' });
+    await phone.findText('Nuevo');
+    await waitForEmptyQueue(phone);
+
+    expect(renderBubble.mock.calls.map(([{ row }]) => row.message.body)).toEqual(['Nuevo']);
+  });
+});
