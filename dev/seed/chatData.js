@@ -23,7 +23,7 @@ function buildDailyGreetings() {
   ];
   return Array.from({ length: 30 }, (_, dayIndex) => {
     const [greeting, answer] = exchanges[dayIndex % exchanges.length];
-    const minutesAgo = (32 - dayIndex) * MINUTES_PER_DAY - dayIndex * 7;
+    const minutesAgo = (32 - dayIndex) * MINUTES_PER_DAY + (dayIndex % 5) * 37;
     return [
       { from: 'citizen', minutesAgo, body: greeting },
       { from: 'mother', minutesAgo: minutesAgo - 4, body: answer },
