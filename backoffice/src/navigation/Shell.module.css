@@ -7,13 +7,14 @@
 .links {
   flex: 1;
   overflow-y: auto;
+  scrollbar-color: var(--mapire-brand-surfaceOnBrand) transparent;
 }
 
 .link {
   display: flex;
   gap: 12px;
   align-items: center;
-  padding: 8px 12px;
+  padding: 6px 12px;
   font-size: var(--mantine-font-size-sm);
   font-weight: 600;
   color: inherit;
