@@ -50,6 +50,11 @@ function calculateMinScore({ terms, outOfScopeScore }) {
   return outOfScopeScore + penalty * penaltyFactor;
 }
 
+function selectSuggestions(candidates, fallbackIds) {
+  const candidateIds = candidates.filter(({ score }) => score > 0).map(({ id }) => id);
+  return [...new Set([...candidateIds, ...fallbackIds])].slice(0, SUGGESTION_COUNT);
+}
+
 /**
  * Returns `{ faqId, suggestions }` for a typed question. `faqId` is null when the question is on
  * another topic. `suggestions` holds the IDs of the FAQs to offer next.
@@ -57,11 +62,14 @@ function calculateMinScore({ terms, outOfScopeScore }) {
 export function findFaqAnswer(question) {
   const analysis = analyzeQuestion(question);
   const minScore = calculateMinScore(analysis);
-  const [best, runnerUp] = rankFaqs(analysis).filter(({ score }) => score > minScore);
-  if (!best) return { faqId: null, suggestions: STARTER_FAQ_IDS.slice(0, SUGGESTION_COUNT) };
+  const rankedFaqs = rankFaqs(analysis);
+  const [best, runnerUp] = rankedFaqs.filter(({ score }) => score > minScore);
+  // A long story can be declined by mistake, so the closest FAQs are offered first.
+  if (!best) return { faqId: null, suggestions: selectSuggestions(rankedFaqs, STARTER_FAQ_IDS) };
 
-  // A close second can be what the user meant, so it is the first suggestion.
-  const alternativeIds = runnerUp?.score > best.score / 2 ? [runnerUp.id] : [];
-  const suggestions = new Set([...alternativeIds, ...getFaq(best.id).relatedIds]);
-  return { faqId: best.id, suggestions: [...suggestions].slice(0, SUGGESTION_COUNT) };
+  const alternatives = runnerUp?.score > best.score / 2 ? [runnerUp] : [];
+  return {
+    faqId: best.id,
+    suggestions: selectSuggestions(alternatives, getFaq(best.id).relatedIds),
+  };
 }

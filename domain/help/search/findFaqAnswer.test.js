@@ -56,6 +56,11 @@ test.each([...FAQS.map(({ question }) => question), 'receta de arepas'])(
   },
 );
 
+test('suggests the closest FAQ first when it declines', () => {
+  const { faqId, suggestions } = findFaqAnswer('quiero comprar una bombona en el mercado');
+  expect([faqId, suggestions[0]]).toEqual([null, 'gas']);
+});
+
 test('every keyword pattern names existing concepts', () => {
   const concepts = Object.values(SYNONYM_TABLES).flatMap(Object.keys);
   const keywords = Object.values(FAQ_KEYWORDS)

@@ -9,7 +9,7 @@ export const help = {
   send: 'Enviar pregunta',
   searching: 'Buscando la respuesta…',
   declined:
-    'Eso no lo sé responder: solo sé de los reportes de Mapire. Si es sobre un reporte, dímelo con otras palabras. En una emergencia, llama al 911.',
+    'Eso no lo sé responder: solo sé de los reportes de Mapire. Elige una de estas preguntas o dímelo en pocas palabras. En una emergencia, llama al 911.',
   faqTitle: 'Preguntas frecuentes',
   offlineMessage: 'El asistente necesita señal, pero las preguntas frecuentes no.',
   unreachable: 'El asistente no respondió.',

@@ -4,7 +4,11 @@ import { AnswerLink } from './AnswerLink';
 export function FaqAnswer({ faq }) {
   return (
     <>
-      <AppText selectable>{faq.answer}</AppText>
+      {faq.answer.split('\n').map((paragraph) => (
+        <AppText key={paragraph} selectable>
+          {paragraph}
+        </AppText>
+      ))}
       {faq.links.map((link) => (
         <AnswerLink key={link.label} {...link} />
       ))}
