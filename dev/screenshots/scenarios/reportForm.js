@@ -4,6 +4,17 @@ import { attachPhotos, chooseSubject, fillWaterReport, searchParish } from '../r
 const FORM = { login: 'citizen', path: '/new-report' };
 const WATER_FORM = { login: 'citizen', path: '/new-report?category=services&subcategory=water' };
 
+/** Withdraws what an earlier scenario sent, so that the form does not offer it as a duplicate. */
+async function withdrawPipeReports(server, user) {
+  const reports = await server.db
+    .collection('reports')
+    .where('userId', '==', user.uid)
+    .where('outageId', '==', 'VE-M_sucre_petare_broken_pipe')
+    .where('status', '==', 'submitted')
+    .get();
+  for (const { id } of reports.docs) await server.call('withdrawReport', user, { reportId: id });
+}
+
 export const scenarios = [
   {
     name: 'new-report',
@@ -89,7 +100,8 @@ export const scenarios = [
     login: 'neighbour',
     isMain: true,
     expectedText: 'Tu número de reporte',
-    async prepare({ page }) {
+    async prepare({ page, server, users }) {
+      await withdrawPipeReports(server, users.neighbour);
       await fillWaterReport(page);
       await clickButton(page, 'Enviar reporte');
     },
@@ -100,7 +112,8 @@ export const scenarios = [
     stalledServices: ['functions'],
     isLoading: true,
     expectedText: 'Enviando tu reporte',
-    async prepare({ page }) {
+    async prepare({ page, server, users }) {
+      await withdrawPipeReports(server, users.neighbour);
       await fillWaterReport(page);
       await clickButton(page, 'Enviar reporte');
     },
@@ -110,7 +123,8 @@ export const scenarios = [
     login: 'neighbour',
     hasFailedRequests: true,
     expectedText: 'Guardamos tu reporte',
-    async prepare({ page }) {
+    async prepare({ page, server, users }) {
+      await withdrawPipeReports(server, users.neighbour);
       await fillWaterReport(page);
       await goOffline(page);
       await clickButton(page, 'Enviar reporte');
@@ -120,7 +134,8 @@ export const scenarios = [
     name: 'report-detail-uploading',
     login: 'neighbour',
     expectedText: 'Falta subir 2 fotos',
-    async prepare({ page }) {
+    async prepare({ page, server, users }) {
+      await withdrawPipeReports(server, users.neighbour);
       await fillWaterReport(page);
       await attachPhotos(page);
       await stallService(page, 'media');

@@ -95,7 +95,6 @@ export const scenarios = [
     prepare: ({ page }) => clickButton(page, 'Retirar reporte'),
   },
   { ...openDetail('escalator'), name: 'report-detail-in-review', expectedText: 'Podrás escribir' },
-  { ...openDetail('no-cylinder'), name: 'report-detail-resolved', expectedText: '120 bombonas' },
   {
     ...openDetail('no-dial-tone'),
     name: 'report-detail-rejected',

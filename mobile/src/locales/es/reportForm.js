@@ -18,7 +18,7 @@ export const reportForm = {
   },
   duplicate: {
     title: 'Ya reportaste este problema',
-    open: 'Tu reporte {{number}} está «{{status}}».',
+    open: 'Está «{{status}}», con el número {{number}}.',
     queued: 'Tu reporte está guardado y sale cuando haya señal.',
     advice: 'Repetirlo no lo adelanta. Envía otro solo si es un caso distinto.',
     sendAnyway: 'Es otro caso, enviarlo',
