@@ -4,6 +4,7 @@ import { formatUsd } from '@mapire/domain/money';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { filterOptions } from '../../../components/FilterSelect.jsx';
 import { FormField } from '../../../components/FormField.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
 import { productFormSchema } from '../forms/productForm.js';
@@ -39,6 +40,7 @@ export function ProductFields({ control, merchants, isNew }) {
           data={buildMerchantOptions(merchants)}
           allowDeselect={false}
           searchable
+          filter={filterOptions}
           nothingFoundMessage={t('noMerchantMatches')}
         />
         <FormField

@@ -1,6 +1,5 @@
 import { Group, SimpleGrid, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
-import { formatInteger } from '@mapire/domain/formats';
 import { useTranslation } from 'react-i18next';
 import { IoSearchOutline } from 'react-icons/io5';
 import { defineProductsQuery, PRODUCT_STATUS_FILTERS } from '../../../api/catalogue.js';
@@ -34,7 +33,7 @@ function StatusCount({ status }) {
   return (
     <StatCard
       label={t(`catalogue.products.filters.${status}`)}
-      value={count === undefined ? undefined : formatInteger(count)}
+      value={count}
     />
   );
 }
@@ -58,21 +57,18 @@ export function ProductFilters({ filters, merchants, onChange }) {
         data={STATUSES.map((value) => ({ value, label: t(`catalogue.products.filters.${value}`) }))}
         value={filters.status}
         onChange={(status) => onChange({ status })}
-        w={160}
       />
       <FilterSelect
         label={t('catalogue.products.fields.category')}
         data={CATEGORY_OPTIONS}
         value={filters.category}
         onChange={(category) => onChange({ category })}
-        w={160}
       />
       <FilterSelect
         label={t('catalogue.products.fields.merchantId')}
         data={buildMerchantOptions(merchants)}
         value={filters.merchantId}
         onChange={(merchantId) => onChange({ merchantId })}
-        w={220}
       />
     </Group>
   );
