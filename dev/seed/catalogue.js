@@ -33,7 +33,11 @@ function buildGames(now) {
   const nextGameStart = todayStart + 2 * DAY_MS + 19 * HOUR_MS;
   return [
     // Saved dev data can be of any age, so this game lasts ten years.
-    { name: 'Guacamayas vs. Caimanes', startsAt: todayStart - DAY_MS, endsAt: todayStart + 3650 * DAY_MS },
+    {
+      name: 'Guacamayas vs. Caimanes',
+      startsAt: todayStart - DAY_MS,
+      endsAt: todayStart + 3650 * DAY_MS,
+    },
     {
       name: 'Guacamayas vs. Toninas',
       startsAt: nextGameStart,

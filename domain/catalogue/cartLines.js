@@ -1,6 +1,5 @@
 import { MAX_ITEM_QTY } from '../orders/orderLines.js';
 import { calculateOrderTotals } from '../orders/orderTotals.js';
-import { calculateCashback, calculatePointsEarned } from '../orders/rewards.js';
 import { calculateUsdPrice } from './products.js';
 
 /** One Firestore `in` query, which takes 30 values, keeps the whole cart current. */
@@ -38,7 +37,7 @@ export function countUnits(lines) {
 }
 
 /**
- * Returns the totals and rewards of the lines that are still on sale, before any code or points.
+ * Returns the order items and totals of the lines that are still on sale, before any code or points.
  * `isAvailable` is true when every line can be bought in its quantity.
  */
 export function summarizeCart(lines, usdToVes) {
@@ -49,17 +48,12 @@ export function summarizeCart(lines, usdToVes) {
     items,
     usdToVes,
   });
-  const pricedItems = items.map((item, index) => ({
-    ...item,
-    lineTotalUsdCents: lineTotalsUsdCents[index],
-  }));
 
   return {
-    isAvailable: lines.every(({ availability }) => availability === 'available'),
+    items: items.map((item, index) => ({ ...item, lineTotalUsdCents: lineTotalsUsdCents[index] })),
     unitCount: countUnits(items),
     totalUsdCents,
     totalVesCents,
-    cashbackUsdCents: calculateCashback(pricedItems, totalUsdCents),
-    pointsEarned: calculatePointsEarned(items),
+    isAvailable: lines.every(({ availability }) => availability === 'available'),
   };
 }

@@ -11,8 +11,8 @@ import {
 export const PRODUCT_CATEGORY_LABELS = {
   technology: 'Tecnología',
   home: 'Hogar',
-  food: 'Alimentos',
   fashion: 'Moda',
+  food: 'Alimentos',
   health: 'Salud',
   sports: 'Deportes',
   services: 'Servicios',

@@ -1,5 +1,6 @@
 import { chooseFiles, clickButton, stallService } from '../../browser/pageActions.js';
 import { renderPicture } from '../../seed/pictures.js';
+import { removeProvider } from '../paymentSteps.js';
 
 const openPage = (path) => ({ client: 'backOffice', login: 'catalogueAdmin', path });
 
@@ -30,6 +31,15 @@ export const scenarios = [
       await chooseFiles(page, 'Subir foto', [
         { name: 'ventilador.jpg', mimeType: 'image/jpeg', buffer },
       ]);
+    },
+  },
+  {
+    ...openPage('/products'),
+    name: 'backoffice-catalogue-no-media-store',
+    expectedText: 'no se pueden subir archivos',
+    async prepare({ page }) {
+      await removeProvider(page, 'mediaStore');
+      await clickButton(page, 'Nuevo producto');
     },
   },
   {

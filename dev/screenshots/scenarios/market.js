@@ -1,4 +1,5 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { removeRates } from '../paymentSteps.js';
 
 const MARKET = { login: 'citizen', path: '/market' };
 const UNREACHABLE = { stalledServices: ['firestore'] };
@@ -10,7 +11,7 @@ async function disconnectAfterLoad({ page }) {
   await goOffline(page);
 }
 
-/** Returns a scenario on a cart that an earlier visit saved with `lines`. */
+/** Returns a scenario on a cart that an earlier visit saved, from `[productId, qty, price]` lines. */
 function openSavedCart(lines, prepareCart) {
   async function prepare({ page, server, users }) {
     const items = await Promise.all(
@@ -42,7 +43,7 @@ const CHANGED_CART_LINES = [
 ];
 
 export const scenarios = [
-  { ...MARKET, name: 'market', isMain: true, expectedText: 'Bs. 285.231,12' },
+  { ...MARKET, name: 'market-grid', isMain: true, expectedText: 'Bs. 285.231,12' },
   {
     ...MARKET,
     name: 'market-services',
@@ -65,6 +66,8 @@ export const scenarios = [
     expectedText: 'No encontramos',
     prepare: ({ page }) => searchMarket(page, 'lavadora'),
   },
+  { ...MARKET, ...removeRates(), name: 'market-no-rate', expectedText: 'no hay tasa oficial' },
+  { ...MARKET, ...removeRates(2), name: 'market-stale-rate', expectedText: 'a la tasa del' },
   { ...MARKET, ...UNREACHABLE, name: 'market-loading', isLoading: true, expectedText: 'Hogar' },
   {
     ...MARKET,
@@ -87,7 +90,7 @@ export const scenarios = [
     expectedText: 'Bs. 285.231,12',
   },
   {
-    ...openProduct('hot-dog'),
+    ...openProduct('baseball-cap'),
     name: 'market-product-stadium',
     expectedText: 'Juego en curso',
     prepare: ({ page }) => page.getByText('Retiro en tienda').scrollIntoViewIfNeeded(),
@@ -119,6 +122,19 @@ export const scenarios = [
     hasFailedRequests: true,
     expectedText: 'Sin conexión',
     prepare: disconnectAfterLoad,
+  },
+  {
+    ...openProduct('laptop'),
+    ...UNREACHABLE,
+    name: 'market-product-error',
+    expectedText: 'Reintentar',
+    prepare: ({ page }) => goOffline(page),
+  },
+  {
+    ...openProduct('laptop'),
+    ...removeRates(),
+    name: 'market-product-no-rate',
+    expectedText: 'no hay tasa oficial',
   },
   { ...openSavedCart(CART_LINES), name: 'market-cart', isMain: true, expectedText: 'Ref. $313,00' },
   {

@@ -22,13 +22,6 @@ export const cart = {
     message: 'Quitaremos «{{name}}» de tu carrito.',
     confirm: 'Quitar del carrito',
   },
-  rewards: {
-    both: 'Al recibir tu compra ganas {{points}} y {{cashback}} de cashback.',
-    points: 'Al recibir tu compra ganas {{points}}.',
-    cashback: 'Al recibir tu compra ganas {{cashback}} de cashback.',
-    pointCount_one: '1 punto',
-    pointCount_other: '{{points}} puntos',
-  },
   keepShopping: 'Seguir comprando',
   subtotal_one: 'Subtotal (1 artículo)',
   subtotal_other: 'Subtotal ({{count}} artículos)',

@@ -44,6 +44,7 @@ export const market = {
     lowStock_other: 'Quedan {{count}}',
     inStock: '{{stock}} disponibles',
   },
+  perUnit: 'c/u',
   listPrice: 'Antes {{price}}',
   quantity: {
     label: 'Cantidad: {{qty}}',

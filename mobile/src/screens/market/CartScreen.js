@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { RewardsBanner } from '../../components/orders/RewardsBanner';
 import { LoadError } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -10,7 +11,6 @@ import { useIsOffline } from '../../context/NetworkContext';
 import { useCartLines } from '../../hooks/useCart';
 import { useRate } from '../../hooks/useRate';
 import { CartFooter } from './components/cart/CartFooter';
-import { CartRewards } from './components/cart/CartRewards';
 import { CartRow } from './components/cart/CartRow';
 import { RateNotice } from './components/RateNotice';
 import { useMarketNavigation } from './hooks/useMarketNavigation';
@@ -53,7 +53,7 @@ export function CartScreen() {
             <CartRow key={line.productId} {...line} usdToVes={rateQuery.usdToVes} />
           ))}
         </RowGroup>
-        <CartRewards summary={summary} />
+        <RewardsBanner order={summary} />
         <Button variant="plain" label={t('cart.keepShopping')} onPress={openMarket} />
       </ScrollContent>
     </Screen>

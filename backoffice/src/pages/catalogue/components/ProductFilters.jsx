@@ -30,12 +30,7 @@ export function ProductSearch({ initialText, onChange }) {
 function StatusCount({ status }) {
   const { t } = useTranslation();
   const count = useCount(defineProductsQuery({ status }));
-  return (
-    <StatCard
-      label={t(`catalogue.products.filters.${status}`)}
-      value={count}
-    />
-  );
+  return <StatCard label={t(`catalogue.products.filters.${status}`)} value={count} />;
 }
 
 export function ProductCounts() {

@@ -7,7 +7,7 @@ import { SPACING } from '../../../constants/theme';
 import { DiscountMark } from './DiscountMark';
 
 /** The unit price in bolívares with its USD reference, or only in USD when `usdToVes` is null. */
-export function ProductPrice({ product, usdToVes, isLarge = false }) {
+export function ProductPrice({ product, usdToVes, isLarge = false, hasUnitLabel = false }) {
   const { t } = useTranslation();
   const { priceUsdCents, discountPct } = product;
   const usdCents = calculateUsdPrice(product);
@@ -17,7 +17,7 @@ export function ProductPrice({ product, usdToVes, isLarge = false }) {
   return (
     <View style={styles.price}>
       <AppText
-        variant={isLarge ? 'display' : 'rowTitle'}
+        variant={isLarge ? 'display' : 'body'}
         weight="extrabold"
         maxFontSizeMultiplier={isLarge ? 1.2 : undefined}
         isNumeric
@@ -25,6 +25,7 @@ export function ProductPrice({ product, usdToVes, isLarge = false }) {
         {usdToVes
           ? formatVes(calculateVesPrice({ priceUsdCents, discountPct, usdToVes }))
           : formatUsd(usdCents)}
+        {hasUnitLabel && <AppText {...detailProps}>{` ${t('market.perUnit')}`}</AppText>}
       </AppText>
       <View style={styles.details}>
         {usdToVes && <AppText {...detailProps}>{formatUsdReference(usdCents)}</AppText>}

@@ -38,7 +38,7 @@ export const CartRow = memo(function CartRow({
         <Photo uri={product.images[0]} style={styles.photo} />
         <View style={styles.texts}>
           <AppText>{name}</AppText>
-          <ProductPrice product={product} usdToVes={usdToVes} />
+          <ProductPrice product={product} usdToVes={usdToVes} hasUnitLabel={qty > 1} />
         </View>
       </Touchable>
       {maxQty > 0 && (
