@@ -116,7 +116,7 @@ test('a new stadium partner is listed with its next game', async () => {
   const page = await openPage('/merchants');
 
   await clickButton(page, 'Nuevo comercio');
-  await page.getByText('Aliado del estadio').click();
+  await page.getByRole('switch', { name: 'Aliado del estadio' }).check();
   await clickButton(page, 'Agregar juego');
   await fillForm(page, {
     'Nombre del comercio': 'La Tribuna',

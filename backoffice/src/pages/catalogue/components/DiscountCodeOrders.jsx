@@ -48,6 +48,8 @@ export function DiscountCodeOrders({ code }) {
       <PagedTable
         query={ordersQuery}
         columns={columns}
+        // Inside the drawer, the default of 100% would push the pagination out of the card.
+        height="auto"
         emptyState={
           <Text size="sm" c="dimmed" p="md">
             {t('catalogue.codes.orders.empty')}
