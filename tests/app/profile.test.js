@@ -90,6 +90,17 @@ test('settings changed offline reach the server on reconnect', async () => {
   );
 });
 
+test('the theme and the data saver survive a restart', async () => {
+  const { phone } = await openProfile();
+  await phone.press('Oscuro');
+  await phone.press('Ahorro de datos');
+  await phone.restartApp();
+  await phone.press('Perfil');
+
+  expect(await phone.findLabel('Oscuro')).toBeChecked();
+  expect(await phone.findLabel('Ahorro de datos')).toBeChecked();
+});
+
 test('feedback typed before a restart and sent offline arrives with the app version', async () => {
   const text = 'Quisiera un recordatorio para pagar la luz.';
   const { citizen, phone } = await openProfile();

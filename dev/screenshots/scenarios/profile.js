@@ -30,7 +30,7 @@ const profileScenarios = [
     ...PROFILE,
     name: 'profile-preferences',
     isMain: true,
-    expectedText: 'para chatear',
+    expectedText: 'por teléfono o correo',
     prepare: ({ page }) => scrollToText(page, 'Preferencias'),
   },
   {

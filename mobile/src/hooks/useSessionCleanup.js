@@ -24,6 +24,7 @@ export function useSessionCleanup() {
     Promise.all([
       endAuthSession(backend),
       eraseUserData({ storage, device }, endedUserId),
+      device.files.deleteTemporaryFiles(),
       device.photos.clearImageCache(),
       device.notifications.dismissNotifications(),
     ]).then(() => saveSession({ endedUserId: null }), reportError);

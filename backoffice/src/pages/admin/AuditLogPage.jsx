@@ -44,14 +44,12 @@ function AuditFilters({ filters, onChange }) {
         data={ACTION_OPTIONS}
         value={filters.action}
         onChange={(action) => onChange({ action })}
-        w={300}
       />
       <FilterSelect
         label={t('admin.audit.actor')}
         data={staff.map((account) => ({ value: account.id, label: formatAccountContact(account) }))}
         value={filters.actorId}
         onChange={(actorId) => onChange({ actorId })}
-        w={240}
       />
     </Group>
   );

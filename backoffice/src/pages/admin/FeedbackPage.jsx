@@ -94,7 +94,6 @@ export default function FeedbackPage() {
           data={TYPE_OPTIONS}
           value={filters.type}
           onChange={(type) => updateUrl({ type })}
-          w={200}
         />
       </Group>
       <ErrorAlert error={review.error} />

@@ -12,6 +12,10 @@ export const profile = {
   blockedUsers: 'Personas bloqueadas',
   reportHelp: 'Preguntas sobre reportes',
   version: 'Mapire {{version}}',
+  refusedWrites: {
+    feedback: 'No pudimos enviar tu comentario.',
+    userSettings: 'No pudimos guardar un ajuste.',
+  },
   discardChanges: {
     title: '¿Salir sin guardar?',
     message: 'Perderás lo que cambiaste en esta pantalla.',
@@ -86,10 +90,10 @@ export const profile = {
     removed: 'Quitamos tu perfil indígena.',
   },
   theme: { title: 'Apariencia', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
-  dataSaver: { title: 'Ahorro de datos', hint: 'Las fotos del chat cargan solo si las tocas' },
+  dataSaver: { title: 'Ahorro de datos', hint: 'Fotos del chat solo al tocarlas' },
   discoverable: {
     title: 'Que me encuentren',
-    hint: 'Con mi teléfono o mi correo, para chatear',
+    hint: 'En el chat, por teléfono o correo',
   },
   notifications: {
     title: 'Notificaciones',
@@ -131,7 +135,6 @@ export const profile = {
     thanks: 'Gracias por contarnos',
     queued: 'Guardamos tu comentario en el teléfono. Se envía solo; ya puedes salir.',
     sent: 'El equipo de Mapire ya recibió tu comentario.',
-    refused: 'No pudimos enviar tu comentario.',
     done: 'Listo',
   },
   signOut: {

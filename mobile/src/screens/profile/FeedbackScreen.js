@@ -3,11 +3,11 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorBanner } from '../../components/ErrorBanner';
-import { RefusedItemBanner } from '../../components/RefusedItemBanner';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useQueuedItems } from '../../context/UserContext';
 import { FeedbackFields } from './components/FeedbackFields';
+import { RefusedWrites } from './components/RefusedWrites';
 import { useFeedbackForm } from './hooks/useFeedbackForm';
 
 function Confirmation({ isQueued }) {
@@ -25,9 +25,7 @@ function Confirmation({ isQueued }) {
 export function FeedbackScreen({ navigation }) {
   const { t } = useTranslation();
   const { form, submission } = useFeedbackForm();
-  const queuedItems = useQueuedItems(({ kind }) => kind === 'feedback');
-  const refusedItems = queuedItems.filter(({ refusal }) => refusal);
-  const submittedItem = queuedItems.find(({ id }) => id === submission.data);
+  const [submittedItem] = useQueuedItems(({ id }) => id === submission.data);
   const isConfirmed = Boolean(submission.data) && !submittedItem?.refusal;
 
   const footer = isConfirmed ? (
@@ -50,9 +48,7 @@ export function FeedbackScreen({ navigation }) {
       footer={footer}
     >
       <ScrollContent>
-        {refusedItems.map((item) => (
-          <RefusedItemBanner key={item.id} item={item} title={t('profile.feedback.refused')} />
-        ))}
+        <RefusedWrites kind="feedback" />
         {isConfirmed ? (
           <Confirmation isQueued={Boolean(submittedItem)} />
         ) : (

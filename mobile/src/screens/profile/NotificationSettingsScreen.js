@@ -12,6 +12,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { QuietHoursSection } from './components/QuietHoursSection';
+import { RefusedWrites } from './components/RefusedWrites';
 import { useUserSettings } from './hooks/useUserSettings';
 
 const GROUP_APPEARANCES = {
@@ -82,6 +83,7 @@ function NotificationSettings() {
         {(settings) => (
           <>
             <PermissionBanner />
+            <RefusedWrites kind="userSettings" />
             <GroupSwitches settings={settings} onChange={changeSettings} />
             <IconText icon="notifications-outline">{t('profile.notifications.inboxNote')}</IconText>
             <QuietHoursSection settings={settings} onChange={changeSettings} />

@@ -10,6 +10,7 @@ import { AccountRows } from './components/AccountRows';
 import { PreferencesSection } from './components/PreferencesSection';
 import { PrivacySection } from './components/PrivacySection';
 import { ProfileCard } from './components/ProfileCard';
+import { RefusedWrites } from './components/RefusedWrites';
 import { SignOutEverywhereRow } from './components/SignOutEverywhereRow';
 import { SignOutRow } from './components/SignOutRow';
 
@@ -20,6 +21,8 @@ export function ProfileScreen({ navigation }) {
     <Screen header={<TabHeader title={t('profile.title')} />}>
       <ScrollContent>
         <ProfileCard />
+        <RefusedWrites kind="userSettings" />
+        <RefusedWrites kind="feedback" />
         <AccountRows />
         <PreferencesSection />
         <PrivacySection />
