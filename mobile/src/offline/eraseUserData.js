@@ -10,7 +10,7 @@ const RETAINED_STORES = [
   { store: chatStore, erasedKeys: ['contacts', 'downloadedPhotoIds'] },
   { store: feedbackDraftStore, erasedKeys: [] },
   { store: paymentRequestsStore, erasedKeys: [] },
-  { store: reportFormsStore, erasedKeys: ['lastLocation'] },
+  { store: reportFormsStore, erasedKeys: ['lastLocation', 'chosenParishId'] },
 ];
 
 const getKeyPrefix = (userId) => `user:${userId}:`;

@@ -1,4 +1,4 @@
-import { Badge, Text } from '@mantine/core';
+import { Badge, Group, Text } from '@mantine/core';
 import { ABUSE_REASON_LABELS, MESSAGE_KINDS } from '@mapire/domain/chat';
 import { idSchema } from '@mapire/domain/schemas';
 import { useTranslation } from 'react-i18next';
@@ -65,12 +65,14 @@ export default function AbuseReportsPage() {
 
   return (
     <Page title={t('admin.abuse.title')} panel={panel}>
-      <StatusFilter
-        statuses={STATUSES}
-        labelKeyPrefix="admin.abuse.filters"
-        value={status}
-        onChange={(nextStatus) => updateUrl({ status: nextStatus })}
-      />
+      <Group>
+        <StatusFilter
+          statuses={STATUSES}
+          labelKeyPrefix="admin.abuse.filters"
+          value={status}
+          onChange={(nextStatus) => updateUrl({ status: nextStatus })}
+        />
+      </Group>
       <PagedTable
         query={abuseReportsQuery}
         columns={columns}
