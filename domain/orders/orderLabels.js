@@ -7,9 +7,11 @@ export function formatOrderTitle({ number }) {
   return `Pedido ${number}`;
 }
 
-/** "Café molido" or "Café molido y 2 más". */
+/** "Café molido" or "Café molido y 2 más", whose suffix does not break across lines. */
 export function formatItemNames({ items: [firstItem, ...otherItems] }) {
-  return otherItems.length > 0 ? `${firstItem.name} y ${otherItems.length} más` : firstItem.name;
+  return otherItems.length > 0
+    ? `${firstItem.name} y\u00a0${otherItems.length}\u00a0más`
+    : firstItem.name;
 }
 
 /** "8 de febrero" */

@@ -78,7 +78,7 @@ describe('checkout', () => {
     await addToCart(phone, shop.product);
     await phone.press('Continuar');
 
-    await phone.findText('Pago aprobado');
+    await phone.findText(/^Tu compra anterior sí nos llegó/);
     expect(await shop.getBalances()).toMatchObject({ stock: 9, chargedVesCents: PRICE_VES_CENTS });
   });
 

@@ -6,6 +6,7 @@ export const checkout = {
   unavailableProduct: '«{{name}}» ya no está disponible en la cantidad que elegiste.',
   reviewPurchase: 'Revisar mi compra',
   placedInBackground: 'Recibimos tu pedido. Revisa el pago en Mis pedidos.',
+  earlierOrderFound: 'Tu compra anterior sí nos llegó. Este es ese pedido.',
   destination: {
     title: '¿Cómo lo recibes?',
     hints: {
@@ -87,7 +88,7 @@ export const checkout = {
   due: {
     label: 'Pagas hoy',
     walletOnly: 'Con tu billetera',
-    plusWallet: 'Más {{amount}} de tu billetera',
+    plusWallet: '+ {{amount}} de billetera',
     ofTotal: '{{reference}} de {{total}}',
   },
 };

@@ -9,7 +9,7 @@ export const orders = {
   total: 'Total',
   unitCount_one: '1 unidad',
   unitCount_other: '{{count}} unidades',
-  pushPrompt: 'Entérate de cada paso de tu pedido sin abrir la app.',
+  pushPrompt: 'Entérate de cada paso de tu pedido.',
   filterLabel: 'Filtrar pedidos',
   filters: { all: 'Todos', open: 'En curso', financed: 'En cuotas' },
   empty: {
@@ -66,7 +66,7 @@ export const orders = {
     showLess: 'Ver menos',
     pay: 'Pagar',
     paidToast: 'Listo, pagaste la cuota {{index}}.',
-    owed: 'Te faltan {{amount}}. Puedes adelantar cuotas.',
+    owed: 'Te faltan {{amount}}, sin intereses.',
     allPaid: 'Ya pagaste todas tus cuotas.',
     stages: {
       upcoming: 'Vence el {{date}}',

@@ -41,7 +41,7 @@ export function OrderDetailScreen({ navigation, route }) {
     return (
       <>
         <StatusCard order={order} now={now} />
-        {isUnpaid && <PayOrderSheet order={order} usdToVes={usdToVes} sheet={paymentSheet} />}
+        <PayOrderSheet order={order} usdToVes={usdToVes} sheet={paymentSheet} />
         <OrderContent order={order} usdToVes={usdToVes} now={now} />
       </>
     );

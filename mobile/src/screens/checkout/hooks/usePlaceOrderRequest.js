@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../../context/DependenciesContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useCartActions } from '../../../hooks/useCart';
 import { usePaymentRequest } from '../../../hooks/usePaymentRequest';
@@ -13,6 +15,8 @@ export function usePlaceOrderRequest({ onPlaced, onRefusal }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { removeItems } = useCartActions();
+  const { haptics } = useDependencies().device;
+  const wasSentHere = useRef(false);
 
   function openOrder(orderId) {
     const [tabsRoute] = navigation.getState().routes;
@@ -22,12 +26,28 @@ export function usePlaceOrderRequest({ onPlaced, onRefusal }) {
     });
   }
 
-  function handleResult({ orderId }, { items, isFromCart }) {
+  function handleResult({ orderId, payment }, { items, isFromCart }) {
     onPlaced();
-    if (navigation.isFocused()) openOrder(orderId);
-    else showToast({ message: t('checkout.placedInBackground') });
     if (isFromCart) removeItems(items.map(({ productId }) => productId));
+    if (!payment) haptics.playSuccessFeedback();
+    if (!navigation.isFocused()) {
+      showToast({ message: t('checkout.placedInBackground') });
+      return;
+    }
+    if (!wasSentHere.current) showToast({ message: t('checkout.earlierOrderFound') });
+    openOrder(orderId);
   }
 
-  return usePaymentRequest({ functionName: 'placeOrder', onResult: handleResult, onRefusal });
+  const request = usePaymentRequest({
+    functionName: 'placeOrder',
+    onResult: handleResult,
+    onRefusal,
+  });
+  return {
+    ...request,
+    send(input) {
+      wasSentHere.current = true;
+      request.send(input);
+    },
+  };
 }

@@ -46,7 +46,7 @@ export function OrderContent({ order, usdToVes, now }) {
         </RowGroup>
       </Section>
       {isPaid && <RewardsBanner order={order} />}
-      {order.isOpen && <PushPrompt message={t('orders.pushPrompt')} />}
+      {isPaid && order.isOpen && <PushPrompt message={t('orders.pushPrompt')} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}
     </>
   );

@@ -8,13 +8,15 @@ import { usePaymentRequest } from '../../../hooks/usePaymentRequest';
 /** Pays a declined order with another card. While `sheet` is closed, it shows only its notices. */
 export function PayOrderSheet({ order, usdToVes, sheet }) {
   const { t } = useTranslation();
-  const { cardUsdCents, cardVesCents } = repriceOrder(order, usdToVes);
+  // It runs in every status: a request whose reply was lost is settled even once the order is paid.
   const request = usePaymentRequest({
     functionName: 'payOrder',
     scope: order.id,
     onResult: ({ payment }) => payment.status !== 'declined' && sheet.close(),
   });
+  if (order.status !== 'pending_payment') return null;
 
+  const { cardUsdCents, cardVesCents } = repriceOrder(order, usdToVes);
   return (
     <>
       <PaymentUnavailableBanner />
