@@ -144,6 +144,24 @@ export const scenarios = [
       await clickButton(page, 'Confirmar y pagar');
     },
   }),
+  defineCheckout('price-changed', 'haircut', {
+    hasFailedRequests: true,
+    expectedText: 'El monto cambió',
+    async prepare({ page, server }) {
+      await page.route('**/placeOrder', async (route) => {
+        await server.db.doc('products/haircut').update({ discountPct: 0 });
+        await route.continue();
+      });
+      await clickButton(page, 'Confirmar y pagar');
+      await clickButton(page, 'Confirmar pago');
+    },
+    cleanUp: ({ server }) => server.db.doc('products/haircut').update({ discountPct: 25 }),
+  }),
+  defineCheckout('unavailable', 'coffee', {
+    expectedText: 'Revisar mi compra',
+    prepare: ({ server }) => server.db.doc('products/coffee').update({ active: false }),
+    cleanUp: ({ server }) => server.db.doc('products/coffee').update({ active: true }),
+  }),
   defineCheckout('offline', 'flashlight', {
     hasFailedRequests: true,
     expectedText: 'Podrás pagar cuando vuelva la señal.',

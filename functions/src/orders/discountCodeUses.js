@@ -1,4 +1,3 @@
-import { assertDiscountCodeApplies } from '@mapire/domain/catalogue';
 import { readDocument } from '@mapire/domain/documents';
 import { HOUR_MS } from '@mapire/domain/time';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -10,19 +9,11 @@ function getCodeRefs({ db }, code, userId) {
   return [db.doc(`discountCodes/${code}`), db.doc(`discountCodeUses/${code}_${userId}`)];
 }
 
-/**
- * Returns the document of `code`, or refuses when the caller cannot apply it to a purchase of
- * `subtotalUsdCents`. `reader` is a transaction or the database.
- */
-export async function getApplicableCode(reader, context, { code, subtotalUsdCents }) {
+/** Returns the document of `code`, or null, and the caller's uses. `reader` is a transaction or db. */
+export async function readDiscountCode(reader, context, code) {
   const snapshots = await reader.getAll(...getCodeRefs(context, code, context.caller.uid));
   const [discountCode, userUses] = snapshots.map(readDocument);
-  assertDiscountCodeApplies(discountCode, {
-    subtotalUsdCents,
-    userUseCount: userUses?.useCount ?? 0,
-    now: context.now,
-  });
-  return discountCode;
+  return { discountCode, userUseCount: userUses?.useCount ?? 0 };
 }
 
 /** Adds `delta` to the total and per-user use counts of the order's code, if it has one. */

@@ -1,5 +1,6 @@
+import { assertDiscountCodeApplies } from '@mapire/domain/catalogue';
 import { validateDiscountCodeSchema } from '@mapire/domain/orders';
-import { DISCOUNT_CODE_RATE_LIMIT, getApplicableCode } from './discountCodeUses.js';
+import { DISCOUNT_CODE_RATE_LIMIT, readDiscountCode } from './discountCodeUses.js';
 
 /** Returns what the app needs to preview a code. It reserves nothing: placeOrder checks again. */
 export const validateDiscountCode = {
@@ -7,8 +8,12 @@ export const validateDiscountCode = {
   schema: validateDiscountCodeSchema,
   rateLimit: DISCOUNT_CODE_RATE_LIMIT,
   async handler(context) {
-    const { db, input } = context;
-    const { code, pctOff, amountOffUsdCents } = await getApplicableCode(db, context, input);
+    const { db, input, now } = context;
+    const { subtotalUsdCents } = input;
+    const { discountCode, userUseCount } = await readDiscountCode(db, context, input.code);
+    assertDiscountCodeApplies(discountCode, { subtotalUsdCents, userUseCount, now });
+
+    const { code, pctOff, amountOffUsdCents } = discountCode;
     return { code, pctOff, amountOffUsdCents };
   },
 };
