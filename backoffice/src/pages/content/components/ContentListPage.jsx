@@ -1,4 +1,4 @@
-import { Badge, Button } from '@mantine/core';
+import { Badge, Button, Group } from '@mantine/core';
 import { formatDateTime } from '@mapire/domain/formats';
 import { PUBLICATION_STATUSES } from '@mapire/domain/media';
 import { useState } from 'react';
@@ -46,13 +46,14 @@ export function ContentListPage({ collectionName, icon, statuses, columns, edito
         </Button>
       }
     >
-      <FilterSelect
-        label={t('content.status')}
-        w={160}
-        data={statuses.map((value) => ({ value, label: PUBLICATION_STATUSES[value].label }))}
-        value={status}
-        onChange={(value) => updateUrl({ status: value })}
-      />
+      <Group>
+        <FilterSelect
+          label={t('content.status')}
+          data={statuses.map((value) => ({ value, label: PUBLICATION_STATUSES[value].label }))}
+          value={status}
+          onChange={(value) => updateUrl({ status: value })}
+        />
+      </Group>
       <PagedTable
         query={listQuery}
         columns={[
