@@ -8,7 +8,10 @@ export function useLessonCompletion(courseId) {
   const { haptics } = useDependencies().device;
   const writeQueue = useWriteQueue();
   return useAction(async (lessonId) => {
-    await writeQueue.enqueueWrites([buildLessonCompletionWrite(courseId, lessonId)]);
+    const write = buildLessonCompletionWrite(courseId, lessonId);
+    // A refused attempt has the same ID, so the queue would ignore this one.
+    await writeQueue.retryItem(write.id);
+    await writeQueue.enqueueWrites([write]);
     haptics.playSuccessFeedback();
   });
 }
