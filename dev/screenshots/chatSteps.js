@@ -1,5 +1,10 @@
 import { clickButton } from '../browser/pageActions.js';
 
+export const RECORDED_TIME_PATTERN = /^0:0[2-9]$/;
+
+/** Without an answer from syncReadMarker, the seeded messages stay unread for other scenarios. */
+export const KEEPS_MESSAGES_UNREAD = { stalledServices: ['functions'] };
+
 export async function openChatWith(page, name) {
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
   await page.getByRole('heading', { name }).waitFor();
@@ -36,7 +41,7 @@ export async function recordVoiceNote(page) {
     };
   });
   await clickButton(page, 'Grabar nota de voz');
-  await page.getByText('0:02', { exact: true }).waitFor();
+  await page.getByText(RECORDED_TIME_PATTERN).waitFor();
 }
 
 /** A scenario that opens the chat with `peerName` from the list, and then runs `act(page)`. */

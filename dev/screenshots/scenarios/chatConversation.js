@@ -1,6 +1,7 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
 import {
   defineConversationScenario,
+  KEEPS_MESSAGES_UNREAD,
   openChatWith,
   searchContact,
   sendText,
@@ -13,6 +14,21 @@ async function openChatByContact(page, contact) {
 }
 
 const openMessageMenu = (page, text) => page.getByText(text).last().click();
+
+// Uses touch events, because a mouse drag also ends in a click, which opens the message's menu.
+async function swipeRight(page, text) {
+  const { x, y } = await page.getByText(text).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, ...offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset) => ({ x: x + offset, y: y + 10 })),
+    });
+
+  await sendTouch('touchStart', 10);
+  for (const offset of [40, 70, 100, 130]) await sendTouch('touchMove', offset);
+  await sendTouch('touchEnd');
+}
 
 const SEEDED_CHAT_SCENARIOS = [
   {
@@ -34,8 +50,7 @@ const SEEDED_CHAT_SCENARIOS = [
   {
     name: 'chat-conversation-unread',
     peerName: 'Yelitza Moraleda',
-    // Without syncReadMarker, the messages stay unread for the other scenarios.
-    stalledServices: ['functions'],
+    ...KEEPS_MESSAGES_UNREAD,
     expectedText: 'Mensajes nuevos',
   },
   {
@@ -89,8 +104,8 @@ const SEEDED_CHAT_SCENARIOS = [
     name: 'chat-message-reply',
     expectedText: 'Sí, hace un ratico',
     async act(page) {
-      await openMessageMenu(page, '¿Ya les llegó el agua?');
-      await clickButton(page, 'Responder');
+      await swipeRight(page, '¿Ya les llegó el agua?');
+      await page.getByLabel('Cancelar respuesta').waitFor();
       await typeMessage(page, 'Sí, hace un ratico');
     },
   },
@@ -127,7 +142,7 @@ export const scenarios = [
     name: 'chat-conversation-refused',
     login: 'neighbour',
     path: '/chat',
-    hasFailedRequests: true,
+    ...KEEPS_MESSAGES_UNREAD,
     expectedText: 'no puede recibir tus mensajes',
     async prepare({ page, server, users }) {
       const blockRef = server.db.doc(`users/${users.citizen.uid}/blocks/${users.neighbour.uid}`);

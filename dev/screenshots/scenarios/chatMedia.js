@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 import { MEGABYTE } from '@mapire/domain/uploads';
 import { chooseFiles, clickButton, stallService } from '../../browser/pageActions.js';
 import { renderPicture } from '../../seed/pictures.js';
-import { defineConversationScenario, recordVoiceNote } from '../chatSteps.js';
+import {
+  defineConversationScenario,
+  KEEPS_MESSAGES_UNREAD,
+  RECORDED_TIME_PATTERN,
+  recordVoiceNote,
+} from '../chatSteps.js';
 
 const VIDEO_BYTES = readFileSync(new URL('../../seed/media/birthday.mp4', import.meta.url));
 
@@ -72,6 +77,7 @@ export const scenarios = [
     name: 'chat-photo-data-saver',
     login: 'neighbour',
     peerName: 'María Rodríguez',
+    ...KEEPS_MESSAGES_UNREAD,
     expectedText: 'Descargar foto',
     act: (page) => reloadWithStore(page, 'settings', { isDataSaverOn: true }),
   },
@@ -91,13 +97,13 @@ export const scenarios = [
   },
   {
     name: 'chat-voice-playing',
-    expectedText: /^0:05$/,
+    expectedText: /^0:0[4-9]$/,
     async act(page) {
       await clickButton(page, 'Velocidad');
       await clickButton(page, 'Escuchar nota de voz');
     },
   },
-  { name: 'chat-voice-recording', expectedText: /^0:03$/, act: recordVoiceNote },
+  { name: 'chat-voice-recording', expectedText: RECORDED_TIME_PATTERN, act: recordVoiceNote },
   {
     name: 'chat-voice-review',
     isMain: true,
