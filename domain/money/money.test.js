@@ -30,6 +30,7 @@ test.each([
   ['Bs. 2.000,50', formatShortVes, 200_050],
   ['−$2,11', formatUsd, -211],
   ['Bs. 1.050,7704', formatRate, '1050.7704'],
+  ['Bs. 947,1520', formatRate, '947.152'],
   ['Bs. 40,00', formatRate, '40.0000'],
 ])('formats %s', (expectedText, formatValue, value) => {
   expect(formatValue(value)).toBe(expectedText);

@@ -36,8 +36,8 @@ export function formatSigned(value, formatValue) {
   return `${value < 0 ? MINUS_SIGN : '+'}${formatValue(Math.abs(value))}`;
 }
 
-/** Formats the decimal string "950.7704" as "Bs. 950,7704", with at least two decimals. */
+/** Formats the decimal string "950.7704" as "Bs. 950,7704", with four decimals or two. */
 export function formatRate(usdToVes) {
   const [units, decimals = ''] = usdToVes.split('.');
-  return `Bs. ${formatInteger(units)},${decimals.replace(/0+$/, '').padEnd(2, '0')}`;
+  return `Bs. ${formatInteger(units)},${decimals.padEnd(4, '0').replace(/00$/, '')}`;
 }

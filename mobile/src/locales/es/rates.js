@@ -6,7 +6,7 @@ export const rates = {
   reload: 'Actualizar',
   noRate: {
     title: 'Todavía no hay tasa del BCV',
-    summary: 'Los pagos están en pausa hasta que llegue',
+    summary: 'Los pagos están en pausa',
     message: 'Mientras llega verás los precios en dólares y no se podrá pagar.',
   },
   converter: {

@@ -48,7 +48,8 @@ export function BillerForm({ biller, onClose }) {
       <FormField
         {...bindField('billerId')}
         description={t('billers.fields.billerIdHint')}
-        disabled={!isNew}
+        readOnly={!isNew}
+        variant={isNew ? 'default' : 'filled'}
       />
       <FormField {...bindField('contractLabel')} />
       <FormField {...bindField('contractHint')} />

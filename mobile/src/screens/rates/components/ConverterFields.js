@@ -13,7 +13,7 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { TextField } from '../../../components/TextField';
 
 const CONVERTERS_BY_CURRENCY = { usd: convertUsdToVes, ves: convertVesToUsd };
-const COMMON_USD_AMOUNTS = ['5', '10', '20', '100'];
+const COMMON_USD_AMOUNTS = ['1', '5', '10', '20'];
 const MAX_TEXT_LENGTH = 18;
 
 /** Returns `{ text }` for the other currency, or `{ issue }` when the entry is not an amount. */
