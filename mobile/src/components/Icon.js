@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons } from '../constants/fonts';
 import { ICON_SIZES } from '../constants/theme';
 import { useColor } from '../context/ThemeContext';
 

@@ -1,5 +1,7 @@
-import { WEAVE_TILE_PATH } from '../../../components/BrandBackground';
 import { BRAND_COLORS, PALETTES } from '../../../constants/theme';
+
+const WEAVE_TILE_PATH =
+  'M2 4h14M2 9h14M2 14h14M22 2v14M27 2v14M32 2v14M4 20v14M9 20v14M14 20v14M20 22h14M20 27h14M20 32h14';
 
 const { gradientStart, gradientEnd, gold, white } = BRAND_COLORS;
 
