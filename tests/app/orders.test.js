@@ -20,6 +20,8 @@ let phone;
 beforeEach(async () => {
   shop = await seedShop(server, LAPTOP_FIELDS);
   phone = await launchSignedInPhone(shop.citizen);
+  // The emulator can drop a write that commits while a listener starts, so Home loads first.
+  await phone.findText('$0,00');
 });
 
 const getConfirmButton = () => phone.screen.getByRole('button', { name: 'Confirmar y pagar' });
@@ -141,10 +143,14 @@ describe('checkout', () => {
 });
 
 describe('an order', () => {
-  test('with a declined card counts down and accepts another card', async () => {
+  async function buyWithCard(behaviour) {
     await buyNow(phone, shop.product);
     await confirmPickup(phone);
-    await payWithNewCard(phone, 'declined');
+    await payWithNewCard(phone, behaviour);
+  }
+
+  test('with a declined card counts down and accepts another card', async () => {
+    await buyWithCard('declined');
     await phone.findText(/^(30:00|29:\d\d)$/);
     await phone.press('Pagar con otra tarjeta');
     await payWithNewCard(phone);
@@ -154,7 +160,7 @@ describe('an order', () => {
   });
 
   test('whose gateway timed out becomes paid while it is open', async () => {
-    await openOrder(phone, await shop.placeOrder({ cardBehaviour: 'timeout' }));
+    await buyWithCard('timeout');
     expect(await phone.findText('Pago aprobado')).toBeOnTheScreen();
   });
 
@@ -173,9 +179,9 @@ describe('an order', () => {
   });
 
   test('loses its Cancel button when the merchant starts to prepare it', async () => {
-    const order = await shop.placeOrder();
-    await openOrder(phone, order);
+    await buyWithCard('approved');
     await phone.findText('Cancelar pedido');
+    const [order] = await server.listDocuments('orders');
     await shop.changeStatus(order, 'preparing');
 
     await phone.findText('Preparando tu pedido');
