@@ -20,3 +20,18 @@ export function getRefusal(error) {
   if (error?.code === 'permission-denied') return { reason: 'permission_denied' };
   return null;
 }
+
+const CALLER_REFUSAL_REASONS = [
+  'rate_limited',
+  'session_revoked',
+  'account_suspended',
+  'profile_required',
+];
+
+/**
+ * Returns whether a refusal concerns the caller instead of the request. It precedes the look-up of
+ * the request ID, so an earlier copy of the request may have succeeded.
+ */
+export function isCallerRefusal({ reason }) {
+  return CALLER_REFUSAL_REASONS.includes(reason);
+}

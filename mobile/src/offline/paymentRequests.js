@@ -1,4 +1,4 @@
-import { getRefusal, RefusalError } from '@mapire/domain/errors';
+import { getRefusal, isCallerRefusal, RefusalError } from '@mapire/domain/errors';
 import { MINUTE_MS } from '@mapire/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { expirePaymentRequest, sendPaymentRequest } from '../api/payments';
@@ -44,8 +44,7 @@ export function createPaymentRequestSender({ backend, reportError }, store, key)
     const reply = isRecent
       ? sendPaymentRequest(backend, request)
       : expirePaymentRequest(backend, request);
-    // The rate limit applies before the request ID is looked up, so it says nothing of the outcome.
-    const result = await awaitReply(reply, ({ reason }) => reason !== 'rate_limited');
+    const result = await awaitReply(reply, (refusal) => !isCallerRefusal(refusal));
     if (result?.isExpired) {
       throw new RefusalError('payment_request_expired', `${request.requestId} was never received`);
     }

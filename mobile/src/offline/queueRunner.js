@@ -1,17 +1,9 @@
-import { getRefusal } from '@mapire/domain/errors';
+import { getRefusal, isCallerRefusal } from '@mapire/domain/errors';
 import { calculateRetryDelayMs, selectStartableItems } from './queueScheduling';
-
-// These refusals concern the account, not the item, so the item is retried until they end.
-const TEMPORARY_REASONS = [
-  'rate_limited',
-  'session_revoked',
-  'account_suspended',
-  'profile_required',
-];
 
 /**
  * Calls `processItem(item, signal)` for each startable item until none is left. An unknown outcome
- * is retried with backoff; a refusal goes to `recordRefusal(item, refusal)`.
+ * or a caller refusal is retried with backoff; any other goes to `recordRefusal(item, refusal)`.
  */
 export function createQueueRunner({ listItems, processItem, recordRefusal }) {
   const abortControllers = new Map();
@@ -38,7 +30,7 @@ export function createQueueRunner({ listItems, processItem, recordRefusal }) {
 
   async function handleFailure(item, error) {
     const refusal = getRefusal(error);
-    if (refusal && !TEMPORARY_REASONS.includes(refusal.reason)) await recordRefusal(item, refusal);
+    if (refusal && !isCallerRefusal(refusal)) await recordRefusal(item, refusal);
     else scheduleRetry(item);
   }
 
