@@ -14,7 +14,12 @@ export async function loadQueueItems({ queueStorage, reportError }) {
   async function addItems(writes) {
     const items = writes
       .filter(({ id }) => !getItem(id))
-      .map((write) => ({ ...write, sequence: ++lastSequence, createdAt: Date.now() }));
+      .map((write) => ({
+        ...write,
+        sequence: ++lastSequence,
+        createdAt: Date.now(),
+        isDispatched: false,
+      }));
     if (items.length === 0) return;
     try {
       await queueStorage.saveItems(items);
@@ -27,13 +32,24 @@ export async function loadQueueItems({ queueStorage, reportError }) {
     store.setState({ items: [...listItems(), ...items.filter(({ id }) => !getItem(id))] });
   }
 
-  // A change that is not saved only makes the item repeat an idempotent step after a restart, so a
-  // full storage does not stop the queue from sending.
+  // Without `mediaUrl` and `refusal` an item is no larger than when it was added, so it fits in a
+  // full storage. Losing those two only repeats an idempotent step after a restart, whereas losing
+  // `isDispatched` would let the user cancel a write that the server has.
+  async function saveRequiredFields(itemId) {
+    if (!getItem(itemId)) return;
+    const { mediaUrl, refusal, ...requiredFields } = getItem(itemId);
+    await queueStorage.saveItems([requiredFields]);
+  }
+
+  /** Never rejects, so a storage that accepts no write does not stop the queue from sending. */
   async function updateItem(itemId, changes) {
     if (!getItem(itemId)) return;
     const updatedItem = { ...getItem(itemId), ...changes };
     store.setState({ items: listItems().map((item) => (item.id === itemId ? updatedItem : item)) });
-    await queueStorage.saveItems([updatedItem]).catch(reportError);
+    await queueStorage
+      .saveItems([updatedItem])
+      .catch(() => saveRequiredFields(itemId))
+      .catch(reportError);
   }
 
   async function removeItems(items) {

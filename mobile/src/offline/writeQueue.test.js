@@ -156,3 +156,27 @@ test('an item that the server may have accepted cannot be discarded', async () =
   await enqueueAndFlush(buildWrite('a'));
   expect(await queue.discardItem('a')).toBe(false);
 });
+
+test('an item that was dispatched with a full storage cannot be discarded after a restart', async () => {
+  sendItem.mockImplementation((_item, { markDispatched }) =>
+    markDispatched().then(createPendingPromise),
+  );
+  queue.stop();
+  await enqueueAndFlush(buildWrite('a', { file: FILE }));
+  storage.exhaustCapacity();
+  queue.start();
+  await flushAttempts();
+
+  expect(await (await loadQueue()).discardItem('a')).toBe(false);
+});
+
+test('a saved item is sent when the storage accepts no further write', async () => {
+  sendItem.mockImplementation((_item, { markDispatched }) => markDispatched());
+  queue.stop();
+  await enqueueAndFlush(buildWrite('a', { file: FILE }));
+  jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('database or disk is full'));
+  queue.start();
+  await flushAttempts();
+
+  expect(listItems()).toEqual([]);
+});
