@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { RefusalError } from '../errors/index.js';
-import { formatUsd } from '../money/index.js';
+import { formatUsd, MAX_PRICE_USD_CENTS } from '../money/index.js';
 import { idSchema, singleLineTextSchema } from '../schemas/index.js';
 import { getCaracasDate } from '../time/index.js';
 
@@ -11,7 +11,7 @@ export const discountCodeTextSchema = singleLineTextSchema
   .regex(/^[A-Z0-9][A-Z0-9-]{2,23}$/, 'discount_code_format');
 
 const useCountSchema = z.int().min(1, 'use_count_invalid').max(10_000_000, 'number_too_large');
-const usdCentsSchema = z.int().max(5_000_000, 'price_out_of_range');
+const usdCentsSchema = z.int().max(MAX_PRICE_USD_CENTS, 'price_out_of_range');
 
 /** The fields that staff edit. `usesCount` is written only by orders. */
 export const discountCodeSchema = z

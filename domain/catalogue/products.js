@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { calculatePercentage } from '../money/index.js';
+import { calculatePercentage, MAX_PRICE_USD_CENTS } from '../money/index.js';
 import {
   idSchema,
   makeOptional,
   mediaUrlSchema,
   multilineTextSchema,
+  revisionSchema,
   singleLineTextSchema,
 } from '../schemas/index.js';
 
@@ -46,7 +47,10 @@ export const productSchema = z
     name: singleLineTextSchema.min(1, 'field_required').max(80, 'text_too_long'),
     description: multilineTextSchema.min(1, 'field_required').max(1000, 'text_too_long'),
     keywords: makeOptional(singleLineTextSchema.max(80, 'text_too_long')),
-    priceUsdCents: z.int().min(1, 'price_out_of_range').max(5_000_000, 'price_out_of_range'),
+    priceUsdCents: z
+      .int()
+      .min(1, 'price_out_of_range')
+      .max(MAX_PRICE_USD_CENTS, 'price_out_of_range'),
     discountPct: percentageSchema,
     cashbackPct: percentageSchema,
     pointsEarned: z.int().min(0).max(100_000, 'number_too_large'),
@@ -62,10 +66,9 @@ export const productSchema = z
 
 export const stockSchema = z.int().min(0).max(MAX_STOCK, 'number_too_large');
 
-/** `expectedRevision` is the revision that the form was opened with: 0 for a new product. */
 export const saveProductSchema = productSchema.safeExtend({
   requestId: idSchema,
   productId: idSchema,
-  expectedRevision: z.int().min(0),
+  expectedRevision: revisionSchema,
   stockDelta: z.int().min(-MAX_STOCK).max(MAX_STOCK),
 });

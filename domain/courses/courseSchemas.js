@@ -1,14 +1,17 @@
 import { z } from 'zod';
+import { contentDescriptionSchema, contentTitleSchema, videoSchema } from '../media/index.js';
+import { centsSchema, MAX_PRICE_USD_CENTS, typedAmountSchema } from '../money/index.js';
 import {
-  contentDescriptionSchema,
-  contentTitleSchema,
+  idSchema,
+  makeOptional,
+  mediaUrlSchema,
   revisionSchema,
-  videoSchema,
-} from '../media/index.js';
-import { centsSchema, typedAmountSchema } from '../money/index.js';
-import { idSchema, makeOptional, mediaUrlSchema, singleLineTextSchema } from '../schemas/index.js';
+  singleLineTextSchema,
+} from '../schemas/index.js';
 
 export const MAX_LESSON_COUNT = 50;
+
+const priceSchema = centsSchema.max(MAX_PRICE_USD_CENTS, 'amount_too_large');
 
 const lessonsSchema = z
   .array(z.object({ id: idSchema, title: contentTitleSchema, video: videoSchema }))
@@ -32,13 +35,15 @@ function createCourseSchema(fields) {
     });
 }
 
-export const courseFormSchema = createCourseSchema({ priceUsdCents: typedAmountSchema });
+export const courseFormSchema = createCourseSchema({
+  priceUsdCents: typedAmountSchema.pipe(priceSchema),
+});
 
 export const saveCourseSchema = createCourseSchema({
   requestId: idSchema,
   courseId: idSchema,
   expectedRevision: revisionSchema,
-  priceUsdCents: centsSchema,
+  priceUsdCents: priceSchema,
 });
 
 export const deleteCourseSchema = z.object({ requestId: idSchema, courseId: idSchema });

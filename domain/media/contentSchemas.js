@@ -5,6 +5,9 @@ import { mediaUrlSchema, multilineTextSchema, singleLineTextSchema } from '../sc
 
 export const CONTENT_MEDIA_AREA = 'content';
 
+const MAX_VIDEO_DURATION_SECONDS = 7 * 24 * 60 * 60;
+const MAX_VIDEO_BYTES = 10 ** 12;
+
 export const contentTitleSchema = singleLineTextSchema
   .min(1, 'field_required')
   .max(100, 'text_too_long');
@@ -17,11 +20,8 @@ export const contentDescriptionSchema = multilineTextSchema
 export const videoSchema = z.object(
   {
     url: mediaUrlSchema,
-    durationSeconds: z.int().positive(),
-    sizeBytes: z.int().positive().nullable(),
+    durationSeconds: z.int().positive().max(MAX_VIDEO_DURATION_SECONDS),
+    sizeBytes: z.int().positive().max(MAX_VIDEO_BYTES).nullable(),
   },
   'video_required',
 );
-
-/** The `revision` that the editor loaded, or 0 for a new document. */
-export const revisionSchema = z.int().min(0);

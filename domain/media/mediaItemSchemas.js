@@ -1,11 +1,6 @@
 import { z } from 'zod';
-import { idSchema, makeOptional, mediaUrlSchema } from '../schemas/index.js';
-import {
-  contentDescriptionSchema,
-  contentTitleSchema,
-  revisionSchema,
-  videoSchema,
-} from './contentSchemas.js';
+import { idSchema, makeOptional, mediaUrlSchema, revisionSchema } from '../schemas/index.js';
+import { contentDescriptionSchema, contentTitleSchema, videoSchema } from './contentSchemas.js';
 import { MEDIA_TYPES } from './mediaTypes.js';
 
 export const mediaItemFormSchema = z.object({

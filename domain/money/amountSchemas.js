@@ -5,6 +5,9 @@ import { parseAmount } from './parseAmount.js';
 
 const MAX_CENTS = 10 ** 14;
 
+/** At the highest rate that can be saved, this price in bolívares is still within MAX_CENTS. */
+export const MAX_PRICE_USD_CENTS = 5_000_000;
+
 /** An amount on the wire: integer cents, zero or more. */
 export const centsSchema = z.int().min(0).max(MAX_CENTS, 'amount_too_large');
 

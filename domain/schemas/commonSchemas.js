@@ -7,6 +7,9 @@ import { sanitizeLine, sanitizeText } from '../text/index.js';
 /** A Firestore document ID or a client-generated request ID. It cannot hold a path separator. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
 
+/** The `revision` that an editor loaded, or 0 for a new document. */
+export const revisionSchema = z.uint32();
+
 export const mediaUrlSchema = z.url({ protocol: /^https?$/ }).max(2000);
 
 export const multilineTextSchema = z.string('field_required').overwrite(sanitizeText);
