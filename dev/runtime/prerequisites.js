@@ -13,9 +13,13 @@ const PROGRAMS = {
     advice: 'Install the Firebase CLI: npm install --global firebase-tools',
   },
   chromium: {
-    commands: [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'].filter(
-      Boolean,
-    ),
+    commands: [
+      process.env.CHROMIUM_PATH,
+      'chromium-headless-shell',
+      'chromium',
+      'chromium-browser',
+      'google-chrome',
+    ].filter(Boolean),
     advice: 'Install Chromium, or set CHROMIUM_PATH.',
   },
 };
