@@ -47,7 +47,7 @@ export function ModeFields({ gps }) {
             name="affectedId"
             label={t('reportForm.mode.affectedId')}
             labelNote={t('common.optional')}
-            placeholder={t('auth.createProfile.nationalIdPlaceholder')}
+            placeholder={t('profile.fields.nationalIdPlaceholder')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
