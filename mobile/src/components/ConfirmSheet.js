@@ -3,13 +3,22 @@ import { useAction } from '../hooks/useAction';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
-import { Sheet } from './Sheet';
+import { SheetModal, SheetPanel } from './Sheet';
 
-function Confirmation({ message, confirmLabel, cancelLabel, onConfirm, onClose, children }) {
+/** Asks before a destructive action. It closes when `onConfirm` resolves, and shows its error. */
+export function ConfirmPanel({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const action = useAction(onConfirm, { onSuccess: onClose });
   return (
-    <>
+    <SheetPanel onClose={onClose} title={title}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <ErrorBanner error={action.error} />
@@ -20,15 +29,15 @@ function Confirmation({ message, confirmLabel, cancelLabel, onConfirm, onClose, 
         onPress={action.run}
       />
       <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
-    </>
+    </SheetPanel>
   );
 }
 
-/** Asks before a destructive action. It closes when `onConfirm` resolves, and shows its error. */
-export function ConfirmSheet({ isOpen, onClose, title, ...confirmationProps }) {
+export function ConfirmSheet({ isOpen, onClose, ...panelProps }) {
+  if (!isOpen) return null;
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <Confirmation {...confirmationProps} onClose={onClose} />
-    </Sheet>
+    <SheetModal onClose={onClose}>
+      <ConfirmPanel onClose={onClose} {...panelProps} />
+    </SheetModal>
   );
 }

@@ -9,15 +9,11 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /**
- * A bottom sheet that Android Back closes. It fits its children and scrolls them. With
- * `isFullHeight` it fills the screen, and the children bring their own scrolling and gutter.
+ * The window and the backdrop of a sheet. When one sheet leads to another, swap their panels in one
+ * SheetModal: on iOS, two Modals that open or close together can leave the screen unresponsive.
  */
-export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, children }) {
-  const { t } = useTranslation();
-  const colors = useColors();
+export function SheetModal({ onClose, children }) {
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
-
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -31,31 +27,54 @@ export function Sheet({ isOpen, onClose, title, isFullHeight = false, footer, ch
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
-          style={[
-            styles.panel,
-            isFullHeight && styles.fullHeight,
-            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
-          ]}
-        >
-          <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {isFullHeight ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
-        </Animated.View>
+        {children}
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/**
+ * Fits its children and scrolls them. With `isFullHeight` it fills the screen, and the children
+ * bring their own scrolling and gutter.
+ */
+export function SheetPanel({ onClose, title, isFullHeight = false, footer, children }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
+      style={[
+        styles.panel,
+        isFullHeight && styles.fullHeight,
+        { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
+      {isFullHeight ? (
+        children
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet that Android Back closes. It takes the props of a SheetPanel. */
+export function Sheet({ isOpen, onClose, ...panelProps }) {
+  if (!isOpen) return null;
+  return (
+    <SheetModal onClose={onClose}>
+      <SheetPanel onClose={onClose} {...panelProps} />
+    </SheetModal>
   );
 }
 

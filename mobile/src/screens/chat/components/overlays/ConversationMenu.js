@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
+import { ConfirmPanel } from '../../../../components/ConfirmSheet';
 import { useConversationContext } from '../../ConversationContext';
 import { useBlocking } from '../../hooks/useBlocking';
-import { MenuSheet } from './MenuSheet';
+import { MenuPanel } from './MenuPanel';
 
 /** `message` is the newest received one, when there is any. */
 export function ConversationMenu({ message, onClose }) {
@@ -32,16 +32,15 @@ export function ConversationMenu({ message, onClose }) {
       onPress: unblocking.run,
     },
   ];
-  return <MenuSheet title={peer.fullName} actions={actions} onClose={onClose} />;
+  return <MenuPanel title={peer.fullName} actions={actions} onClose={onClose} />;
 }
 
-export function BlockSheet({ onClose }) {
+export function BlockPanel({ onClose }) {
   const { t } = useTranslation();
   const { peer } = useConversationContext();
   const { blockPeer } = useBlocking(peer);
   return (
-    <ConfirmSheet
-      isOpen
+    <ConfirmPanel
       onClose={onClose}
       title={t('chat.block.title', { name: peer.fullName })}
       message={t('chat.block.message')}

@@ -1,21 +1,31 @@
-import { AbuseReportSheet } from './AbuseReportSheet';
-import { BlockSheet, ConversationMenu } from './ConversationMenu';
+import { SheetModal } from '../../../../components/Sheet';
+import { AbuseReportPanel } from './AbuseReportPanel';
+import { BlockPanel, ConversationMenu } from './ConversationMenu';
 import { MessagePhotoViewer, MessageVideoViewer } from './MediaViewers';
-import { DeleteMessageSheet, MessageMenu } from './MessageMenu';
+import { DeleteMessagePanel, MessageMenu } from './MessageMenu';
 
-const CONVERSATION_OVERLAYS = { conversationMenu: ConversationMenu, block: BlockSheet };
+const CONVERSATION_PANELS = { conversationMenu: ConversationMenu, block: BlockPanel };
 
-const MESSAGE_OVERLAYS = {
+const MESSAGE_PANELS = {
   messageMenu: MessageMenu,
-  deleteMessage: DeleteMessageSheet,
-  reportAbuse: AbuseReportSheet,
-  photo: MessagePhotoViewer,
-  video: MessageVideoViewer,
+  deleteMessage: DeleteMessagePanel,
+  reportAbuse: AbuseReportPanel,
 };
+
+const MESSAGE_VIEWERS = { photo: MessagePhotoViewer, video: MessageVideoViewer };
 
 /** The sheet or viewer called `name`. One that shows a message closes when that is deleted. */
 export function ConversationOverlay({ name, message, onClose }) {
   const hasContent = message !== undefined && !message.deletedAt;
-  const Overlay = CONVERSATION_OVERLAYS[name] ?? (hasContent && MESSAGE_OVERLAYS[name]);
-  return Overlay && <Overlay message={message} onClose={onClose} />;
+  if (!hasContent && !CONVERSATION_PANELS[name]) return null;
+
+  const Viewer = MESSAGE_VIEWERS[name];
+  if (Viewer) return <Viewer message={message} onClose={onClose} />;
+
+  const Panel = CONVERSATION_PANELS[name] ?? MESSAGE_PANELS[name];
+  return (
+    <SheetModal onClose={onClose}>
+      <Panel message={message} onClose={onClose} />
+    </SheetModal>
+  );
 }

@@ -1,13 +1,13 @@
 import { MESSAGE_KINDS } from '@mapire/domain/chat';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
+import { ConfirmPanel } from '../../../../components/ConfirmSheet';
 import { useDependencies } from '../../../../context/DependenciesContext';
 import { useShowToast } from '../../../../context/ToastContext';
 import { useWriteQueue } from '../../../../context/UserContext';
 import { useConversationContext } from '../../ConversationContext';
 import { useMessageRemoval } from '../../hooks/useMessageRemoval';
 import { Quote } from '../Quote';
-import { MenuSheet } from './MenuSheet';
+import { MenuPanel } from './MenuPanel';
 
 export function MessageMenu({ message, onClose }) {
   const { t } = useTranslation();
@@ -67,18 +67,17 @@ export function MessageMenu({ message, onClose }) {
   ];
 
   return (
-    <MenuSheet title={MESSAGE_KINDS[message.kind].label} actions={actions} onClose={onClose}>
+    <MenuPanel title={MESSAGE_KINDS[message.kind].label} actions={actions} onClose={onClose}>
       <Quote message={message} />
-    </MenuSheet>
+    </MenuPanel>
   );
 }
 
-export function DeleteMessageSheet({ message, onClose }) {
+export function DeleteMessagePanel({ message, onClose }) {
   const { t } = useTranslation();
   const { removeMessage } = useMessageRemoval(message);
   return (
-    <ConfirmSheet
-      isOpen
+    <ConfirmPanel
       onClose={onClose}
       title={t('chat.message.deleteTitle')}
       message={t('chat.message.deleteMessage')}
@@ -86,6 +85,6 @@ export function DeleteMessageSheet({ message, onClose }) {
       onConfirm={removeMessage}
     >
       <Quote message={message} />
-    </ConfirmSheet>
+    </ConfirmPanel>
   );
 }

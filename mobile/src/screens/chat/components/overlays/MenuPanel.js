@@ -1,9 +1,9 @@
 import { RowGroup } from '../../../../components/Card';
 import { ListRow } from '../../../../components/ListRow';
-import { Sheet } from '../../../../components/Sheet';
+import { SheetPanel } from '../../../../components/Sheet';
 
 /** A sheet of `actions`: `{ isShown, icon, tone, title, onPress }`. Choosing one closes it first. */
-export function MenuSheet({ title, actions, onClose, children }) {
+export function MenuPanel({ title, actions, onClose, children }) {
   const renderAction = ({ icon, tone, title: actionTitle, onPress }) => (
     <ListRow
       key={actionTitle}
@@ -19,9 +19,9 @@ export function MenuSheet({ title, actions, onClose, children }) {
   );
 
   return (
-    <Sheet isOpen onClose={onClose} title={title}>
+    <SheetPanel onClose={onClose} title={title}>
       {children}
       <RowGroup>{actions.filter(({ isShown }) => isShown).map(renderAction)}</RowGroup>
-    </Sheet>
+    </SheetPanel>
   );
 }

@@ -8,7 +8,7 @@ import { ChipGroup } from '../../../../components/ChipGroup';
 import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { Field } from '../../../../components/Field';
 import { IconText } from '../../../../components/IconText';
-import { Sheet } from '../../../../components/Sheet';
+import { SheetPanel } from '../../../../components/Sheet';
 import { SwitchRow } from '../../../../components/SwitchRow';
 import { useDependencies } from '../../../../context/DependenciesContext';
 import { useShowToast } from '../../../../context/ToastContext';
@@ -23,7 +23,7 @@ const REASON_OPTIONS = Object.entries(ABUSE_REASON_LABELS).map(([value, label]) 
   label,
 }));
 
-export function AbuseReportSheet({ message, onClose }) {
+export function AbuseReportPanel({ message, onClose }) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const { conversationId, peer } = useConversationContext();
@@ -46,7 +46,7 @@ export function AbuseReportSheet({ message, onClose }) {
 
   const reasonLabel = t('chat.abuse.reasonLabel');
   return (
-    <Sheet isOpen onClose={onClose} title={t('chat.abuse.title')}>
+    <SheetPanel onClose={onClose} title={t('chat.abuse.title')}>
       <Quote message={message} />
       <Field label={reasonLabel} error={error}>
         <ChipGroup label={reasonLabel} options={REASON_OPTIONS} value={value} onChange={onChange} />
@@ -68,6 +68,6 @@ export function AbuseReportSheet({ message, onClose }) {
         isBusy={reporting.isPending}
         onPress={handleSubmit(reporting.run)}
       />
-    </Sheet>
+    </SheetPanel>
   );
 }
