@@ -106,7 +106,7 @@ test('the dashboard shows the figures of the period', async () => {
   const page = await openCountedPage('/dashboard');
 
   await expect(
-    page.getByRole('group', { name: 'Arreglo confirmado' }).getByText('100 %'),
+    page.getByRole('group', { name: 'Arreglo confirmado' }).getByText('100%'),
   ).toAppear();
   await expect(page.getByRole('region', { name: 'Por estado' }).getByText('Miranda')).toAppear();
 });

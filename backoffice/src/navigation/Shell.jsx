@@ -11,6 +11,26 @@ import { SkeletonRows } from '../components/QueryContent.jsx';
 import { useDependencies } from '../hooks/useDependencies.js';
 import classes from './Shell.module.css';
 
+/** The links of `routes`, in one group per role. */
+function MenuLinks({ routes, onNavigate }) {
+  const { t } = useTranslation();
+  const routesByRole = Object.groupBy(routes, ({ role }) => role);
+  return (
+    <div className={classes.links}>
+      {Object.entries(routesByRole).map(([role, roleRoutes]) => (
+        <Stack key={role} gap={0} className={classes.group}>
+          {roleRoutes.map(({ path, titleKey, icon: Icon }) => (
+            <NavLink key={path} to={path} onClick={onNavigate} className={classes.link}>
+              <Icon aria-hidden size={20} />
+              {t(titleKey)}
+            </NavLink>
+          ))}
+        </Stack>
+      ))}
+    </div>
+  );
+}
+
 export function Shell({ account, routes }) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
@@ -37,14 +57,7 @@ export function Shell({ account, routes }) {
             {t('common.appName')}
           </Text>
         </Group>
-        <Stack gap={2} className={classes.links}>
-          {routes.map(({ path, titleKey, icon: Icon }) => (
-            <NavLink key={path} to={path} onClick={menu.close} className={classes.link}>
-              <Icon aria-hidden size={20} />
-              {t(titleKey)}
-            </NavLink>
-          ))}
-        </Stack>
+        <MenuLinks routes={routes} onNavigate={menu.close} />
         <Stack gap={0} p="sm">
           <Text size="xs" fw={600} c="white" truncate>
             {formatContact(account.email ?? account.phone)}

@@ -10,6 +10,12 @@
   scrollbar-color: var(--mapire-brand-surfaceOnBrand) transparent;
 }
 
+.group + .group {
+  margin-top: 6px;
+  padding-top: 6px;
+  border-top: 1px solid var(--mapire-brand-surfaceOnBrand);
+}
+
 .link {
   display: flex;
   gap: 12px;

@@ -21,6 +21,15 @@ body {
   min-width: max-content;
 }
 
+/* Mantine's own borders fall short of 3:1. `:where` lets a component's class override this. */
+:where(.mantine-Input-wrapper[data-variant='default']:not([data-error])) {
+  --input-bd: var(--mapire-borderStrong);
+}
+
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  background: var(--mapire-borderStrong);
+}
+
 .mantine-Checkbox-input:not(:checked) {
   border-color: var(--mapire-borderStrong);
 }

@@ -4,7 +4,7 @@ export const common = {
   close: 'Cerrar',
   clearFilter: 'Quitar filtro: {{label}}',
   loading: 'Cargando',
-  loadFailed: 'No pudimos cargar esto',
+  loadFailed: 'Esto no cargó',
   menu: 'Menú',
   nextPage: 'Siguiente',
   offline: 'Sin conexión. Lo que ves puede estar desactualizado.',

@@ -1,4 +1,4 @@
-import { Chip, Group } from '@mantine/core';
+import { SegmentedControl } from '@mantine/core';
 import { ORDER_PROGRESS_STEPS, parseOrderNumber } from '@mapire/domain/orders';
 import { idSchema } from '@mapire/domain/schemas';
 import { useTranslation } from 'react-i18next';
@@ -40,20 +40,16 @@ export default function OrderBoardPage() {
       panel={orderId && <OrderPanel key={orderId} orderId={orderId} onClose={closePanel} />}
     >
       {!number && (
-        <Chip.Group value={view} onChange={(value) => updateUrl({ view: value })}>
-          <Group role="radiogroup" aria-label={t('orders.viewLabel')} gap="xs">
-            {VIEWS.map((value) => (
-              <Chip
-                key={value}
-                value={value}
-                size="md"
-                variant={value === view ? 'filled' : 'outline'}
-              >
-                {t(`orders.views.${value}`)}
-              </Chip>
-            ))}
-          </Group>
-        </Chip.Group>
+        <SegmentedControl
+          aria-label={t('orders.viewLabel')}
+          color="brand"
+          radius="xl"
+          w="fit-content"
+          withItemsBorders={false}
+          data={VIEWS.map((value) => ({ value, label: t(`orders.views.${value}`) }))}
+          value={view}
+          onChange={(value) => updateUrl({ view: value })}
+        />
       )}
       {view === 'board' && !number ? (
         <div className={classes.board}>

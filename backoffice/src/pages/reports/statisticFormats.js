@@ -13,9 +13,9 @@ export function formatAverageDuration(durationMs) {
   return `${Math.round(durationMs / MINUTE_MS)} min`;
 }
 
-/** "83 %"; a dash when `totalCount` is 0. */
+/** "83%"; a dash when `totalCount` is 0. */
 export function formatShare(count, totalCount) {
-  return totalCount === 0 ? NO_VALUE : `${Math.round((100 * count) / totalCount)} %`;
+  return totalCount === 0 ? NO_VALUE : `${Math.round((100 * count) / totalCount)}%`;
 }
 
 /** The values of a plural text: `count` selects the form, and `total` is the number that it shows. */
