@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
-import { FONTS, TEXT_STYLES } from '../constants/theme';
+import { FONTS, MAX_FONT_SCALES, TEXT_STYLES } from '../constants/theme';
 import { useColor } from '../context/ThemeContext';
 
-/** `variant` is a key of TEXT_STYLES, `weight` a key of FONTS, `color` a palette token or a colour. */
+/** `variant` is a key of TEXT_STYLES, `weight` a key of FONTS, MAX_FONT_SCALES, `color` a palette token or a colour. */
 export function AppText({
   variant = 'body',
   weight,
@@ -14,6 +14,7 @@ export function AppText({
 }) {
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         TEXT_STYLES[variant],

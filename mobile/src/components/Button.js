@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Keeps the label on one line, so a footer leaves room for the content above it.
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { content: 'onPrimary', fill: 'primary', border: 'primary' },
   secondary: { content: 'primary', border: 'primary' },
@@ -39,7 +42,14 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon name={icon} color={content} />}
-      <AppText variant="rowTitle" weight="bold" color={content} isCentered style={styles.label}>
+      <AppText
+        variant="rowTitle"
+        weight="bold"
+        color={content}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconText } from './IconText';
@@ -39,6 +40,20 @@ export function Field({ label, labelNote, hint, error, children, style }) {
   );
 }
 
+/** Fields side by side. They stack where one would be under `minFieldWidth` times the font scale. */
+export function FieldRow({ minFieldWidth, children }) {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (field) => (
+        <View style={[styles.column, { flexBasis }]}>{field}</View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

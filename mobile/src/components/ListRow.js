@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+
+// Both widths are in dp at a font scale of 1.
+const MIN_WINDOW_WIDTH_WITH_ICON = 240;
+const MIN_TEXT_WIDTH = 88;
 
 function RowAction({ label }) {
   if (!label) return <Icon name="chevron-forward" size="sm" color="textSecondary" />;
@@ -14,7 +18,10 @@ function RowAction({ label }) {
   );
 }
 
-/** A row for a RowGroup or a sheet. A pressable row ends in `trailing`, `actionLabel` or a chevron. */
+/**
+ * A row for a RowGroup or a sheet. A pressable row ends in `trailing`, `actionLabel` or a chevron.
+ * Large text takes the room of the decorative `icon`, and pushes a wide `trailing` to the next line.
+ */
 export function ListRow({
   icon,
   tone,
@@ -26,19 +33,23 @@ export function ListRow({
   style,
   ...props
 }) {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WINDOW_WIDTH_WITH_ICON;
   const Container = props.onPress ? Touchable : View;
   return (
     <Container {...props} style={[styles.row, style]}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
+      {icon && hasRoomForIcon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing ?? (props.onPress && <RowAction label={actionLabel} />)}
       </View>
-      {trailing ?? (props.onPress && <RowAction label={actionLabel} />)}
     </Container>
   );
 }
@@ -52,5 +63,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ export function MessageInput({ label, trailing, ...inputProps }) {
         aria-label={label}
         placeholder={label}
         multiline
+        maxFontSizeMultiplier={1.4}
         numberOfLines={inputProps.value === '' ? 1 : undefined}
         {...inputProps}
         style={styles.input}

@@ -28,7 +28,7 @@ export function OtpField({ value, onChange, error }) {
         },
       ]}
     >
-      <AppText variant="title" isNumeric maxFontSizeMultiplier={1.4}>
+      <AppText variant="title" isNumeric>
         {symbol}
       </AppText>
     </View>

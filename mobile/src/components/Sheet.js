@@ -51,7 +51,7 @@ export function SheetPanel({ onClose, title, isFullHeight = false, footer, child
       ]}
     >
       <View style={styles.header}>
-        <AppText variant="heading" role="heading" style={styles.title}>
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
           {title}
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />

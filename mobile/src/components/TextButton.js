@@ -9,6 +9,7 @@ export function TextButton({
   onPress,
   color = 'primary',
   isUnderlined = false,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -19,7 +20,12 @@ export function TextButton({
       style={[styles.button, style]}
       {...props}
     >
-      <AppText variant="label" color={color} style={isUnderlined && styles.underlined}>
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </AppText>
     </Touchable>

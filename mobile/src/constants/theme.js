@@ -20,6 +20,9 @@ export const TEXT_STYLES = {
   badge: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
+/** Text styles that are large already grow less with the system's font size. */
+export const MAX_FONT_SCALES = { wordmark: 1.2, display: 1.2, title: 1.4 };
+
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADII = { input: 12, button: 14, card: 16, sheet: 20, pill: 999 };

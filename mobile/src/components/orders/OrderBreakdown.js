@@ -17,7 +17,7 @@ function ItemRow({ item, onOpen }) {
       title={item.name}
       subtitle={`${t('orders.unitCount', { count: item.qty })} · ${item.merchantName}`}
       trailing={
-        <AppText weight="semibold" isNumeric maxFontSizeMultiplier={1.3}>
+        <AppText weight="semibold" isNumeric>
           {formatUsd(item.lineTotalUsdCents)}
         </AppText>
       }

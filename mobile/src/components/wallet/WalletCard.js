@@ -34,7 +34,7 @@ function Balance({ balanceUsdCents, isHidden }) {
   const vesText = usdToVes && formatVes(convertUsdToVes(balanceUsdCents, usdToVes));
   return (
     <>
-      <AppText variant="display" color={BRAND_COLORS.white} maxFontSizeMultiplier={1.4}>
+      <AppText variant="display" color={BRAND_COLORS.white}>
         {isHidden ? t('wallet.hiddenAmount') : formatUsd(balanceUsdCents)}
       </AppText>
       <AppText color={BRAND_COLORS.textOnBrand} isNumeric>

@@ -73,7 +73,7 @@ export function ReportConfirmationScreen({ navigation, route }) {
               <AppText variant="caption" color="textSecondary">
                 {t('reports.confirmation.numberLabel')}
               </AppText>
-              <AppText variant="display" isNumeric selectable maxFontSizeMultiplier={1.2}>
+              <AppText variant="display" isNumeric selectable>
                 {number}
               </AppText>
             </Card>

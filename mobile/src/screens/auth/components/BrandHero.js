@@ -20,7 +20,7 @@ export function BrandHero() {
     <BrandBackground style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
       {isFocused && <StatusBar style="light" />}
       <Image source={logo} alt="" style={styles.logo} />
-      <AppText variant="wordmark" color={BRAND_COLORS.white} maxFontSizeMultiplier={1.2}>
+      <AppText variant="wordmark" color={BRAND_COLORS.white}>
         {t('common.appName')}
       </AppText>
       <AppText variant="heading" weight="regular" color={BRAND_COLORS.textOnBrand}>

@@ -35,9 +35,7 @@ function AmountDue({ bill: { amountVesCents, holderName }, usdToVes }) {
       <Card>
         <View accessible aria-live="polite">
           <AppText color="textSecondary">{t('bills.amountDue')}</AppText>
-          <AppText variant="display" maxFontSizeMultiplier={1.2}>
-            {formatVes(amountVesCents)}
-          </AppText>
+          <AppText variant="display">{formatVes(amountVesCents)}</AppText>
           {usdToVes && (
             <AppText color="textSecondary">
               {formatUsdReference(calculateWalletDebit(amountVesCents, usdToVes))}

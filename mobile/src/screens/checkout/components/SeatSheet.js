@@ -1,16 +1,16 @@
 import { stadiumSeatSchema } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { FieldRow } from '../../../components/Field';
 import { Sheet } from '../../../components/Sheet';
 import { FormTextField } from '../../../components/TextField';
-import { SPACING } from '../../../constants/theme';
 import { useSaveState } from '../../../context/StoreContext';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { checkoutStore } from '../../../stores/checkoutStore';
 
 const EMPTY_SEAT = { sector: '', row: '', seat: '' };
+const MIN_FIELD_WIDTH = 80;
 const FIELD_NAMES = Object.keys(EMPTY_SEAT);
 
 /** Edits the remembered seat. Keep it mounted while closed, so that Back loses no typed text. */
@@ -41,7 +41,6 @@ export function SeatSheet({ isOpen, onClose, savedSeat }) {
         enterKeyHint={nextName ? 'next' : 'done'}
         submitBehavior="submit"
         onSubmitEditing={() => (nextName ? setFocus(nextName) : saveSeat())}
-        style={styles.field}
       />
     );
   }
@@ -54,12 +53,7 @@ export function SeatSheet({ isOpen, onClose, savedSeat }) {
       footer={<Button label={t('checkout.seat.save')} onPress={saveSeat} />}
     >
       <AppText color="textSecondary">{t('checkout.seat.instructions')}</AppText>
-      <View style={styles.fields}>{FIELD_NAMES.map(renderField)}</View>
+      <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>{FIELD_NAMES.map(renderField)}</FieldRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', gap: SPACING.sm },
-  field: { flex: 1 },
-});

@@ -15,7 +15,7 @@ export function CourseOverview({ course, children }) {
     <>
       <CoverImage uri={course.coverUrl} icon="school-outline" style={styles.cover} />
       <View style={styles.heading}>
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <AppText variant="title" role="heading">
           {course.title}
         </AppText>
         <View style={styles.facts}>

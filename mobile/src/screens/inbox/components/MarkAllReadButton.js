@@ -17,11 +17,12 @@ export function MarkAllReadButton() {
       aria-label={t('inbox.markAllReadLabel')}
       // The write can wait offline for hours, and what arrives meanwhile has not been seen.
       onPress={() => markRead({ createdUntil: newestCreatedAt })}
+      maxFontSizeMultiplier={1.3}
       style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '45%', marginRight: SPACING.xs },
+  button: { marginRight: SPACING.xs },
 });

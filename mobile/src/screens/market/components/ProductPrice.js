@@ -16,12 +16,7 @@ export function ProductPrice({ product, usdToVes, isLarge = false, hasUnitLabel 
 
   return (
     <View style={styles.price}>
-      <AppText
-        variant={isLarge ? 'display' : 'body'}
-        weight="extrabold"
-        maxFontSizeMultiplier={isLarge ? 1.2 : undefined}
-        isNumeric
-      >
+      <AppText variant={isLarge ? 'display' : 'body'} weight="extrabold" isNumeric>
         {usdToVes
           ? formatVes(calculateVesPrice({ priceUsdCents, discountPct, usdToVes }))
           : formatUsd(usdCents)}

@@ -3,6 +3,7 @@ import { getCaracasDayStart, HOUR_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../../components/Card';
+import { FieldRow } from '../../../components/Field';
 import { IconText } from '../../../components/IconText';
 import { PickerField } from '../../../components/PickerField';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -17,14 +18,12 @@ const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
 
 function HourField({ label, hour, excludedHour, onChange }) {
   return (
-    <View style={styles.hourField}>
-      <PickerField
-        label={label}
-        options={HOUR_OPTIONS.filter(({ value }) => value !== String(excludedHour))}
-        value={String(hour)}
-        onChange={(value) => onChange(Number(value))}
-      />
-    </View>
+    <PickerField
+      label={label}
+      options={HOUR_OPTIONS.filter(({ value }) => value !== String(excludedHour))}
+      value={String(hour)}
+      onChange={(value) => onChange(Number(value))}
+    />
   );
 }
 
@@ -43,7 +42,7 @@ export function QuietHoursSection({ settings, onChange }) {
       />
       {hasQuietHours && (
         <View style={styles.details}>
-          <View style={styles.hourFields}>
+          <FieldRow minFieldWidth={MIN_PICKER_WIDTH}>
             <HourField
               label={t('profile.quietHours.start')}
               hour={quietStartHour}
@@ -56,7 +55,7 @@ export function QuietHoursSection({ settings, onChange }) {
               excludedHour={quietStartHour}
               onChange={(hour) => onChange({ quietEndHour: hour })}
             />
-          </View>
+          </FieldRow>
           <IconText icon="time-outline">{t('profile.quietHours.note')}</IconText>
         </View>
       )}
@@ -66,6 +65,4 @@ export function QuietHoursSection({ settings, onChange }) {
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.md, padding: SPACING.lg },
-  hourFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  hourField: { flexGrow: 1, flexBasis: MIN_PICKER_WIDTH },
 });

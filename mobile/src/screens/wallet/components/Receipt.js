@@ -57,7 +57,7 @@ export function Receipt({ payment }) {
           <AppText color="textSecondary" isCentered>
             {payment.title}
           </AppText>
-          <AppText variant="display" isCentered maxFontSizeMultiplier={1.2}>
+          <AppText variant="display" isCentered>
             {formatVes(payment.amountVesCents)}
           </AppText>
           {stage !== 'refunded' && (

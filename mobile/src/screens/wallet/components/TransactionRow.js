@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
   },
   lastFrame: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  amounts: { maxWidth: '50%', alignItems: 'flex-end' },
+  amounts: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end' },
 });
