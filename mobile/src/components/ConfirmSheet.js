@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -22,13 +24,15 @@ export function ConfirmPanel({
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <ErrorBanner error={action.error} />
-      <Button
-        variant="destructive"
-        label={confirmLabel}
-        isBusy={action.isPending}
-        onPress={action.run}
-      />
-      <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <View style={styles.buttons}>
+        <Button
+          variant="destructive"
+          label={confirmLabel}
+          isBusy={action.isPending}
+          onPress={action.run}
+        />
+        <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      </View>
     </SheetPanel>
   );
 }
@@ -41,3 +45,7 @@ export function ConfirmSheet({ isOpen, onClose, ...panelProps }) {
     </SheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -31,7 +31,7 @@ export function TabHeader({ title, actions, children }) {
     <View style={[styles.header, styles.tabHeader]}>
       <View style={styles.title}>
         {title && (
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" role="heading">
             {title}
           </AppText>
         )}

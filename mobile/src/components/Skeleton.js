@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { RADII, SIZES, SPACING } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
-import { Card } from './Card';
+import { Card, RowGroup } from './Card';
 
 const PULSE_DURATION_MS = 800;
 
@@ -35,20 +35,35 @@ export function Skeleton({ children, style }) {
   );
 }
 
-export function SkeletonBlock({ width = '100%', height = SPACING.md }) {
-  return <View style={[styles.block, { width, height, backgroundColor: useColors().border }]} />;
+export function SkeletonBlock({ width = '100%', height = SPACING.md, borderRadius = RADII.input }) {
+  return <View style={{ width, height, borderRadius, backgroundColor: useColors().border }} />;
 }
 
-/** The shape of a ListRow. */
-export function SkeletonRow() {
+/** The shape of a ListRow. `leading` replaces the block of its icon tile. */
+export function SkeletonRow({ leading }) {
   return (
     <View style={styles.row}>
-      <SkeletonBlock width={SIZES.iconTile} height={SIZES.iconTile} />
+      {leading ?? <SkeletonBlock width={SIZES.iconTile} height={SIZES.iconTile} />}
       <View style={styles.lines}>
         <SkeletonBlock width="55%" height={SPACING.lg} />
         <SkeletonBlock width="80%" />
       </View>
     </View>
+  );
+}
+
+/** The shape of a RowGroup. */
+export function SkeletonRowGroup({ count }) {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} style={styles.groupedRow}>
+            <SkeletonRow />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
   );
 }
 
@@ -67,7 +82,7 @@ export function SkeletonCards({ count }) {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.md },
-  block: { borderRadius: RADII.input },
+  groupedRow: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1, gap: SPACING.sm },
 });

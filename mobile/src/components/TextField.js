@@ -20,11 +20,13 @@ export function PlainTextInput({ style, ...props }) {
   );
 }
 
+/** `isInvalid` marks a field whose error is shown elsewhere. */
 export function TextField({
   label,
   labelNote,
   hint,
   error,
+  isInvalid = Boolean(error),
   trailing,
   onBlur,
   style,
@@ -45,7 +47,10 @@ export function TextField({
         style={[
           styles.frame,
           isFocused && styles.focusedFrame,
-          { backgroundColor: colors.surface, borderColor: error ? colors.error : idleBorderColor },
+          {
+            backgroundColor: colors.surface,
+            borderColor: isInvalid ? colors.error : idleBorderColor,
+          },
         ]}
       >
         <PlainTextInput

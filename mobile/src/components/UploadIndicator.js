@@ -49,8 +49,10 @@ export function UploadIndicator() {
 const styles = StyleSheet.create({
   indicator: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   bar: { height: 3 },
+  // Above the header's icons, where it covers no title.
   label: {
-    alignSelf: 'center',
+    alignSelf: 'flex-end',
+    marginRight: SPACING.lg,
     paddingHorizontal: SPACING.sm,
     borderBottomLeftRadius: SPACING.sm,
     borderBottomRightRadius: SPACING.sm,

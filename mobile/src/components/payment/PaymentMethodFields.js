@@ -6,16 +6,21 @@ import { SkeletonCards } from '../Skeleton';
 import { CardForm } from './CardForm';
 import { SavedCardList } from './SavedCardList';
 
+function describeBalance(t, balanceUsdCents, isSufficient) {
+  if (balanceUsdCents === 0) return t('payments.method.noBalance');
+  const key = isSufficient ? 'payments.method.balance' : 'payments.method.lowBalance';
+  return t(key, { balance: formatUsd(balanceUsdCents) });
+}
+
 function MethodOptions({ choice }) {
   const { t } = useTranslation();
   const { wallet, canPayByWallet, canPayByCard } = choice;
-  const balanceKey = canPayByWallet ? 'payments.method.balance' : 'payments.method.lowBalance';
   const options = [
     {
       value: 'wallet',
       icon: 'wallet',
       title: t('payments.method.wallet'),
-      subtitle: wallet && t(balanceKey, { balance: formatUsd(wallet.balanceUsdCents) }),
+      subtitle: wallet && describeBalance(t, wallet.balanceUsdCents, canPayByWallet),
       isDisabled: !canPayByWallet,
     },
     {

@@ -18,8 +18,8 @@ export const cart = {
   reduceQty: 'Llevar {{qty}}',
   remove: {
     label: 'Quitar {{name}}',
-    title: '¿Lo quitamos del carrito?',
-    message: 'Quitaremos «{{name}}» de tu carrito.',
+    title: '¿Quitar este producto?',
+    message: '«{{name}}» ya no irá en tu compra.',
     confirm: 'Quitar del carrito',
   },
   keepShopping: 'Seguir comprando',

@@ -24,6 +24,7 @@ export const payments = {
     wallet: 'Billetera',
     balance: 'Tienes {{balance}}',
     lowBalance: 'Solo tienes {{balance}}',
+    noBalance: 'Sin saldo',
     card: 'Tarjeta',
     cardTypes: 'Débito o crédito',
     unavailable: 'No disponible',

@@ -11,7 +11,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowGroup } from '../../components/Skeleton';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSavedRecipients } from '../../hooks/useSavedRecipients';
@@ -85,7 +85,7 @@ export function BillerListScreen() {
         {!hasProvider || billersQuery.data?.length === 0 ? (
           <ServiceUnavailable icon="receipt-outline" title={t('bills.unavailable')} />
         ) : (
-          <QueryContent query={billersQuery} skeleton={<SkeletonCards count={5} />}>
+          <QueryContent query={billersQuery} skeleton={<SkeletonRowGroup count={5} />}>
             {() => <BillerSections billersQuery={billersQuery} />}
           </QueryContent>
         )}

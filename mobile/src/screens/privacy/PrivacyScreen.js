@@ -7,16 +7,17 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { AREA_TILES } from '../../constants/areaTiles';
 import { BRAND_COLORS, RADII, SPACING } from '../../constants/theme';
 
 const TOPICS = [
-  { name: 'reports', icon: 'megaphone', tone: 'info' },
+  { name: 'reports', ...AREA_TILES.reports },
   { name: 'identity', icon: 'id-card', tone: 'primary' },
   { name: 'indigenousProfile', icon: 'leaf', tone: 'success' },
-  { name: 'location', icon: 'location', tone: 'orange' },
-  { name: 'chat', icon: 'chatbubbles', tone: 'pink' },
-  { name: 'payments', icon: 'card', tone: 'warning' },
-  { name: 'phone', icon: 'phone-portrait', tone: 'info' },
+  { name: 'location', icon: 'location', tone: 'pink' },
+  { name: 'chat', ...AREA_TILES.chat },
+  { name: 'payments', ...AREA_TILES.payments },
+  { name: 'phone', icon: 'phone-portrait', tone: 'warning' },
   { name: 'servers', icon: 'server', tone: 'neutral' },
   { name: 'deletion', icon: 'trash', tone: 'error' },
 ];

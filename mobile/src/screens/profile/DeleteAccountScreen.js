@@ -10,15 +10,16 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowGroup } from '../../components/Skeleton';
+import { AREA_TILES } from '../../constants/areaTiles';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { DeletionBlockers } from './components/DeletionBlockers';
 import { useAccountDeletion } from './hooks/useAccountDeletion';
 
 const CONSEQUENCES = [
   { name: 'erased', icon: 'trash', tone: 'error' },
-  { name: 'reports', icon: 'megaphone', tone: 'info' },
-  { name: 'purchases', icon: 'receipt', tone: 'orange' },
+  { name: 'reports', ...AREA_TILES.reports },
+  { name: 'purchases', ...AREA_TILES.payments },
 ];
 
 function WalletWarning({ status: { balanceUsdCents, points } }) {
@@ -83,7 +84,7 @@ export function DeleteAccountScreen() {
       footer={footer}
     >
       <ScrollContent onRefresh={statusQuery.refetch}>
-        <QueryContent query={statusQuery} skeleton={<SkeletonCards count={3} />}>
+        <QueryContent query={statusQuery} skeleton={<SkeletonRowGroup count={3} />}>
           {() => <DeletionSummary status={status} />}
         </QueryContent>
       </ScrollContent>

@@ -1,27 +1,20 @@
 import { NOTIFICATION_GROUPS } from '@mapire/domain/settings';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconText } from '../../components/IconText';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonRow } from '../../components/Skeleton';
+import { SkeletonRowGroup } from '../../components/Skeleton';
 import { SwitchRow } from '../../components/SwitchRow';
+import { AREA_TILES } from '../../constants/areaTiles';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import { QuietHoursSection } from './components/QuietHoursSection';
 import { RefusedWrites } from './components/RefusedWrites';
 import { useUserSettings } from './hooks/useUserSettings';
-
-const GROUP_APPEARANCES = {
-  reports: { icon: 'megaphone', tone: 'info' },
-  orders: { icon: 'cube', tone: 'orange' },
-  payments: { icon: 'wallet', tone: 'success' },
-  instalments: { icon: 'calendar', tone: 'warning' },
-  chat: { icon: 'chatbubbles', tone: 'pink' },
-};
 
 function PermissionBanner() {
   const { t } = useTranslation();
@@ -52,7 +45,7 @@ function GroupSwitches({ settings: { mutedGroups }, onChange }) {
       {NOTIFICATION_GROUPS.map((group) => (
         <SwitchRow
           key={group}
-          {...GROUP_APPEARANCES[group]}
+          {...AREA_TILES[group]}
           title={t(`profile.notifications.groups.${group}.title`)}
           subtitle={t(`profile.notifications.groups.${group}.hint`)}
           value={!mutedGroups.includes(group)}
@@ -67,19 +60,12 @@ function NotificationSettings() {
   const { t } = useTranslation();
   const { changeSettings, ...settingsQuery } = useUserSettings();
 
-  const skeleton = (
-    <Skeleton>
-      <Card>
-        {NOTIFICATION_GROUPS.map((group) => (
-          <SkeletonRow key={group} />
-        ))}
-      </Card>
-    </Skeleton>
-  );
-
   return (
     <ScrollContent onRefresh={settingsQuery.refetch}>
-      <QueryContent query={settingsQuery} skeleton={skeleton}>
+      <QueryContent
+        query={settingsQuery}
+        skeleton={<SkeletonRowGroup count={NOTIFICATION_GROUPS.length} />}
+      >
         {(settings) => (
           <>
             <PermissionBanner />

@@ -10,7 +10,7 @@ import { NextInstalmentCard } from '../../components/orders/NextInstalmentCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
+import { SkeletonRowGroup } from '../../components/Skeleton';
 import { WalletCard } from '../../components/wallet/WalletCard';
 import { SPACING } from '../../constants/theme';
 import { useSaveState, useStoreValue } from '../../context/StoreContext';
@@ -83,7 +83,7 @@ export function WalletScreen() {
         renderItem={renderItem}
         ItemSeparatorComponent={null}
         ListHeaderComponentStyle={null}
-        skeleton={<SkeletonCards count={4} />}
+        skeleton={<SkeletonRowGroup count={4} />}
       />
     </Screen>
   );

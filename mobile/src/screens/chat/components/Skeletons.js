@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../../../components/Skeleton';
-import { SIZES, SPACING } from '../../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../../constants/theme';
 
 const PERSON_COUNT = 6;
 const BUBBLE_WIDTHS = ['55%', '70%', '40%', '60%', '75%', '45%'];
+const AVATAR_BLOCK = (
+  <SkeletonBlock width={SIZES.control} height={SIZES.control} borderRadius={RADII.pill} />
+);
 
 export function PeopleSkeleton() {
   return (
     <Skeleton style={styles.people}>
       {Array.from({ length: PERSON_COUNT }, (_, index) => (
-        <SkeletonRow key={index} />
+        <SkeletonRow key={index} leading={AVATAR_BLOCK} />
       ))}
     </Skeleton>
   );

@@ -28,6 +28,7 @@ export function AmountOption({ amount, onChange, label, inputMode, error, childr
               aria-label={label}
               value={amount.text}
               onChangeText={(text) => onChange({ isOn: true, text })}
+              isInvalid={Boolean(error)}
               inputMode={inputMode}
               enterKeyHint="done"
               selectTextOnFocus

@@ -7,7 +7,7 @@ import { RowGroup } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryContent } from '../../../components/QueryContent';
-import { SkeletonCards } from '../../../components/Skeleton';
+import { SkeletonRowGroup } from '../../../components/Skeleton';
 import { useUserId } from '../../../context/UserContext';
 import { useNow } from '../../../hooks/useNow';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
@@ -49,7 +49,7 @@ export function ReportPicker({ onSelect, onClose }) {
     );
   }
   return (
-    <QueryContent query={reportsQuery} skeleton={<SkeletonCards count={2} />} isCompact>
+    <QueryContent query={reportsQuery} skeleton={<SkeletonRowGroup count={2} />} isCompact>
       {(reports) => <RowGroup>{reports.map(renderReport)}</RowGroup>}
     </QueryContent>
   );

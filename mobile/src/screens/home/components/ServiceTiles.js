@@ -4,14 +4,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
+import { AREA_TILES } from '../../../constants/areaTiles';
 import { SPACING } from '../../../constants/theme';
 
 const SERVICES = [
-  { routeName: 'Reports', icon: 'megaphone', tone: 'orange' },
+  { routeName: 'Reports', ...AREA_TILES.reports },
   { routeName: 'Market', icon: 'storefront', tone: 'primary' },
   { routeName: 'Courses', icon: 'school', tone: 'success' },
   { routeName: 'MediaFeed', icon: 'play-circle', tone: 'pink' },
-  { routeName: 'Chat', icon: 'chatbubbles', tone: 'info' },
+  { routeName: 'Chat', ...AREA_TILES.chat },
 ];
 
 const MAX_TILE_SIZE = 60;

@@ -6,17 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
+import { AREA_TILES } from '../../../constants/areaTiles';
 import { SPACING } from '../../../constants/theme';
 import { useMarkNotificationsRead } from '../../../hooks/useMarkNotificationsRead';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
-
-const TILES_BY_GROUP = {
-  reports: { icon: 'megaphone', tone: 'orange' },
-  orders: { icon: 'cube', tone: 'primary' },
-  payments: { icon: 'wallet', tone: 'success' },
-  instalments: { icon: 'calendar', tone: 'warning' },
-};
 
 export const NotificationCard = memo(function NotificationCard({
   group,
@@ -30,7 +24,7 @@ export const NotificationCard = memo(function NotificationCard({
   const markRead = useMarkNotificationsRead();
   const openDeepLink = useOpenDeepLink();
   const dateTime = formatDateTime(createdAt, useNow());
-  const { icon, tone } = TILES_BY_GROUP[group];
+  const { icon, tone } = AREA_TILES[group];
 
   function openNotification() {
     // The screen shows the latest state, so its earlier notifications count as read too.

@@ -17,7 +17,7 @@ import { describeInstalment } from '../../../components/orders/describeInstalmen
 import { PaymentUnavailableBanner } from '../../../components/payment/PaymentUnavailableBanner';
 import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
-import { SkeletonCards } from '../../../components/Skeleton';
+import { SkeletonRowGroup } from '../../../components/Skeleton';
 import { SIZES } from '../../../constants/theme';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { PayInstalmentSheet } from './PayInstalmentSheet';
@@ -76,7 +76,7 @@ export function InstalmentSection({ order, usdToVes, now }) {
         <Banner tone="error" icon="alert-circle-outline" message={t('errors.financing_overdue')} />
       )}
       {nextInstalment && <PaymentUnavailableBanner />}
-      <QueryContent query={instalmentsQuery} skeleton={<SkeletonCards count={1} />} isCompact>
+      <QueryContent query={instalmentsQuery} skeleton={<SkeletonRowGroup count={1} />} isCompact>
         {(instalments) => (
           <RowGroup>
             {(isExpanded ? instalments : selectCollapsedRows(instalments)).map(renderRow)}

@@ -1,7 +1,8 @@
 import { FEEDBACK_MAX_LENGTH, FEEDBACK_TYPES } from '@mapire/domain/feedback';
-import { formatInteger } from '@mapire/domain/formats';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { CharacterCount } from '../../../components/CharacterCount';
+import { Field } from '../../../components/Field';
 import { IconText } from '../../../components/IconText';
 import { OptionCards } from '../../../components/OptionCards';
 import { FormTextField } from '../../../components/TextField';
@@ -26,14 +27,16 @@ export function FeedbackFields({ control }) {
         value={type.value}
         onChange={type.onChange}
       />
-      <FormTextField
-        control={control}
-        name="text"
-        label={t(`profile.feedback.${type.value}.label`)}
-        placeholder={t(`profile.feedback.${type.value}.placeholder`)}
-        hint={`${formatInteger(text.length)} / ${formatInteger(FEEDBACK_MAX_LENGTH)}`}
-        multiline
-      />
+      <Field>
+        <FormTextField
+          control={control}
+          name="text"
+          label={t(`profile.feedback.${type.value}.label`)}
+          placeholder={t(`profile.feedback.${type.value}.placeholder`)}
+          multiline
+        />
+        <CharacterCount text={text} maxLength={FEEDBACK_MAX_LENGTH} />
+      </Field>
       <IconText icon="information-circle-outline">
         {t('profile.feedback.attachedData', { version: APP_VERSION })}
       </IconText>

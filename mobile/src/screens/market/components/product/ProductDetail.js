@@ -6,7 +6,7 @@ import { AppText } from '../../../../components/AppText';
 import { QueryContent } from '../../../../components/QueryContent';
 import { ScrollContent } from '../../../../components/Screen';
 import { Section } from '../../../../components/Section';
-import { SkeletonCards } from '../../../../components/Skeleton';
+import { SkeletonRowGroup } from '../../../../components/Skeleton';
 import { RADII, SIZES, SPACING } from '../../../../constants/theme';
 import { useColors } from '../../../../context/ThemeContext';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery';
@@ -57,7 +57,11 @@ export function ProductDetail({ product, rateQuery, onRefresh }) {
             <AppText>{product.description}</AppText>
           </Section>
           <Section title={t('market.fulfilment.title')}>
-            <QueryContent query={merchantsQuery} skeleton={<SkeletonCards count={1} />} isCompact>
+            <QueryContent
+              query={merchantsQuery}
+              skeleton={<SkeletonRowGroup count={1} />}
+              isCompact
+            >
               {([merchant]) => (
                 <FulfilmentOptions
                   product={product}

@@ -1,9 +1,8 @@
-import { formatInteger } from '@mapire/domain/formats';
 import { DESCRIPTION_MAX_LENGTH, DESCRIPTION_MIN_LENGTH } from '@mapire/domain/reports';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../../components/AppText';
+import { CharacterCount } from '../../../../components/CharacterCount';
 import { TextButton } from '../../../../components/TextButton';
 import { FormTextField } from '../../../../components/TextField';
 import { SPACING } from '../../../../constants/theme';
@@ -37,13 +36,7 @@ export function DescriptionField({ openingSentence }) {
             style={styles.suggestion}
           />
         )}
-        <AppText
-          variant="caption"
-          color={description.length > DESCRIPTION_MAX_LENGTH ? 'error' : 'textSecondary'}
-          isNumeric
-        >
-          {`${formatInteger(description.length)} / ${formatInteger(DESCRIPTION_MAX_LENGTH)}`}
-        </AppText>
+        <CharacterCount text={description} maxLength={DESCRIPTION_MAX_LENGTH} />
       </View>
     </View>
   );
