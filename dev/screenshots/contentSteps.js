@@ -1,5 +1,3 @@
-export const UNREACHABLE = { stalledServices: ['firestore'] };
-
 /** Waits until the page's video is playing, which proves that the seeded file decodes. */
 export function waitForPlayback(page) {
   return page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);

@@ -1,6 +1,7 @@
 import { clickButton } from '../browser/pageActions.js';
 import { TEST_CARD_NUMBERS } from '../fakes/testNumbers.js';
 import { seedRates } from '../seed/rates.js';
+import { stubResponse } from './networkSteps.js';
 
 export function selectOption(page, name) {
   return page.getByRole('radio', { name }).last().click();
@@ -20,12 +21,7 @@ export async function payWithNewCard(page, behaviour) {
 
 /** Reloads the page as if the server had no provider called `providerName`. */
 export async function removeProvider(page, providerName) {
-  await page.route('**/getCapabilities', (route) =>
-    route.fulfill({
-      json: { result: { [providerName]: false } },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  await stubResponse(page, '**/getCapabilities', { json: { result: { [providerName]: false } } });
   await page.reload();
 }
 

@@ -31,7 +31,7 @@ export const scenarios = [
     ...DASHBOARD,
     name: 'backoffice-dashboard-error',
     hasFailedRequests: true,
-    expectedText: 'No pudimos cargar esto',
+    expectedText: 'Esto no cargó',
     async prepare({ page }) {
       await page.getByText('Reportes por día').waitFor();
       await goOffline(page);

@@ -1,10 +1,10 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
 import { openChatWith, searchContact, sendText, typeMessage } from '../chatSteps.js';
+import { UNREACHABLE } from '../networkSteps.js';
 
 const LIST = { login: 'citizen', path: '/chat' };
 const SEARCH = { login: 'citizen', path: '/new-chat' };
 const BLOCKED = { login: 'citizen', path: '/blocked-users' };
-const UNREACHABLE = { stalledServices: ['firestore'] };
 const LOAD_FAILURE = {
   ...UNREACHABLE,
   expectedText: 'Reintentar',

@@ -184,5 +184,5 @@ export const scenarios = [
     isLoading: true,
     expectedText: 'Confirmar compra',
   }),
-  defineUnloadedCheckout('error', goOffline, { expectedText: 'No pudimos cargar esto' }),
+  defineUnloadedCheckout('error', goOffline, { expectedText: 'Esto no cargó' }),
 ];

@@ -1,12 +1,8 @@
 import { getEnrolmentId } from '@mapire/domain/courses';
 import { clickButton, goOffline } from '../../browser/pageActions.js';
 import { enrolUser } from '../../seed/enrolUser.js';
-import {
-  defineEmptyCollectionSteps,
-  stallVideos,
-  UNREACHABLE,
-  waitForPlayback,
-} from '../contentSteps.js';
+import { defineEmptyCollectionSteps, stallVideos, waitForPlayback } from '../contentSteps.js';
+import { refuseCalls, UNREACHABLE } from '../networkSteps.js';
 
 const LIST = { login: 'citizen', path: '/courses' };
 const CERTIFICATES = { login: 'citizen', path: '/certificates' };
@@ -36,14 +32,7 @@ function completeSewingLesson(lessonNumber, beforeCompletion) {
 
 /** Answers `completeLesson` as the server does after staff have removed the lesson. */
 function refuseCompletion({ page }) {
-  const error = { status: 'FAILED_PRECONDITION', details: { reason: 'lesson_not_found' } };
-  return page.route('**/completeLesson', (route) =>
-    route.fulfill({
-      status: 400,
-      json: { error },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
+  return refuseCalls(page, 'completeLesson', 'lesson_not_found');
 }
 
 export const scenarios = [

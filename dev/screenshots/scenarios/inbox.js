@@ -10,14 +10,14 @@ export const scenarios = [
   {
     ...UNREACHABLE_INBOX,
     name: 'inbox-error',
-    expectedText: 'No pudimos cargar esto',
+    expectedText: 'Esto no cargó',
     prepare: ({ page }) => goOffline(page),
   },
   {
     ...INBOX,
     name: 'inbox-offline',
     hasFailedRequests: true,
-    expectedText: 'Te mostramos lo último',
+    expectedText: 'Solo verás lo ya guardado',
     async prepare({ page }) {
       await page.getByRole('radio', { name: 'Reportes' }).click();
       await page.getByText('Nuevo estatus').first().waitFor();

@@ -1,8 +1,11 @@
+import { CART_MAX_LINE_COUNT } from '@mapire/domain/catalogue';
 import { clickButton, goOffline } from '../../browser/pageActions.js';
-import { removeRates } from '../paymentSteps.js';
+import { defineEmptyCollectionSteps } from '../contentSteps.js';
+import { UNREACHABLE } from '../networkSteps.js';
+import { removeRates, selectOption } from '../paymentSteps.js';
 
 const MARKET = { login: 'citizen', path: '/market' };
-const UNREACHABLE = { stalledServices: ['firestore'] };
+const EMPTY_CATALOGUE = { ...MARKET, ...defineEmptyCollectionSteps('products') };
 const openProduct = (productId) => ({ login: 'citizen', path: `/products/${productId}` });
 const searchMarket = (page, text) => page.getByLabel('Buscar productos y servicios').fill(text);
 
@@ -11,24 +14,36 @@ async function disconnectAfterLoad({ page }) {
   await goOffline(page);
 }
 
-/** Returns a scenario on a cart that an earlier visit saved, from `[productId, qty, price]` lines. */
+/** Reloads the page with a cart that an earlier visit saved, from `[productId, qty, price]` lines. */
+async function saveCart({ page, server, users }, lines) {
+  const items = await Promise.all(
+    lines.map(async ([productId, qty, acceptedPriceUsdCents]) => ({
+      product: await server.getDocument(`products/${productId}`),
+      qty,
+      acceptedPriceUsdCents,
+    })),
+  );
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`user:${users.citizen.uid}:store:cart`, JSON.stringify({ version: 1, state: { items } })],
+  );
+  await page.reload();
+}
+
 function openSavedCart(lines, prepareCart) {
-  async function prepare({ page, server, users }) {
-    const items = await Promise.all(
-      lines.map(async ([productId, qty, acceptedPriceUsdCents]) => ({
-        product: await server.getDocument(`products/${productId}`),
-        qty,
-        acceptedPriceUsdCents,
-      })),
-    );
-    await page.evaluate(
-      ([key, value]) => localStorage.setItem(key, value),
-      [`user:${users.citizen.uid}:store:cart`, JSON.stringify({ version: 1, state: { items } })],
-    );
-    await page.reload();
-    await prepareCart?.({ page });
+  async function prepare(runContext) {
+    await saveCart(runContext, lines);
+    await prepareCart?.(runContext);
   }
   return { login: 'citizen', path: '/cart', prepare };
+}
+
+async function listFullCartLines(server, excludedProductId) {
+  const { docs } = await server.db.collection('products').get();
+  return docs
+    .filter(({ id }) => id !== excludedProductId)
+    .slice(0, CART_MAX_LINE_COUNT)
+    .map((snapshot) => [snapshot.id, 1, snapshot.get('priceUsdCents')]);
 }
 
 const CART_LINES = [
@@ -48,7 +63,7 @@ export const scenarios = [
     ...MARKET,
     name: 'market-services',
     expectedText: 'Limpieza dental',
-    prepare: ({ page }) => page.getByRole('radio', { name: 'Servicios' }).click(),
+    prepare: ({ page }) => selectOption(page, 'Servicios'),
   },
   {
     ...MARKET,
@@ -65,6 +80,16 @@ export const scenarios = [
     name: 'market-search-empty',
     expectedText: 'No encontramos',
     prepare: ({ page }) => searchMarket(page, 'lavadora'),
+  },
+  { ...EMPTY_CATALOGUE, name: 'market-empty', expectedText: 'El Mercado abre pronto' },
+  {
+    ...EMPTY_CATALOGUE,
+    name: 'market-category-empty',
+    expectedText: 'Nada por aquí todavía',
+    async prepare(runContext) {
+      await EMPTY_CATALOGUE.prepare(runContext);
+      await selectOption(runContext.page, 'Hogar');
+    },
   },
   { ...MARKET, ...removeRates(), name: 'market-no-rate', expectedText: 'no hay tasa oficial' },
   { ...MARKET, ...removeRates(2), name: 'market-stale-rate', expectedText: 'a la tasa del' },
@@ -145,13 +170,22 @@ export const scenarios = [
   {
     ...openSavedCart(CART_LINES, ({ page }) => clickButton(page, 'Quitar Laptop')),
     name: 'market-cart-remove',
-    expectedText: '¿Lo quitamos del carrito?',
+    expectedText: '¿Quitar este producto?',
   },
   {
     ...openSavedCart(CART_LINES, disconnectAfterLoad),
     name: 'market-cart-offline',
     hasFailedRequests: true,
     expectedText: 'Sin conexión',
+  },
+  {
+    ...openProduct('laptop'),
+    name: 'market-cart-full',
+    expectedText: 'En el carrito caben',
+    async prepare(runContext) {
+      await saveCart(runContext, await listFullCartLines(runContext.server, 'laptop'));
+      await clickButton(runContext.page, 'Agregar al carrito');
+    },
   },
   { name: 'market-cart-empty', login: 'citizen', path: '/cart', expectedText: 'está vacío' },
 ];

@@ -1,10 +1,6 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
-import {
-  defineEmptyCollectionSteps,
-  stallVideos,
-  UNREACHABLE,
-  waitForPlayback,
-} from '../contentSteps.js';
+import { defineEmptyCollectionSteps, stallVideos, waitForPlayback } from '../contentSteps.js';
+import { UNREACHABLE } from '../networkSteps.js';
 
 const FEED = { login: 'citizen', path: '/videos' };
 const DETAIL = { login: 'citizen', path: '/videos/orinoco-delta' };

@@ -1,9 +1,9 @@
 import { PAYMENT_WINDOW_MS } from '@mapire/domain/orders';
 import { clickButton, goOffline } from '../../browser/pageActions.js';
 import { placeOrder } from '../../seed/placeOrder.js';
+import { UNREACHABLE } from '../networkSteps.js';
 
 const LIST = { login: 'citizen', path: '/orders' };
-const UNREACHABLE = { stalledServices: ['firestore'] };
 
 /** The detail of the listed order whose label contains `label`. `prepare` runs once it is open. */
 function defineDetail(name, label, { prepare, ...scenario }) {
@@ -47,7 +47,7 @@ export const scenarios = [
     ...LIST,
     ...UNREACHABLE,
     name: 'order-list-error',
-    expectedText: 'No pudimos cargar esto',
+    expectedText: 'Esto no cargó',
     prepare: ({ page }) => goOffline(page),
   },
   defineDetail('paid', 'Audífonos', { isMain: true, expectedText: 'Pago aprobado' }),

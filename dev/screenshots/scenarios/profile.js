@@ -1,4 +1,5 @@
 import { clickButton, goOffline, stallService } from '../../browser/pageActions.js';
+import { refuseTransactions, UNREACHABLE } from '../networkSteps.js';
 import { removeProvider } from '../paymentSteps.js';
 
 const PROFILE = { login: 'citizen', path: '/profile' };
@@ -36,7 +37,7 @@ const profileScenarios = [
   {
     ...PROFILE,
     name: 'profile-offline',
-    stalledServices: ['firestore'],
+    ...UNREACHABLE,
     expectedText: 'Reintentar',
     async prepare({ page }) {
       await goOffline(page);
@@ -141,16 +142,26 @@ const notificationScenarios = [
   },
   {
     ...NOTIFICATIONS,
+    name: 'profile-notifications-refused',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos guardar un ajuste',
+    async prepare({ page }) {
+      await refuseTransactions(page);
+      await page.getByRole('switch', { name: 'Pagos' }).click();
+    },
+  },
+  {
+    ...NOTIFICATIONS,
     name: 'profile-notifications-loading',
-    stalledServices: ['firestore'],
+    ...UNREACHABLE,
     isLoading: true,
     expectedText: 'Notificaciones',
   },
   {
     ...NOTIFICATIONS,
     name: 'profile-notifications-error',
-    stalledServices: ['firestore'],
-    expectedText: 'No pudimos cargar esto',
+    ...UNREACHABLE,
+    expectedText: 'Esto no cargó',
     prepare: ({ page }) => goOffline(page),
   },
   {
@@ -174,6 +185,16 @@ const feedbackScenarios = [
     name: 'profile-feedback-sent',
     expectedText: 'ya recibió tu comentario',
     prepare: ({ page }) => sendFeedback(page),
+  },
+  {
+    ...FEEDBACK,
+    name: 'profile-feedback-refused',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos enviar tu comentario',
+    async prepare({ page }) {
+      await refuseTransactions(page);
+      await sendFeedback(page);
+    },
   },
   {
     ...FEEDBACK,
@@ -216,7 +237,7 @@ export const scenarios = [
     ...PROFILE,
     name: 'profile-deletion-offline',
     hasFailedRequests: true,
-    expectedText: 'No pudimos cargar esto',
+    expectedText: 'Esto no cargó',
     async prepare({ page }) {
       await goOffline(page);
       await clickButton(page, 'Eliminar mi cuenta');

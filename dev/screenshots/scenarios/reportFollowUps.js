@@ -1,6 +1,7 @@
 import { clickButton } from '../../browser/pageActions.js';
 import { getClientUrl } from '../../browser/servedClients.js';
 import { changeReportStatus, fileReport } from '../../seed/fileReport.js';
+import { refuseCalls } from '../networkSteps.js';
 
 // The answers stay in the write queue, so the seeded report remains unanswered.
 const RESOLVED_REPORT = {
@@ -38,6 +39,15 @@ export const scenarios = [
     name: 'follow-up-confirmed-fixed',
     expectedText: 'La falla volvió',
     prepare: ({ page }) => clickButton(page, /^Sí$/),
+  },
+  {
+    ...RESOLVED_REPORT,
+    name: 'follow-up-refused-answer',
+    expectedText: 'Tu respuesta no se envió',
+    async prepare({ page }) {
+      await refuseCalls(page, 'answerReportResolution', 'report_not_resolved');
+      await clickButton(page, /^Sí$/);
+    },
   },
   {
     ...RESOLVED_REPORT,

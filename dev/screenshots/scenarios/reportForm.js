@@ -1,4 +1,5 @@
 import { clickButton, goOffline, stallService } from '../../browser/pageActions.js';
+import { refuseCalls } from '../networkSteps.js';
 import { attachPhotos, chooseSubject, fillWaterReport, searchParish } from '../reportSteps.js';
 
 const FORM = { login: 'citizen', path: '/new-report' };
@@ -13,6 +14,14 @@ async function withdrawPipeReports(server, user) {
     .where('status', '==', 'submitted')
     .get();
   for (const { id } of reports.docs) await server.call('withdrawReport', user, { reportId: id });
+}
+
+async function sendReportWithPhotos({ page, server, users }) {
+  await withdrawPipeReports(server, users.neighbour);
+  await fillWaterReport(page);
+  await attachPhotos(page);
+  await clickButton(page, 'Enviar reporte');
+  await clickButton(page, 'Ver mi reporte');
 }
 
 export const scenarios = [
@@ -134,13 +143,19 @@ export const scenarios = [
     name: 'report-detail-uploading',
     login: 'neighbour',
     expectedText: 'Falta subir 2 fotos',
-    async prepare({ page, server, users }) {
-      await withdrawPipeReports(server, users.neighbour);
-      await fillWaterReport(page);
-      await attachPhotos(page);
-      await stallService(page, 'media');
-      await clickButton(page, 'Enviar reporte');
-      await clickButton(page, 'Ver mi reporte');
+    async prepare(runContext) {
+      await stallService(runContext.page, 'media');
+      await sendReportWithPhotos(runContext);
+    },
+  },
+  {
+    name: 'report-detail-refused-photo',
+    login: 'neighbour',
+    hasFailedRequests: true,
+    expectedText: 'Una foto no se envió',
+    async prepare(runContext) {
+      await refuseCalls(runContext.page, 'attachReportPhoto', 'report_photo_limit');
+      await sendReportWithPhotos(runContext);
     },
   },
 ];

@@ -1,8 +1,8 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { refuseCalls, UNREACHABLE } from '../networkSteps.js';
 import { attachPhotos, fillWaterReport } from '../reportSteps.js';
 
 const LIST = { login: 'citizen', path: '/reports' };
-const UNREACHABLE = { stalledServices: ['firestore'] };
 const openDetail = (reportId) => ({ login: 'citizen', path: `/reports/${reportId}` });
 
 /** Sends a collective report after the account has lost its indigenous profile on another phone. */
@@ -135,6 +135,17 @@ export const scenarios = [
       await page
         .getByLabel('Responde al equipo')
         .fill('Gracias. El portón está abierto hasta las 6.');
+      await clickButton(page, 'Enviar comentario');
+    },
+  },
+  {
+    ...openDetail('no-water'),
+    name: 'report-detail-refused-comment',
+    hasFailedRequests: true,
+    expectedText: 'Tu comentario no se envió',
+    async prepare({ page }) {
+      await refuseCalls(page, 'addReportComment', 'report_closed');
+      await page.getByLabel('Responde al equipo').fill('Todavía no ha llegado nadie.');
       await clickButton(page, 'Enviar comentario');
     },
   },
