@@ -1,6 +1,6 @@
 import { DAY_MS } from '@mapire/domain/time';
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Modal, Share } from 'react-native';
 import { TEST_CONTRACT_NUMBERS } from '../../dev/fakes/testNumbers';
 import { setUpApp } from '../support/app';
 import { getVerifiedWallet, seedRate } from '../support/money';
@@ -129,15 +129,25 @@ describe('a bill', () => {
     expect(phone.screen.queryByLabelText(/^Pagar Bs/)).toBeNull();
   });
 
-  test('has its contract saved and then deleted', async () => {
+  async function saveContractAndStartDeletion() {
     await lookUpBill('confirmed');
     await phone.press('Guardar este contrato');
     await phone.type('Nombre', 'Casa');
     await phone.press('Guardar nombre');
     await waitFor(() => expect(phone.screen.queryByLabelText('Nombre')).toBeNull());
-    for (const name of ['Editar «Casa»', 'Quitar de guardados', 'Sí, quitar']) {
-      await phone.press(name);
-    }
+    await phone.press('Editar «Casa»');
+    await phone.press('Quitar de guardados');
+  }
+
+  test("confirms its contract's deletion in one Modal, because iOS cannot close two at once", async () => {
+    await saveContractAndStartDeletion();
+    await phone.findLabel('Sí, quitar');
+    expect(phone.screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('has its contract saved and then deleted', async () => {
+    await saveContractAndStartDeletion();
+    await phone.press('Sí, quitar');
     await phone.findLabel('Guardar este contrato');
     expect(await server.listDocuments('savedRecipients')).toEqual([]);
   });

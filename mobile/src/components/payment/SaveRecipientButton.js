@@ -1,4 +1,5 @@
 import { formatAccountNumber, getRecipientId, nicknameFormSchema } from '@mapire/domain/payments';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { deleteRecipient, MAX_RECIPIENT_COUNT, saveRecipient } from '../../api/servicePayments';
@@ -11,36 +12,13 @@ import { useSavedRecipients } from '../../hooks/useSavedRecipients';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmPanel } from '../ConfirmSheet';
 import { ErrorBanner } from '../ErrorBanner';
 import { IconButton } from '../IconButton';
-import { Sheet } from '../Sheet';
+import { SheetModal, SheetPanel } from '../Sheet';
 import { FormTextField } from '../TextField';
 
-function DeleteRecipientButton({ recipient, nickname, onDeleted }) {
-  const { t } = useTranslation();
-  const { backend } = useDependencies();
-  const confirmation = useDisclosure();
-  return (
-    <>
-      <Button
-        variant="plainDestructive"
-        label={t('payments.recipient.delete')}
-        onPress={confirmation.open}
-      />
-      <ConfirmSheet
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        title={t('payments.recipient.deleteTitle', { nickname })}
-        message={t('payments.recipient.deleteMessage')}
-        confirmLabel={t('payments.recipient.confirmDelete')}
-        onConfirm={() => deleteRecipient(backend, recipient).then(onDeleted)}
-      />
-    </>
-  );
-}
-
-function NicknameForm({ recipient, savedNickname, onDone }) {
+function NicknameForm({ recipient, savedNickname, onDone, onDelete }) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const form = useSchemaForm(nicknameFormSchema, { nickname: savedNickname ?? '' });
@@ -63,9 +41,52 @@ function NicknameForm({ recipient, savedNickname, onDone }) {
       <ErrorBanner error={save.error} />
       <Button label={t('payments.recipient.submit')} isBusy={save.isPending} onPress={submitForm} />
       {savedNickname && (
-        <DeleteRecipientButton recipient={recipient} nickname={savedNickname} onDeleted={onDone} />
+        <Button
+          variant="plainDestructive"
+          label={t('payments.recipient.delete')}
+          onPress={onDelete}
+        />
       )}
     </>
+  );
+}
+
+function RecipientSheet({ recipient, nickname, isListFull, onClose }) {
+  const { t } = useTranslation();
+  const { backend } = useDependencies();
+  const [nicknameToDelete, setNicknameToDelete] = useState(null);
+
+  return (
+    <SheetModal onClose={onClose}>
+      {nicknameToDelete ? (
+        <ConfirmPanel
+          onClose={() => setNicknameToDelete(null)}
+          title={t('payments.recipient.deleteTitle', { nickname: nicknameToDelete })}
+          message={t('payments.recipient.deleteMessage')}
+          confirmLabel={t('payments.recipient.confirmDelete')}
+          onConfirm={() => deleteRecipient(backend, recipient).then(onClose)}
+        />
+      ) : (
+        <SheetPanel
+          onClose={onClose}
+          title={formatAccountNumber(recipient.kind, recipient.accountNumber)}
+        >
+          {isListFull ? (
+            <Banner
+              icon="information-circle-outline"
+              message={t('payments.recipient.listFull', { maxCount: MAX_RECIPIENT_COUNT })}
+            />
+          ) : (
+            <NicknameForm
+              recipient={recipient}
+              savedNickname={nickname}
+              onDone={onClose}
+              onDelete={() => setNicknameToDelete(nickname)}
+            />
+          )}
+        </SheetPanel>
+      )}
+    </SheetModal>
   );
 }
 
@@ -93,20 +114,14 @@ export function SaveRecipientButton({ kind, providerId, accountNumber, isCompact
       ) : (
         <Button {...buttonProps} variant="plain" />
       )}
-      <Sheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={formatAccountNumber(kind, accountNumber)}
-      >
-        {isListFull ? (
-          <Banner
-            icon="information-circle-outline"
-            message={t('payments.recipient.listFull', { maxCount: MAX_RECIPIENT_COUNT })}
-          />
-        ) : (
-          <NicknameForm recipient={recipient} savedNickname={nickname} onDone={sheet.close} />
-        )}
-      </Sheet>
+      {sheet.isOpen && (
+        <RecipientSheet
+          recipient={recipient}
+          nickname={nickname}
+          isListFull={isListFull}
+          onClose={sheet.close}
+        />
+      )}
     </>
   );
 }
