@@ -13,7 +13,7 @@ service cloud.firestore {
     }
 
     function isOwner() {
-      return isUser(resource.data.userId);
+      return isUser(resource.data.userId) && hasCurrentSession();
     }
 
     // Tokens lag by up to an hour, so roles, suspension and revocation come from this document.
@@ -57,7 +57,7 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow get: if isUser(userId);
+      allow get: if isUser(userId) && hasCurrentSession();
     }
 
     match /notifications/{notificationId} {
@@ -372,12 +372,12 @@ service cloud.firestore {
     // Orders
 
     match /orders/{orderId} {
-      allow read: if (isOwner() && hasCurrentSession()) || hasRole('catalogue_admin');
+      allow read: if isOwner() || hasRole('catalogue_admin');
     }
 
     // The wildcard lets the owner query the instalments of all their orders at once.
     match /{orderPath=**}/instalments/{index} {
-      allow read: if isOwner() && hasCurrentSession();
+      allow read: if isOwner();
     }
 
     // Rates, payments and the wallet
@@ -387,7 +387,7 @@ service cloud.firestore {
     }
 
     match /payments/{paymentId} {
-      allow read: if isOwner() && hasCurrentSession();
+      allow read: if isOwner();
     }
 
     match /wallets/{userId} {
@@ -395,12 +395,12 @@ service cloud.firestore {
     }
 
     match /walletTxns/{transactionId} {
-      allow read: if isOwner() && hasCurrentSession();
+      allow read: if isOwner();
     }
 
     match /savedCards/{savedCardId} {
       allow get: if isUser(savedCardId.split('_')[0]) && resource == null;
-      allow read, delete: if isOwner() && hasCurrentSession();
+      allow read, delete: if isOwner();
     }
 
     // Top-ups and bills
@@ -426,7 +426,7 @@ service cloud.firestore {
       }
 
       allow get: if isUser(recipientId.split('_')[0]) && resource == null;
-      allow read, delete: if isOwner() && hasCurrentSession();
+      allow read, delete: if isOwner();
       allow create, update: if isValidRecipient(request.resource.data) && hasCurrentSession();
     }
   }

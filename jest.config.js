@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const androidPreset = require('jest-expo/android/jest-preset');
 
 const COMMON_OPTIONS = {
@@ -55,8 +56,8 @@ function defineProject(displayName, directoryGlob, ...optionSets) {
 }
 
 module.exports = {
-  // The acceptance and browser tests share one Functions emulator and its database.
-  maxWorkers: 1,
+  // Each worker has its own emulators, which take about 1 GB of memory.
+  maxWorkers: Math.min(availableParallelism(), 3),
   workerIdleMemoryLimit: '2GB',
   testTimeout: 90_000,
   projects: [

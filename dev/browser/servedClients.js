@@ -30,8 +30,11 @@ export function getClientUrl(client, pagePath = '/') {
   return `http://${host}:${ports[client]}${pagePath}`;
 }
 
-/** Builds the dev entry point of `client` and serves it beside the test backend. */
-export async function serveClient(client, { shouldBuild = true } = {}) {
+/** Builds the dev entry point of `client` and serves it beside the backend of `environment`. */
+export async function serveClient(
+  client,
+  { shouldBuild = true, environment = TEST_ENVIRONMENT } = {},
+) {
   if (shouldBuild) await BUILD_COMMANDS[client](OUTPUT_DIRECTORIES[client]);
-  return startStaticServer(OUTPUT_DIRECTORIES[client], ports[client]);
+  return startStaticServer(OUTPUT_DIRECTORIES[client], environment.ports[client]);
 }

@@ -38,6 +38,8 @@ export async function prepareOfflineCli({ runtimeDirectory, ports }) {
     XDG_CONFIG_HOME: configHome,
     // The CLI finds its hub through a temporary file named after the project ID.
     TMPDIR: temporaryDirectory,
+    // In seconds. The default of 10 is too short when several emulators start at once.
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     NO_UPDATE_NOTIFIER: '1',
     METADATA_SERVER_DETECTION: 'none',
     VSCODE_WEBHOOK_PORT: String(ports.hub),

@@ -11,6 +11,18 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { LOOPBACK_HOST, PROJECT_ID } from '../environment.js';
 import { createFakeProviders } from '../fakes/providers.js';
 
+// After a lock timeout the emulator can close a transaction with an error that, unlike deployed
+// Firestore's, the SDK does not retry.
+async function retryLockTimeouts(sendRequest, remainingRetryCount = 3) {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (remainingRetryCount === 0 || !error.message.includes('Transaction is invalid or closed'))
+      throw error;
+    return retryLockTimeouts(sendRequest, remainingRetryCount - 1);
+  }
+}
+
 /**
  * Connects the Admin SDK to the emulators and runs the real function handlers in this process,
  * with fake providers. The seed and the tests use it.
@@ -45,7 +57,9 @@ export function createServerClient(environment, projectId = PROJECT_ID) {
     /** Calls a callable as `user` (`{ uid, claims }`), or signed out when `user` is null. */
     call(name, user, data, overrides) {
       const request = { auth: user && { uid: user.uid, token: user.claims }, data };
-      return runCallable(name, definitions[name], request, buildContext(overrides));
+      return retryLockTimeouts(() =>
+        runCallable(name, definitions[name], request, buildContext(overrides)),
+      );
     },
     findOrCreateAccount: (contact) => findOrCreateAccount(buildContext(), contact),
     addWalletEntry: (user, entry, overrides) =>

@@ -4,10 +4,10 @@ import { startBackend } from './startBackend.js';
 import { TEST_ENVIRONMENT } from './testEnvironment.js';
 
 /** Starts a disposable backend. Returns null when one is already running. */
-export async function ensureTestBackend() {
-  if (!(await isPortFree(TEST_ENVIRONMENT.ports.media))) return null;
+export async function ensureTestBackend(environment = TEST_ENVIRONMENT) {
+  if (!(await isPortFree(environment.ports.media))) return null;
   return startBackend({
-    environment: TEST_ENVIRONMENT,
-    runtimeDirectory: path.resolve('.runtime/test'),
+    environment,
+    runtimeDirectory: path.resolve(`.runtime/test/${environment.ports.app}`),
   });
 }

@@ -2,5 +2,14 @@ import { derivePorts, LOOPBACK_HOST } from '../environment.js';
 
 export const BASE_PORT = Number(process.env.MAPIRE_BASE_PORT ?? 8100);
 
-/** Tests and screenshots have ports of their own, so they never touch the data of `npm run dev`. */
-export const TEST_ENVIRONMENT = { host: LOOPBACK_HOST, ports: derivePorts('app', BASE_PORT + 20) };
+const PORTS_PER_BACKEND = 20;
+
+/** Each Jest worker has a backend on ports of its own, apart from the data of `npm run dev`. */
+export function getTestEnvironment(workerId) {
+  return {
+    host: LOOPBACK_HOST,
+    ports: derivePorts('app', BASE_PORT + workerId * PORTS_PER_BACKEND),
+  };
+}
+
+export const TEST_ENVIRONMENT = getTestEnvironment(Number(process.env.JEST_WORKER_ID ?? 1));

@@ -1,6 +1,6 @@
 import { createSmtpOtpSender } from '@mapire/functions/src/providers/smtpOtpSender.js';
 import { createFakeOtpSender } from '../../dev/fakes/otpSender.js';
-import { startSmtpServer } from '../support/smtpServer.js';
+import { startSmtpServer } from '../support/production/smtpServer.js';
 
 const FROM = 'Mapire <codigos@mapire.test>';
 const CONTACT = 'maria@correo.test';

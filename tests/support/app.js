@@ -2,8 +2,10 @@ import { setLogLevel } from 'firebase/firestore';
 import { fetchLatestOtp } from '../../dev/controlClient';
 import { PROJECT_ID } from '../../dev/environment';
 import { TEST_ENVIRONMENT } from '../../dev/runtime/testEnvironment';
+import { assertIndexCoverage } from './indexCoverage';
 import { createPhone } from './phone/createPhone';
 import { requireNodeModule } from './phone/requireNodeModule';
+import './retryListenerTests';
 
 const { createServerClient } = requireNodeModule('./dev/runtime/serverClient.js');
 
@@ -37,7 +39,7 @@ export function setUpApp() {
     await server.clearData();
   });
   afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.killApp())));
-  afterAll(() => server.close());
+  afterAll(() => Promise.all([server.close(), assertIndexCoverage(PROJECT_ID)]));
 
   function launchPhone(dependencyOverrides) {
     const phone = createPhone(dependencyOverrides);

@@ -2,6 +2,7 @@ import { launchBrowser, openPage } from '../../dev/browser/launchBrowser.js';
 import { signIn } from '../../dev/browser/pageActions.js';
 import { getClientUrl } from '../../dev/browser/servedClients.js';
 import { PROJECT_ID } from '../../dev/environment.js';
+import './retryListenerTests.js';
 import { setUpServer } from './server.js';
 
 /** Returns the server client and `openBackOffice(user, path)`, which resolves to a signed-in page. */

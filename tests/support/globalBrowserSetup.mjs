@@ -1,7 +1,11 @@
 import { serveClient } from '../../dev/browser/servedClients.js';
-import startTestBackend from './globalSetup.mjs';
+import startTestBackends, { listWorkerEnvironments } from './globalSetup.mjs';
 
-export default async function startBackOffice() {
-  await startTestBackend();
-  globalThis.testServices.push(await serveClient('backOffice'));
+export default async function startBackOffice(jestConfig) {
+  await startTestBackends(jestConfig);
+  for (const [index, environment] of listWorkerEnvironments(jestConfig).entries()) {
+    globalThis.testServices.push(
+      await serveClient('backOffice', { environment, shouldBuild: index === 0 }),
+    );
+  }
 }

@@ -4,6 +4,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { ROLE_LABELS } from '@mapire/domain/accounts';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { TEST_ENVIRONMENT } from '../../dev/runtime/testEnvironment.js';
+import { assertIndexCoverage } from './indexCoverage.js';
 
 const ROLES = Object.keys(ROLE_LABELS);
 
@@ -76,7 +77,7 @@ export function setUpRules() {
     await seedDocuments(Object.fromEntries(accounts));
   });
 
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([environment.cleanup(), assertIndexCoverage(environment.projectId)]));
 
   return { getDb, seedDocuments, listAllowedActors };
 }

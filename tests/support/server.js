@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { getRefusal } from '@mapire/domain/errors';
 import { createServerClient } from '../../dev/runtime/serverClient.js';
 import { TEST_ENVIRONMENT } from '../../dev/runtime/testEnvironment.js';
+import { assertIndexCoverage } from './indexCoverage.js';
 
 /** Returns a server client with a database of its own, emptied before each test. */
 export function setUpServer(projectId = `demo-${randomUUID().slice(0, 8)}`) {
   const server = createServerClient(TEST_ENVIRONMENT, projectId);
   beforeEach(() => server.clearData());
-  afterAll(() => server.close());
+  afterAll(() => Promise.all([server.close(), assertIndexCoverage(projectId)]));
   return server;
 }
 

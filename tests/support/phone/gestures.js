@@ -18,22 +18,37 @@ export function createGestures(getScreen) {
 
   const retryUntilDone = (attempt) => waitFor(attempt, { onTimeout: appendVisibleText });
 
+  // getBy… would print the whole tree on each failed attempt, which is slow.
+  function requireElement(element, description) {
+    if (!element) throw new Error(`Unable to find ${description}`);
+    return element;
+  }
+
+  async function findElement(queryElement, description) {
+    const element = await retryUntilDone(() => requireElement(queryElement(), description));
+    // React can remount the element before waitFor returns.
+    return queryElement() ?? element;
+  }
+
   return {
     /** Presses the control whose label or text is `name`; the topmost one when a sheet repeats it. */
     async press(name) {
       await retryUntilDone(() => {
-        fireEvent.press(
-          getScreen().getAllByRole(PRESSABLE_ROLES, { name, disabled: false }).at(-1),
-        );
+        const controls = getScreen().queryAllByRole(PRESSABLE_ROLES, { name, disabled: false });
+        fireEvent.press(requireElement(controls.at(-1), `the control ${name}`));
       });
     },
     /** Replaces the text of the field labelled `label`. */
     async type(label, text) {
       await retryUntilDone(() => {
-        fireEvent.changeText(getScreen().getByLabelText(label), text);
+        fireEvent.changeText(
+          requireElement(getScreen().queryByLabelText(label), `the field ${label}`),
+          text,
+        );
       });
     },
-    findText: (text) => retryUntilDone(() => getScreen().getByText(text)),
-    findLabel: (label) => retryUntilDone(() => getScreen().getByLabelText(label)),
+    findText: (text) => findElement(() => getScreen().queryByText(text), `the text ${text}`),
+    findLabel: (label) =>
+      findElement(() => getScreen().queryByLabelText(label), `the label ${label}`),
   };
 }
