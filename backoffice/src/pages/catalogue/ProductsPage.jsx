@@ -7,10 +7,11 @@ import {
   MERCHANT_OPTIONS_QUERY,
   PRODUCT_STATUS_FILTERS,
 } from '../../api/catalogue.js';
+import { SearchInput } from '../../components/SearchInput.jsx';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useUrlState } from '../../hooks/useUrlState.js';
 import { buildProductColumns } from './components/productColumns.jsx';
-import { ProductCounts, ProductFilters, ProductSearch } from './components/ProductFilters.jsx';
+import { ProductCounts, ProductFilters } from './components/ProductFilters.jsx';
 import { ProductForm } from './components/ProductForm.jsx';
 import { RecordsPage } from './components/RecordsPage.jsx';
 
@@ -34,7 +35,8 @@ export default function ProductsPage() {
       definition={defineProductsQuery(filters)}
       columns={buildProductColumns(t, merchants)}
       actions={
-        <ProductSearch
+        <SearchInput
+          label={t('catalogue.products.search')}
           initialText={filters.search}
           onChange={(search) => updateFilters({ search })}
         />

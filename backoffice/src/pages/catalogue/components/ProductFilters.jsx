@@ -1,31 +1,12 @@
-import { Group, SimpleGrid, TextInput } from '@mantine/core';
-import { useDebouncedCallback } from '@mantine/hooks';
+import { Group, SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { IoSearchOutline } from 'react-icons/io5';
 import { defineProductsQuery, PRODUCT_STATUS_FILTERS } from '../../../api/catalogue.js';
 import { FilterSelect } from '../../../components/FilterSelect.jsx';
 import { StatCard } from '../../../components/StatCard.jsx';
 import { useCount } from '../../../hooks/useCount.js';
 import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
 
-const DEBOUNCE_MS = 400;
 const STATUSES = Object.keys(PRODUCT_STATUS_FILTERS);
-
-export function ProductSearch({ initialText, onChange }) {
-  const { t } = useTranslation();
-  const searchProducts = useDebouncedCallback(onChange, DEBOUNCE_MS);
-  return (
-    <TextInput
-      type="search"
-      aria-label={t('catalogue.products.search')}
-      placeholder={t('catalogue.products.search')}
-      leftSection={<IoSearchOutline size={18} />}
-      defaultValue={initialText}
-      onChange={(event) => searchProducts(event.target.value)}
-      w={240}
-    />
-  );
-}
 
 function StatusCount({ status }) {
   const { t } = useTranslation();
