@@ -15,7 +15,10 @@ const ZOD_MESSAGE_PROPERTIES = ['error', 'message'];
 const ZOD_CHECKS = ['int', 'length', 'max', 'min', 'positive', 'refine', 'regex'];
 
 const reasons = Object.keys(ERROR_MESSAGES);
-const nodes = ['domain', 'functions/src', 'mobile/src', 'backoffice/src'].flatMap(listSourceNodes);
+// A payment gateway supplies the decline reasons, so its fake counts as source.
+const nodes = ['domain', 'functions/src', 'dev/fakes', 'mobile/src', 'backoffice/src'].flatMap(
+  listSourceNodes,
+);
 
 const lacksText = (pattern) => !reasons.some((reason) => matchKeyPattern(pattern, reason));
 

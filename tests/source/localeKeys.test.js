@@ -19,7 +19,7 @@ function listTextKeys(locale) {
 
 /** i18next appends a context and a plural form to the requested key: "hint" finds "hint_phone". */
 function listRequestableKeys(textKey) {
-  return [textKey, textKey.replace(/_[^.]*$/, '')];
+  return [textKey, textKey.replace(/_(zero|one|other)$/, ''), textKey.replace(/_[^.]*$/, '')];
 }
 
 describe.each([

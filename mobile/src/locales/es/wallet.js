@@ -49,7 +49,8 @@ export const wallet = {
       refunded_bill: 'La empresa no pudo recibir el pago',
     },
     rows: {
-      account: { topup: 'Número', bill: 'Contrato' },
+      account_topup: 'Número',
+      account_bill: 'Contrato',
       holder: 'Titular',
       date: 'Fecha',
       reference: 'Referencia',

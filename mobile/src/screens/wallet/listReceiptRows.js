@@ -8,7 +8,7 @@ export function listReceiptRows(t, payment) {
   const { kind, details, card, createdAt } = payment;
   const date = getCaracasDate(createdAt).split('-').reverse().join('/');
   const valuesByLabelKey = {
-    [`account.${kind}`]: formatAccountNumber(kind, details.accountNumber),
+    account: formatAccountNumber(kind, details.accountNumber),
     holder: details.holderName,
     date: `${date}, ${formatTime(createdAt)}`,
     reference: payment.fulfilmentRef,
@@ -19,5 +19,8 @@ export function listReceiptRows(t, payment) {
   };
   return Object.entries(valuesByLabelKey)
     .filter(([, value]) => value)
-    .map(([labelKey, value]) => ({ label: t(`wallet.receipt.rows.${labelKey}`), value }));
+    .map(([labelKey, value]) => ({
+      label: t(`wallet.receipt.rows.${labelKey}`, { context: kind }),
+      value,
+    }));
 }

@@ -32,17 +32,16 @@ export function ContentListPage({ collectionName, icon, statuses, columns, edito
   const listQuery = usePagedQuery(defineContentListQuery(collectionName, status));
   // A copy that does not follow the live list, so the server can refuse a stale edit.
   const [editorProps, setEditorProps] = useState(null);
-  const textPrefix = `content.${collectionName}`;
 
   return (
     <Page
-      title={t(`${textPrefix}.title`)}
+      title={t(`content.${collectionName}.title`)}
       actions={
         <Button
           leftSection={<IoAdd size={20} />}
           onClick={() => setEditorProps({ id: crypto.randomUUID(), savedDocument: null })}
         >
-          {t(`${textPrefix}.create`)}
+          {t(`content.${collectionName}.create`)}
         </Button>
       }
     >
@@ -70,8 +69,10 @@ export function ContentListPage({ collectionName, icon, statuses, columns, edito
         emptyState={
           <EmptyState
             icon={icon}
-            title={t(status ? 'content.noMatchesTitle' : `${textPrefix}.emptyTitle`)}
-            message={t(status ? 'content.noMatchesMessage' : `${textPrefix}.emptyMessage`)}
+            title={t(status ? 'content.noMatchesTitle' : `content.${collectionName}.emptyTitle`)}
+            message={t(
+              status ? 'content.noMatchesMessage' : `content.${collectionName}.emptyMessage`,
+            )}
           />
         }
       />
