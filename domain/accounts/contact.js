@@ -10,7 +10,7 @@ export function getContactKind(text) {
   return /[@a-z]/i.test(text) ? 'email' : 'phone';
 }
 
-export function parseEmailAddress(text) {
+function parseEmailAddress(text) {
   return emailSchema.safeParse(sanitizeText(text).toLowerCase()).data ?? null;
 }
 

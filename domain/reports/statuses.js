@@ -9,7 +9,7 @@ export const REPORT_STATUSES = {
 };
 
 /** In chain order. */
-export const OPEN_REPORT_STATUSES = ['submitted', 'in_review', 'in_progress'];
+const OPEN_REPORT_STATUSES = ['submitted', 'in_review', 'in_progress'];
 
 /** The statuses with which an operator closes a report. Each needs a note. */
 export const CLOSING_REPORT_STATUSES = ['resolved', 'rejected'];

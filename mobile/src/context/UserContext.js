@@ -47,10 +47,6 @@ export function useUserId() {
   return use(UserContext).userId;
 }
 
-export function useQueryCache() {
-  return use(UserContext).queryCache;
-}
-
 export function useWriteQueue() {
   return use(UserContext).writeQueue;
 }

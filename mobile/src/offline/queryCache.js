@@ -56,9 +56,5 @@ export async function loadQueryCache({ storage, keyPrefix, reportError }) {
         unsubscribe();
       };
     },
-    eraseCache() {
-      isSaving = false;
-      return persister.removeClient();
-    },
   };
 }
