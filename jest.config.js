@@ -1,5 +1,6 @@
 const { availableParallelism } = require('node:os');
 const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
 
 const COMMON_OPTIONS = {
   modulePathIgnorePatterns: ['<rootDir>/.runtime/', '<rootDir>/functions/dist/'],
@@ -13,35 +14,40 @@ const NODE_OPTIONS = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/matchers.js'],
 };
 
-const ANDROID_OPTIONS = {
-  ...COMMON_OPTIONS,
-  haste: androidPreset.haste,
-  moduleFileExtensions: [...androidPreset.moduleFileExtensions, 'mjs', 'cjs', 'node'],
-  moduleNameMapper: androidPreset.moduleNameMapper,
-  testEnvironment: '<rootDir>/tests/support/phone/environment.js',
-  resolver: '<rootDir>/tests/support/phone/resolver.js',
-  transform: {
-    ...androidPreset.transform,
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        presets: ['babel-preset-expo'],
-        caller: { name: 'metro', bundler: 'metro', platform: 'android' },
-      },
+function buildPhoneOptions(platform, preset) {
+  return {
+    ...COMMON_OPTIONS,
+    haste: preset.haste,
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs', 'node'],
+    moduleNameMapper: preset.moduleNameMapper,
+    testEnvironment: '<rootDir>/tests/support/phone/environment.js',
+    resolver: '<rootDir>/tests/support/phone/resolver.js',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
+      ],
+      '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|@shopify/flash-list|standard-navigation|@?firebase/))',
+      ...preset.transformIgnorePatterns.slice(1),
+      '<rootDir>/tests/support/global',
     ],
-    '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
-  },
-  transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@sentry/react-native|@shopify/flash-list|standard-navigation|@?firebase/))',
-    ...androidPreset.transformIgnorePatterns.slice(1),
-    '<rootDir>/tests/support/global',
-  ],
-  setupFiles: [...androidPreset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: [
-    ...NODE_OPTIONS.setupFilesAfterEnv,
-    '<rootDir>/tests/support/phone/setup.js',
-  ],
-};
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      ...NODE_OPTIONS.setupFilesAfterEnv,
+      '<rootDir>/tests/support/phone/setup.js',
+    ],
+  };
+}
+
+const ANDROID_OPTIONS = buildPhoneOptions('android', androidPreset);
+const IOS_OPTIONS = buildPhoneOptions('ios', iosPreset);
 
 const BACKEND_OPTIONS = {
   globalSetup: '<rootDir>/tests/support/globalSetup.mjs',
@@ -62,12 +68,15 @@ module.exports = {
   testTimeout: 90_000,
   projects: [
     defineProject('unit', '{domain,functions,backoffice}', NODE_OPTIONS),
+    defineProject('source', 'tests/source', NODE_OPTIONS),
     defineProject('release', 'tests/release', NODE_OPTIONS),
     defineProject('mobile', 'mobile', ANDROID_OPTIONS),
     defineProject('rules', 'tests/rules', NODE_OPTIONS, BACKEND_OPTIONS),
     defineProject('functions', 'tests/{functions,contracts}', NODE_OPTIONS, BACKEND_OPTIONS),
     defineProject('acceptance', 'tests/acceptance', ANDROID_OPTIONS, BACKEND_OPTIONS),
     defineProject('app', 'tests/app', ANDROID_OPTIONS, BACKEND_OPTIONS),
+    defineProject('routes-android', 'tests/routes', ANDROID_OPTIONS, BACKEND_OPTIONS),
+    defineProject('routes-ios', 'tests/routes', IOS_OPTIONS, BACKEND_OPTIONS),
     defineProject('browser', 'tests/browser', NODE_OPTIONS, BACKEND_OPTIONS, {
       globalSetup: '<rootDir>/tests/support/globalBrowserSetup.mjs',
     }),
