@@ -1,9 +1,10 @@
 import { ROLE_LABELS } from '../accounts/index.js';
-import { formatInteger } from '../formats/index.js';
+import { formatInteger, formatNumericDate } from '../formats/index.js';
 import { PUBLICATION_STATUSES } from '../media/index.js';
 import { formatRate, formatShortVes, formatSigned, formatUsd } from '../money/index.js';
 import { ORDER_STATUSES } from '../orders/index.js';
 import { REPORT_STATUSES } from '../reports/index.js';
+import { getCaracasDayStart } from '../time/index.js';
 import { OPERATOR_NAMES } from '../topups/index.js';
 
 const MAX_LISTED_NUMBER_COUNT = 5;
@@ -29,7 +30,7 @@ function formatReportNumbers(numbers) {
 /** Formats the ID of a target where the ID means something to a reader. */
 const TARGET_FORMATTERS = {
   discountCodes: (code) => code,
-  rates: (isoDate) => isoDate.split('-').reverse().join('/'),
+  rates: (isoDate) => formatNumericDate(getCaracasDayStart(isoDate)),
   topupOperators: (operatorId) => OPERATOR_NAMES[operatorId],
 };
 

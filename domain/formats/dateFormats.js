@@ -1,4 +1,5 @@
 import { DAY_MS, getCaracasDate, getCaracasFields, HOUR_MS, MINUTE_MS } from '../time/index.js';
+import { padTwoDigits } from './numberFormats.js';
 
 // Intl output depends on each phone's locale data, so the names are listed here.
 const MONTH_NAMES = [
@@ -21,7 +22,19 @@ const WEEKDAY_NAMES = ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'vi
 /** "9:05 a. m." */
 export function formatTime(instant) {
   const { hour, minute } = getCaracasFields(instant);
-  return `${hour % 12 || 12}:${String(minute).padStart(2, '0')} ${hour < 12 ? 'a. m.' : 'p. m.'}`;
+  return `${hour % 12 || 12}:${padTwoDigits(minute)} ${hour < 12 ? 'a. m.' : 'p. m.'}`;
+}
+
+/** "14:05" */
+export function format24HourTime(instant) {
+  const { hour, minute } = getCaracasFields(instant);
+  return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
+}
+
+/** "08/01/2027" */
+export function formatNumericDate(instant) {
+  const { year, monthIndex, day } = getCaracasFields(instant);
+  return `${padTwoDigits(day)}/${padTwoDigits(monthIndex + 1)}/${year}`;
 }
 
 /** "8 de enero", with the year when it differs from the year of `now`. */

@@ -1,4 +1,10 @@
-import { formatDateTime, formatLongDate, formatTimeAgo } from './dateFormats.js';
+import {
+  format24HourTime,
+  formatDateTime,
+  formatLongDate,
+  formatNumericDate,
+  formatTimeAgo,
+} from './dateFormats.js';
 
 // 21:30 on 8 January in Caracas, when the UTC date is already the 9th.
 const NOW = Date.parse('2027-01-09T01:30:00Z');
@@ -24,4 +30,12 @@ test.each([
 
 test('a long date of another year names the year', () => {
   expect(formatLongDate(Date.parse('2026-12-28T13:00:00Z'), NOW)).toBe('28 de diciembre de 2026');
+});
+
+test('formats the Caracas date in digits, day first', () => {
+  expect(formatNumericDate(NOW)).toBe('08/01/2027');
+});
+
+test('formats the Caracas time on a 24-hour clock', () => {
+  expect(format24HourTime(NOW)).toBe('21:30');
 });

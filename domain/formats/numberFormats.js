@@ -5,6 +5,10 @@ export function formatInteger(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
 }
 
+export function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
 /** Parses a non-negative integer with optional thousands separators, or returns null. */
 export function parseInteger(text) {
   const line = sanitizeLine(text);

@@ -1,12 +1,10 @@
+import { padTwoDigits } from '../formats/index.js';
+
 const BYTES_PER_KILOBYTE = 1024;
 const FILE_SIZE_UNITS = ['KB', 'MB', 'GB'];
 
 function formatDecimal(value) {
   return String(value).replace('.', ',');
-}
-
-function padTwoDigits(value) {
-  return String(value).padStart(2, '0');
 }
 
 /** "0:14", "24:10" or "1:02:03". */

@@ -1,4 +1,4 @@
-import { formatInteger } from '../formats/index.js';
+import { formatInteger, padTwoDigits } from '../formats/index.js';
 
 const MINUS_SIGN = '−';
 
@@ -8,7 +8,7 @@ function formatWithSymbol(symbol, cents) {
 
 /** "1.234,56", which `parseAmount` reads back. `cents` is not negative. */
 export function formatAmount(cents) {
-  return `${formatInteger(Math.floor(cents / 100))},${String(cents % 100).padStart(2, '0')}`;
+  return `${formatInteger(Math.floor(cents / 100))},${padTwoDigits(cents % 100)}`;
 }
 
 /** "Bs. 1.234,56" */

@@ -19,22 +19,22 @@ export function calculateRefund(order, wallet = { balanceUsdCents: Infinity, poi
     cashbackCreditedUsdCents - reversedCashbackUsdCents + (pointsCredited - reversedPoints);
 
   let withheldUsdCents = 0;
-  function withholdFrom(paidUsdCents) {
+  function withholdShare(paidUsdCents) {
     const shareUsdCents = Math.min(paidUsdCents, shortfallUsdCents - withheldUsdCents);
     withheldUsdCents += shareUsdCents;
     return shareUsdCents;
   }
   const listPayments = (method) => order.payments.filter((payment) => payment.method === method);
 
-  const walletShareUsdCents = walletUsedUsdCents - withholdFrom(walletUsedUsdCents);
+  const walletShareUsdCents = walletUsedUsdCents - withholdShare(walletUsedUsdCents);
   const walletRefunds = listPayments('wallet').map(({ id, amountUsdCents }) => ({
     paymentId: id,
-    usdCents: amountUsdCents - withholdFrom(amountUsdCents),
+    usdCents: amountUsdCents - withholdShare(amountUsdCents),
   }));
   const cardRefunds = listPayments('card').map((payment) => ({
     paymentId: payment.id,
     cardName: payment.cardName,
-    vesCents: calculateCardRefund(payment, withholdFrom(payment.amountUsdCents)),
+    vesCents: calculateCardRefund(payment, withholdShare(payment.amountUsdCents)),
   }));
 
   return {

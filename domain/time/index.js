@@ -1,2 +1,3 @@
 export * from './caracasTime.js';
 export * from './durations.js';
+export * from './rejectAfterTimeout.js';

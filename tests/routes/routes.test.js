@@ -8,6 +8,9 @@ import { enterCode, requestCode, setUpApp } from '../support/app';
 import { seedCitizenHistory } from '../support/citizenHistory';
 import { createCitizen, createPhoneNumber, createStaff } from '../support/users';
 
+// The last test loads every screen, and compiles them too when Jest's cache is empty.
+jest.setTimeout(240_000);
+
 const { server, launchPhone, launchSignedInPhone } = setUpApp();
 
 let consoleMessages;
@@ -40,8 +43,13 @@ async function buildParamsByRouteName(history) {
 }
 
 // A Pressable renders a host view with `onClick`, and a pressable Text keeps its `onPress`.
+// A screen reader skips a view with `accessible={false}` and focuses its children instead.
 function isPressable({ type, props }) {
-  return typeof type === 'string' && Boolean(props.onClick ?? props.onPress);
+  return (
+    typeof type === 'string' &&
+    props.accessible !== false &&
+    Boolean(props.onClick ?? props.onPress)
+  );
 }
 
 function listPressableDefects(pressable) {

@@ -28,9 +28,9 @@ export function createTypoCorrector(vocabulary) {
   function findSimilarWord(word) {
     const fuzzy = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
     // A typo seldom changes the first letter: "deporte" is not "reporte".
-    const filter = ({ id }) =>
+    const isCandidate = ({ id }) =>
       id[0] === word[0] && Math.max(id.length, word.length) >= MIN_CORRECTED_LENGTH;
-    return index.search(word, { fuzzy, filter })[0]?.id;
+    return index.search(word, { fuzzy, filter: isCandidate })[0]?.id;
   }
 
   function splitJoinedWords(word) {

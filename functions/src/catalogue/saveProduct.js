@@ -2,18 +2,9 @@ import { buildSearchTokens, saveProductSchema } from '@mapire/domain/catalogue';
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
 import { writeAuditRecord } from '../core/auditLog.js';
+import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
-
-function requireRevision(product, expectedRevision) {
-  const revision = product?.revision ?? 0;
-  if (revision !== expectedRevision) {
-    throw new RefusalError(
-      'product_revision_conflict',
-      `expectedRevision is ${expectedRevision} but the product is at revision ${revision}`,
-    );
-  }
-}
 
 function requireEligibleMerchant(merchant, { merchantId, stadiumEligible }) {
   if (!merchant) {
@@ -43,7 +34,7 @@ export const saveProduct = {
     return runIdempotentTransaction(context, async (transaction) => {
       const snapshots = await transaction.getAll(productRef, merchantRef);
       const [product, merchant] = snapshots.map(readDocument);
-      requireRevision(product, expectedRevision);
+      requireRevision(product, { expectedRevision, refusalReason: 'product_revision_conflict' });
       requireEligibleMerchant(merchant, fields);
       for (const imageUrl of fields.images) {
         if (!product?.images.includes(imageUrl)) requireOwnMediaUrl(context, imageUrl, 'catalogue');

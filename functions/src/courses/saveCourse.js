@@ -4,10 +4,10 @@ import { RefusalError } from '@mapire/domain/errors';
 import {
   buildRevisionFields,
   CONTENT_MEDIA_AREA,
-  requireRevision,
   requireStreamableUrl,
 } from '@mapire/domain/media';
 import { writeAuditRecord } from '../core/auditLog.js';
+import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
 import { getCourseRef, getCourseVideosRef } from './courseDocuments.js';
@@ -34,7 +34,7 @@ export const saveCourse = {
 
     return runIdempotentTransaction(context, async (transaction) => {
       const savedCourse = readDocument(await transaction.get(courseRef));
-      requireRevision(savedCourse, expectedRevision);
+      requireRevision(savedCourse, { expectedRevision, refusalReason: 'content_changed' });
       if (fields.coverUrl && fields.coverUrl !== savedCourse?.coverUrl)
         requireOwnMediaUrl(context, fields.coverUrl, CONTENT_MEDIA_AREA);
       const status = selectStatus(savedCourse, isPublished);

@@ -2,11 +2,11 @@ import { readDocument } from '@mapire/domain/documents';
 import {
   buildRevisionFields,
   CONTENT_MEDIA_AREA,
-  requireRevision,
   requireStreamableUrl,
   saveMediaItemSchema,
 } from '@mapire/domain/media';
 import { writeAuditRecord } from '../core/auditLog.js';
+import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
 
@@ -23,7 +23,7 @@ export const saveMediaItem = {
 
     return runIdempotentTransaction(context, async (transaction) => {
       const savedItem = readDocument(await transaction.get(itemRef));
-      requireRevision(savedItem, expectedRevision);
+      requireRevision(savedItem, { expectedRevision, refusalReason: 'content_changed' });
       if (fields.thumbUrl && fields.thumbUrl !== savedItem?.thumbUrl)
         requireOwnMediaUrl(context, fields.thumbUrl, CONTENT_MEDIA_AREA);
 

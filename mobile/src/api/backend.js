@@ -1,8 +1,8 @@
+import { rejectAfterTimeout } from '@mapire/domain/time';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { disableNetwork, enableNetwork, getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 

@@ -1,4 +1,5 @@
 import { readSnapshot } from '@mapire/domain/documents';
+import { rejectAfterTimeout } from '@mapire/domain/time';
 import {
   getDocFromServer,
   getDocsFromServer,
@@ -8,7 +9,6 @@ import {
   runTransaction,
   startAfter,
 } from 'firebase/firestore';
-import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { REQUEST_TIMEOUT_MS } from './backend';
 
 // A source is a document reference or a query. Its data is a document (or null) or an array.

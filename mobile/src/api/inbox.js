@@ -1,4 +1,5 @@
 import { INBOX_GROUPS } from '@mapire/domain/inbox';
+import { rejectAfterTimeout } from '@mapire/domain/time';
 import {
   collection,
   documentId,
@@ -8,7 +9,6 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 import { callFunction, REQUEST_TIMEOUT_MS } from './backend';
 
 // A badge shows "99+" from here on.

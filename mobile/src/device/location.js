@@ -1,6 +1,6 @@
 import { RefusalError } from '@mapire/domain/errors';
+import { rejectAfterTimeout } from '@mapire/domain/time';
 import * as Location from 'expo-location';
-import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const GPS_TIMEOUT_MS = 10_000;
 

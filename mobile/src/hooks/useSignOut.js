@@ -1,9 +1,9 @@
+import { rejectAfterTimeout } from '@mapire/domain/time';
 import { unregisterPushToken } from '../api/pushTokens';
 import { useDependencies } from '../context/DependenciesContext';
 import { useIsOffline } from '../context/NetworkContext';
 import { useSaveState, useStoreValue } from '../context/StoreContext';
 import { endSession, sessionStore } from '../stores/sessionStore';
-import { rejectAfterTimeout } from '../utils/rejectAfterTimeout';
 
 const UNREGISTER_TIMEOUT_MS = 4000;
 

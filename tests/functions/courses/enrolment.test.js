@@ -17,7 +17,7 @@ beforeEach(async () => {
   await saveCourse(server, editor);
 });
 
-const enrol = () => server.call('enrolInCourse', citizen, { courseId });
+const enrolCitizen = () => server.call('enrolInCourse', citizen, { courseId });
 const completeLesson = (lessonId) => server.call('completeLesson', citizen, { courseId, lessonId });
 const completeLessons = (completedCount) =>
   enrolUser(server, citizen, courseId, { completedCount });
@@ -25,17 +25,20 @@ const completeLessons = (completedCount) =>
 describe('enrolInCourse', () => {
   test('keeps the progress when repeated', async () => {
     await completeLessons(1);
-    expect(await enrol()).toMatchObject({ status: 'active', completedLessonIds: ['lesson-1'] });
+    expect(await enrolCitizen()).toMatchObject({
+      status: 'active',
+      completedLessonIds: ['lesson-1'],
+    });
   });
 
   test('refuses a paid course', async () => {
     await saveCourse(server, editor, { priceUsdCents: 300 });
-    await expect(enrol()).toBeRefusedWith('course_payment_required');
+    await expect(enrolCitizen()).toBeRefusedWith('course_payment_required');
   });
 
   test('refuses a course that is not published', async () => {
     await saveCourse(server, editor, { isPublished: false });
-    await expect(enrol()).toBeRefusedWith('course_not_found');
+    await expect(enrolCitizen()).toBeRefusedWith('course_not_found');
   });
 });
 
@@ -45,7 +48,7 @@ describe('completeLesson', () => {
   });
 
   test('refuses a lesson that is not in the course', async () => {
-    await enrol();
+    await enrolCitizen();
     await expect(completeLesson('lesson-9')).toBeRefusedWith('lesson_not_found');
   });
 
@@ -72,7 +75,7 @@ describe('completeLesson', () => {
   });
 
   test('issues the certificate when the last two lessons arrive at once', async () => {
-    await enrol();
+    await enrolCitizen();
     await Promise.all([completeLesson('lesson-1'), completeLesson('lesson-2')]);
     expect((await getEnrolment(server, citizen)).status).toBe('completed');
   });

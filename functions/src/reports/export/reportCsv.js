@@ -1,6 +1,7 @@
 import { getParish } from '@mapire/domain/areas';
+import { format24HourTime, formatNumericDate } from '@mapire/domain/formats';
 import { getCategory, getProblem, getSubcategory, REPORT_STATUSES } from '@mapire/domain/reports';
-import { getCaracasDate, getCaracasFields, MINUTE_MS } from '@mapire/domain/time';
+import { MINUTE_MS } from '@mapire/domain/time';
 import { stringify } from 'csv-stringify/sync';
 import { redactPersonalData } from './redactPersonalData.js';
 
@@ -8,9 +9,7 @@ const MODE_LABELS = { own: 'Propio', third_party: 'Por un tercero', collective: 
 
 /** "08/01/2027 14:05" in Caracas time, which a Spanish Excel reads as a date. */
 function formatCsvDateTime(instant) {
-  const { hour, minute } = getCaracasFields(instant);
-  const date = getCaracasDate(instant).split('-').reverse().join('/');
-  return `${date} ${[hour, minute].map((value) => String(value).padStart(2, '0')).join(':')}`;
+  return `${formatNumericDate(instant)} ${format24HourTime(instant)}`;
 }
 
 function formatBoolean(value) {

@@ -1,16 +1,14 @@
-import { formatTime } from '@mapire/domain/formats';
+import { formatNumericDate, formatTime } from '@mapire/domain/formats';
 import { formatRate, formatUsd } from '@mapire/domain/money';
 import { formatAccountNumber, formatCardName } from '@mapire/domain/payments';
-import { getCaracasDate } from '@mapire/domain/time';
 
 /** Returns the `{ label, value }` rows that the receipt shows and shares. */
 export function listReceiptRows(t, payment) {
   const { kind, details, card, createdAt } = payment;
-  const date = getCaracasDate(createdAt).split('-').reverse().join('/');
   const valuesByLabelKey = {
     account: formatAccountNumber(kind, details.accountNumber),
     holder: details.holderName,
-    date: `${date}, ${formatTime(createdAt)}`,
+    date: `${formatNumericDate(createdAt)}, ${formatTime(createdAt)}`,
     reference: payment.fulfilmentRef,
     method: card
       ? formatCardName(card)

@@ -1,9 +1,9 @@
 import { gameSchema, merchantSchema } from '@mapire/domain/catalogue';
+import { format24HourTime } from '@mapire/domain/formats';
 import {
   DAY_MS,
   getCaracasDate,
   getCaracasDayStart,
-  getCaracasFields,
   HOUR_MS,
   MINUTE_MS,
 } from '@mapire/domain/time';
@@ -17,9 +17,7 @@ const pickerTimeSchema = z.string('field_required').transform((text) => {
 });
 
 function formatPickerTime(instant) {
-  const { hour, minute } = getCaracasFields(instant);
-  const time = [hour, minute, 0].map((field) => String(field).padStart(2, '0')).join(':');
-  return `${getCaracasDate(instant)} ${time}`;
+  return `${getCaracasDate(instant)} ${format24HourTime(instant)}:00`;
 }
 
 const gameFormSchema = parseFieldsFromText(gameSchema, {

@@ -6,8 +6,8 @@ import { callFunction } from '../../../api/backend.js';
 import { useDependencies } from '../../../hooks/useDependencies.js';
 
 /**
- * Sends a status change batch by batch. `progress` is null until `start`. `resume` continues at
- * the batch that failed, under the same request ID, so a lost reply changes nothing twice.
+ * Sends a status change batch by batch. `progress` is null until `startChange`. `resumeChange`
+ * continues at the batch that failed, under the same request ID, so nothing changes twice.
  */
 export function useBulkStatusChange({ onComplete }) {
   const { backend } = useDependencies();
@@ -42,7 +42,7 @@ export function useBulkStatusChange({ onComplete }) {
     if (isPending) event.preventDefault();
   });
 
-  function start(reports, { status, note }) {
+  function startChange(reports, { status, note }) {
     const pendingRequests = buildReportBatches(reports).map((reportIds) => ({
       requestId: crypto.randomUUID(),
       reportIds,
@@ -58,5 +58,12 @@ export function useBulkStatusChange({ onComplete }) {
     });
   }
 
-  return { progress, isPending, isSuccess, error, start, resume: () => mutate(progress) };
+  return {
+    progress,
+    isPending,
+    isSuccess,
+    error,
+    startChange,
+    resumeChange: () => mutate(progress),
+  };
 }

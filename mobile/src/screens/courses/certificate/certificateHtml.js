@@ -49,7 +49,7 @@ export function formatIssueDate({ issuedAt }) {
 /** `fonts` are `{ weight, base64 }`, and `t` is the i18next function. */
 export function buildCertificateHtml(certificate, fonts, t) {
   const { fullName, courseTitle, instructorName, lessonCount, durationSeconds } = certificate;
-  const translate = (key) => escapeHtml(t(`courses.certificate.${key}`));
+  const translateToHtml = (key) => escapeHtml(t(`courses.certificate.${key}`));
   const summary = t('courses.summary', {
     count: lessonCount,
     duration: formatDuration(durationSeconds),
@@ -59,7 +59,7 @@ export function buildCertificateHtml(certificate, fonts, t) {
 <html lang="es">
   <head>
     <meta charset="utf-8">
-    <title>${translate('title')} ${escapeHtml(certificate.serial)}</title>
+    <title>${translateToHtml('title')} ${escapeHtml(certificate.serial)}</title>
     <style>${fonts.map(buildFontFace).join('')}${STYLES}</style>
   </head>
   <body>
@@ -67,20 +67,20 @@ export function buildCertificateHtml(certificate, fonts, t) {
     <p class="wordmark"><strong>${escapeHtml(t('common.appName'))}</strong>${escapeHtml(t('courses.title'))}</p>
     <main>
       <header>
-        <h1>${translate('title')}</h1>
-        <p class="subtitle">${translate('subtitle')}</p>
+        <h1>${translateToHtml('title')}</h1>
+        <p class="subtitle">${translateToHtml('subtitle')}</p>
       </header>
       <section>
-        <p>${translate('awardedTo')}</p>
+        <p>${translateToHtml('awardedTo')}</p>
         <strong class="name" style="font-size: ${fitFontSize(fullName, 58, 32)}px">${escapeHtml(fullName)}</strong>
-        <p>${translate('reason')}</p>
+        <p>${translateToHtml('reason')}</p>
         <strong class="course" style="font-size: ${fitFontSize(courseTitle, 34, 46)}px">${escapeHtml(courseTitle)}</strong>
         <p>${escapeHtml(summary)}</p>
       </section>
       <dl>
-        <div><dt>${translate('instructor')}</dt><dd>${escapeHtml(instructorName)}</dd></div>
-        <div><dt>${translate('issueDate')}</dt><dd>${formatIssueDate(certificate)}</dd></div>
-        <div><dt>${translate('serial')}</dt><dd>${escapeHtml(certificate.serial)}</dd></div>
+        <div><dt>${translateToHtml('instructor')}</dt><dd>${escapeHtml(instructorName)}</dd></div>
+        <div><dt>${translateToHtml('issueDate')}</dt><dd>${formatIssueDate(certificate)}</dd></div>
+        <div><dt>${translateToHtml('serial')}</dt><dd>${escapeHtml(certificate.serial)}</dd></div>
       </dl>
     </main>
   </body>

@@ -12,7 +12,7 @@ export function QuantityStepper({ name, qty, maxQty, onChange }) {
   const colors = useColors();
   const { haptics } = useDependencies().device;
 
-  function stepBy(step) {
+  function stepQuantity(step) {
     haptics.playSelectionFeedback();
     onChange(qty + step);
   }
@@ -23,7 +23,7 @@ export function QuantityStepper({ name, qty, maxQty, onChange }) {
         icon="remove"
         label={t('market.quantity.decrease', { name })}
         isDisabled={qty <= 1}
-        onPress={() => stepBy(-1)}
+        onPress={() => stepQuantity(-1)}
       />
       <AppText
         variant="rowTitle"
@@ -41,7 +41,7 @@ export function QuantityStepper({ name, qty, maxQty, onChange }) {
         icon="add"
         label={t('market.quantity.increase', { name })}
         isDisabled={qty >= maxQty}
-        onPress={() => stepBy(1)}
+        onPress={() => stepQuantity(1)}
       />
     </View>
   );

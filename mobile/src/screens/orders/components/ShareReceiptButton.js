@@ -1,4 +1,4 @@
-import { formatTime } from '@mapire/domain/formats';
+import { formatNumericDate, formatTime } from '@mapire/domain/formats';
 import { formatUsd, formatVes } from '@mapire/domain/money';
 import {
   calculateOwedAmount,
@@ -8,7 +8,6 @@ import {
   listPaymentRows,
   listRefundRows,
 } from '@mapire/domain/orders';
-import { getCaracasDate } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { useDependencies } from '../../../context/DependenciesContext';
@@ -31,7 +30,6 @@ function listClosingLines(t, order) {
 // The receipt leaves the phone, so it holds neither the address nor the buyer's name.
 function buildReceiptText(t, order) {
   const paidAt = order.statusTimes.paid;
-  const paidDate = getCaracasDate(paidAt).split('-').reverse().join('/');
   const totalRow = {
     label: t('orders.total'),
     value: formatUsd(order.totalUsdCents),
@@ -41,7 +39,7 @@ function buildReceiptText(t, order) {
     [
       t('orders.receipt.heading'),
       `${formatOrderTitle(order)} · ${getOrderStatusBadge(order).label}`,
-      `${paidDate}, ${formatTime(paidAt)}`,
+      `${formatNumericDate(paidAt)}, ${formatTime(paidAt)}`,
     ],
     order.items.map(formatItem),
     [...listBreakdownRows(order), totalRow].map(formatRow),

@@ -33,7 +33,10 @@ function BulkResult({ progress: { status, totalCount, changedCount }, onClose })
 }
 
 /** `bulkChange` is the result of `useBulkStatusChange`, once started. */
-export function BulkProgress({ bulkChange: { progress, isSuccess, error, resume }, onClose }) {
+export function BulkProgress({
+  bulkChange: { progress, isSuccess, error, resumeChange },
+  onClose,
+}) {
   const { t } = useTranslation();
   if (isSuccess) return <BulkResult progress={progress} onClose={onClose} />;
 
@@ -62,7 +65,7 @@ export function BulkProgress({ bulkChange: { progress, isSuccess, error, resume 
               {t('reports.bulk.resumeHint')}
             </Text>
           </ErrorAlert>
-          <Button size="md" ml="auto" autoFocus onClick={resume}>
+          <Button size="md" ml="auto" autoFocus onClick={resumeChange}>
             {t('common.retry')}
           </Button>
         </>

@@ -24,7 +24,7 @@ function OutageStatusForm({ outageId, ...formProps }) {
 export function BulkStatusDialog({ reports, outageId, defaultValues, onComplete, onClose }) {
   const { t } = useTranslation();
   const bulkChange = useBulkStatusChange({ onComplete });
-  const formProps = { defaultValues, onSubmit: bulkChange.start, onCancel: onClose };
+  const formProps = { defaultValues, onSubmit: bulkChange.startChange, onCancel: onClose };
 
   function renderContent() {
     if (bulkChange.progress) return <BulkProgress bulkChange={bulkChange} onClose={onClose} />;
