@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { LOOPBACK_HOST } from '../../dev/environment.js';
+import { LOOPBACK_HOST } from '../../../dev/environment.js';
 
 /** Starts an SMTP server on loopback that requires the credentials in `url` and keeps each message. */
 export async function startSmtpServer() {
