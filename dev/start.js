@@ -1,19 +1,29 @@
 // `npm run dev`: the emulators with seed data, the scheduled jobs, Expo and the back office.
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { formatContact } from '@mapire/domain/accounts';
 import { MINUTE_MS } from '@mapire/domain/time';
-import { lanNetwork } from 'lan-network';
 import { runScheduledJobs } from './controlClient.js';
 import { derivePorts, LOOPBACK_HOST } from './environment.js';
 import { EXPO_ENVIRONMENT, startProcess, waitForInterrupt } from './runtime/childProcesses.js';
 import { prepareData } from './runtime/prepareData.js';
-import { runCommand } from './runtime/prerequisites.js';
+import { PrerequisiteError, runCommand } from './runtime/prerequisites.js';
 import { startBackend } from './runtime/startBackend.js';
 import { BASE_PORT } from './runtime/testEnvironment.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
 
 const RUNTIME_DIRECTORY = path.resolve('.runtime/dev');
+
+function findLanAddress() {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  const address = process.env.MAPIRE_LAN_HOST ?? lanInterface?.address;
+  if (!address)
+    throw new PrerequisiteError('No network was found. Connect to Wi-Fi, or set MAPIRE_LAN_HOST.');
+  return address;
+}
 
 function printNotableLogLine(line) {
   if (line.includes('[dev]')) console.log(line.slice(line.indexOf('[dev]')));
@@ -61,7 +71,7 @@ ${logins.join('\n')}
 await runCommand(async () => {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const environment = {
-    host: isLan ? (await lanNetwork()).address : LOOPBACK_HOST,
+    host: isLan ? findLanAddress() : LOOPBACK_HOST,
     ports: derivePorts('app', BASE_PORT),
   };
   const interrupt = waitForInterrupt();

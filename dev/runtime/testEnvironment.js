@@ -1,6 +1,7 @@
 import { derivePorts, LOOPBACK_HOST } from '../environment.js';
 
-export const BASE_PORT = Number(process.env.MAPIRE_BASE_PORT ?? 8100);
+// The Firebase CLI takes a random port from 8000 to 8999 whenever it loads the functions.
+export const BASE_PORT = Number(process.env.MAPIRE_BASE_PORT ?? 9400);
 
 const PORTS_PER_BACKEND = 20;
 
