@@ -3,7 +3,7 @@ const mobilePackage = require('./mobile/package.json');
 
 // The tests mock these and dev/mobile configures them. Only mobile/ declares their versions.
 const NATIVE_PACKAGES = Object.keys(mobilePackage.dependencies).filter((name) =>
-  /^(@expo\/|expo-|react-native-|@shopify\/)/.test(name),
+  /^(@expo\/|expo-|@?react-native-|@shopify\/)/.test(name),
 );
 const NATIVE_PACKAGE_PATTERN = new RegExp(`^(${NATIVE_PACKAGES.join('|')})$`);
 
@@ -14,7 +14,12 @@ module.exports = {
     css: (source) => [...source.matchAll(/(?<=@)import[^;]+/g)].join('\n'),
   },
   workspaces: {
-    '.': { ignoreDependencies: [NATIVE_PACKAGE_PATTERN], ignoreBinaries: ['pdfinfo'] },
+    '.': {
+      // deployment.js forks it by its path.
+      entry: ['tests/support/production/serveArtifact.cjs'],
+      ignoreDependencies: [NATIVE_PACKAGE_PATTERN],
+      ignoreBinaries: ['pdfinfo'],
+    },
     domain: { includeEntryExports: true },
     functions: { entry: ['scripts/*.js'] },
     dev: {
