@@ -96,9 +96,13 @@ const resendRequest = {
   },
 };
 
+/** After 29 days a new instalment needs its reminder, and after 40 it is overdue. */
 const advanceDate = {
   weight: 2,
-  parameters: { dayCount: fc.constantFrom(1, 29), usdToVes: fc.constantFrom(...USD_TO_VES_RATES) },
+  parameters: {
+    dayCount: fc.constantFrom(1, 29, 40),
+    usdToVes: fc.constantFrom(...USD_TO_VES_RATES),
+  },
   async run({ server, model }, { dayCount, usdToVes }) {
     Object.assign(model, { now: model.now + dayCount * DAY_MS, usdToVes });
     await seedRate(server, usdToVes, model.now);

@@ -20,7 +20,7 @@ export const COURSE_PRICE_USD_CENTS = 499;
 export const PRODUCTS = {
   laptop: { priceUsdCents: 29_999, discountPct: 7, cashbackPct: 5, pointsEarned: 300, stock: 60 },
   torch: { priceUsdCents: 1033, discountPct: 15, cashbackPct: 3, pointsEarned: 10, stock: 60 },
-  fan: { priceUsdCents: 4550, discountPct: 0, cashbackPct: 0, pointsEarned: 0, stock: 4 },
+  fan: { priceUsdCents: 4550, discountPct: 0, cashbackPct: 0, pointsEarned: 0, stock: 6 },
 };
 
 export const DISCOUNT_CODES = {
