@@ -3,7 +3,12 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 /** Keeps Expo from calling its servers. */
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without it, Expo downloads the DevTools desktop app and announces itself over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 /**
  * Starts a program in its own process group, so that Ctrl-C reaches it once, through `stop`.
