@@ -11,7 +11,7 @@ import { addPayment, hasPendingPayment } from './paymentModel.js';
 // The amounts come from the domain's pure functions, which have their own tests. The model decides
 // which of them apply, when, and how many times.
 
-export const isReversed = ({ status }) => ['cancelled', 'refunded'].includes(status);
+const isReversed = ({ status }) => ['cancelled', 'refunded'].includes(status);
 
 export function listCodeUses({ orders }, code) {
   return orders.filter((order) => order.discountCode === code && !isReversed(order));
