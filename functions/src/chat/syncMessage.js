@@ -1,5 +1,6 @@
 import { getPeer, MESSAGE_KINDS, messageReferenceSchema } from '@mapire/domain/chat';
 import { readDocument } from '@mapire/domain/documents';
+import { eraseMatches } from '../core/eraseMatches.js';
 import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
 import { requireProvider } from '../providers/requireProvider.js';
@@ -58,9 +59,15 @@ async function removeOwnAttachment(context) {
   await attachmentRef.delete();
 }
 
+// A reply stores a copy of the text that it quotes.
+function removeQuotes(context) {
+  const replies = getMessageRef(context).parent.where('replyTo.id', '==', context.input.messageId);
+  return eraseMatches(replies, ({ ref }) => ref.update({ replyTo: null }));
+}
+
 /**
  * Does the server's part after the caller has written, deleted or cancelled a message: the
- * conversation's summary, and then the push or the removal of the file. Idempotent.
+ * conversation's summary, and then the push or the removal of its file and quotes. Idempotent.
  */
 export const syncMessage = {
   access: 'citizen',
@@ -70,7 +77,7 @@ export const syncMessage = {
       recordMessage(transaction, context),
     );
     if (hasContent(message)) await sendPush(context, buildNotificationId(context));
-    else await removeOwnAttachment(context);
+    else await Promise.all([removeOwnAttachment(context), removeQuotes(context)]);
     return { message };
   },
 };

@@ -86,6 +86,13 @@ describe('syncMessage', () => {
     expect((await chat.getConversation()).lastMessage.body).toBeNull();
   });
 
+  test("erases a deleted message's text from the replies that quote it", async () => {
+    const original = await sendText(user);
+    await sendText(peer, { replyTo: { id: original.messageId, senderId: user.uid, body: 'Hola' } });
+    await deleteMessage(user, original);
+    expect((await chat.listMessages()).map(({ replyTo }) => replyTo)).toEqual([null, null]);
+  });
+
   test('removes the file of a deleted message', async () => {
     const photo = await sendPhoto(user);
     await deleteMessage(user, photo);
