@@ -1,12 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZES, SPACING } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-// Both widths are in dp at a font scale of 1.
-const MIN_WINDOW_WIDTH_WITH_ICON = 240;
 const MIN_TEXT_WIDTH = 88;
 
 function RowAction({ label }) {
@@ -20,7 +19,7 @@ function RowAction({ label }) {
 
 /**
  * A row for a RowGroup or a sheet. A pressable row ends in `trailing`, `actionLabel` or a chevron.
- * Large text takes the room of the decorative `icon`, and pushes a wide `trailing` to the next line.
+ * Large text hides the decorative `icon` or `leading`, and wraps a wide `trailing` to the next line.
  */
 export function ListRow({
   icon,
@@ -33,12 +32,12 @@ export function ListRow({
   style,
   ...props
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale >= MIN_WINDOW_WIDTH_WITH_ICON;
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container {...props} style={[styles.row, style]}>
-      {icon && hasRoomForIcon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!hasLargeText && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={styles.content}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{title}</AppText>

@@ -8,6 +8,7 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { CoverImage } from '../../../components/video/CoverImage';
 import { RADII, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { formatCourseSummary } from '../courseLabels';
 import { useCourse, useEnrolment } from '../hooks/useCourse';
 import { CoursePrice } from './CoursePrice';
@@ -18,9 +19,12 @@ const COVER_SIZE = 96;
 /** A course's cover, title and length, with `children` under them. */
 export function CourseCard({ course, onPress, children }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <CoverImage uri={course.coverUrl} icon="school-outline" style={styles.cover} />
+    <Card onPress={onPress} style={[styles.card, hasLargeText && styles.cardWithoutCover]}>
+      {!hasLargeText && (
+        <CoverImage uri={course.coverUrl} icon="school-outline" style={styles.cover} />
+      )}
       <View style={styles.content}>
         <View>
           <AppText variant="rowTitle">{course.title}</AppText>
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingRight: SPACING.md,
   },
+  cardWithoutCover: { paddingLeft: SPACING.lg },
   cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: RADII.input },
   content: { flex: 1, gap: SPACING.sm },
 });
