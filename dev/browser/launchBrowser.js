@@ -4,7 +4,8 @@ import { requireProgram } from '../runtime/prerequisites.js';
 export function launchBrowser() {
   return chromium.launch({
     executablePath: requireProgram('chromium'),
-    args: ['--disable-quic', '--disable-gpu'],
+    // With hinting, the headless shell spaces letters unevenly, unlike a phone.
+    args: ['--disable-quic', '--disable-gpu', '--font-render-hinting=none'],
   });
 }
 
