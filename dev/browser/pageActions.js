@@ -37,3 +37,10 @@ export async function chooseFiles(page, name, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, name)]);
   await chooser.setFiles(files);
 }
+
+/** Waits for the images that are laid out. A hidden image is lazy, so it may never load. */
+export function waitForImages(page) {
+  return page.waitForFunction(() =>
+    [...document.images].every((image) => image.complete || image.getClientRects().length === 0),
+  );
+}

@@ -1,5 +1,5 @@
 import { openPage } from '../browser/launchBrowser.js';
-import { signIn, stallService } from '../browser/pageActions.js';
+import { signIn, stallService, waitForImages } from '../browser/pageActions.js';
 import { getClientUrl } from '../browser/servedClients.js';
 
 const DESKTOP = { viewport: { width: 1440, height: 860 } };
@@ -47,17 +47,14 @@ async function waitUntilSettled(page, { expectedText, isLoading }) {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
   if (!isLoading)
     await page.getByRole('progressbar', { name: 'Cargando' }).first().waitFor({ state: 'hidden' });
-  await page.waitForFunction(
-    () =>
-      [...document.images].every(
-        (image) => image.complete || image.getClientRects().length === 0,
-      ) &&
-      document
-        .getAnimations()
-        .every(
-          ({ playState, effect }) =>
-            playState !== 'running' || effect.getTiming().iterations === Infinity,
-        ),
+  await waitForImages(page);
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every(
+        ({ playState, effect }) =>
+          playState !== 'running' || effect.getTiming().iterations === Infinity,
+      ),
   );
 }
 

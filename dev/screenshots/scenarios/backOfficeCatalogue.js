@@ -1,4 +1,9 @@
-import { chooseFiles, clickButton, stallService } from '../../browser/pageActions.js';
+import {
+  chooseFiles,
+  clickButton,
+  stallService,
+  waitForImages,
+} from '../../browser/pageActions.js';
 import { renderPicture } from '../../seed/pictures.js';
 import { removeProvider } from '../paymentSteps.js';
 
@@ -25,7 +30,7 @@ export const scenarios = [
       await clickButton(page, 'Nuevo producto');
       await page.getByLabel('Precio de lista').fill('1,234');
       await clickButton(page, 'Guardar');
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await waitForImages(page);
       await stallService(page, 'media');
       const buffer = await renderPicture('snowflake', 'info');
       await chooseFiles(page, 'Subir foto', [

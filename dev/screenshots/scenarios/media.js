@@ -1,4 +1,4 @@
-import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { clickButton, goOffline, waitForImages } from '../../browser/pageActions.js';
 import { defineEmptyCollectionSteps, stallVideos, waitForPlayback } from '../contentSteps.js';
 import { UNREACHABLE } from '../networkSteps.js';
 
@@ -8,7 +8,7 @@ const TITLE = 'Los caños del delta';
 
 async function goOfflineInFeed({ page }) {
   await page.getByText('Más recientes').waitFor();
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await waitForImages(page);
   await goOffline(page);
 }
 
