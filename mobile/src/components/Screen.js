@@ -58,7 +58,10 @@ export function Screen({ header, footer, offlineMessage, children }) {
       ]}
     >
       {header}
-      <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
+      <OfflineBanner
+        message={offlineMessage}
+        style={[styles.offlineBanner, !header && styles.topBanner]}
+      />
       <View style={styles.fill}>{children}</View>
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
@@ -81,6 +84,7 @@ export function ScrollContent({ onRefresh, contentStyle, ...props }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   offlineBanner: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  topBanner: { marginTop: SPACING.sm },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
   footer: {
     gap: SPACING.sm,

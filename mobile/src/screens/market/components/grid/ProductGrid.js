@@ -42,9 +42,10 @@ export function ProductGrid({ filter, searchText, emptyState }) {
     [columnCount, usdToVes],
   );
 
+  const offersDelivery = searchText === '' && filter !== 'services' && products?.length !== 0;
   const header = (
     <View style={styles.header}>
-      {coverageText && searchText === '' && filter !== 'services' && (
+      {coverageText && offersDelivery && (
         <Banner
           tone="success"
           icon="bicycle"
