@@ -3,9 +3,7 @@ export const UNREACHABLE = { stalledServices: ['firestore'] };
 
 /** Answers every request that matches `urlPattern` with `response`, the options of `route.fulfill`. */
 export function stubResponse(page, urlPattern, response) {
-  return page.route(urlPattern, (route) =>
-    route.fulfill({ ...response, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  return page.route(urlPattern, (route) => route.fulfill(response));
 }
 
 /** Refuses every call of the function `functionName` with `reason`. */
