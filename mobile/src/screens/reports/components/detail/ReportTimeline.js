@@ -29,7 +29,11 @@ function QueuedComments({ reportId, events = [] }) {
 
   return comments.map((item) => (
     <Fragment key={item.id}>
-      <Note actor="user" detail={t('reports.detail.commentPending')} text={item.payload.note} />
+      <Note
+        actor="user"
+        detail={!item.refusal && t('reports.detail.commentPending')}
+        text={item.payload.note}
+      />
       {item.refusal && <RefusedItemBanner item={item} title={t('reports.detail.commentRefused')} />}
     </Fragment>
   ));
