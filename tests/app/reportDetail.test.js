@@ -35,6 +35,24 @@ test('a comment reaches the server and the timeline', async () => {
   );
 });
 
+test('a long history shows its newest page, and the older events on request', async () => {
+  const [firstEvent] = (await server.db.collection(`reports/${report.id}/events`).get()).docs;
+  const batch = server.db.batch();
+  for (let index = 1; index <= 25; index += 1) {
+    const comment = { index, kind: 'comment', note: `Comentario ${index}` };
+    batch.create(firstEvent.ref.parent.doc(), { ...firstEvent.data(), ...comment });
+  }
+  await batch.commit();
+  await openReport();
+  await phone.findText('Comentario 25');
+  expect(phone.screen.queryByText('Comentario 1')).toBeNull();
+
+  await phone.press('Ver historial anterior');
+
+  expect(await phone.findText('Comentario 1')).toBeOnTheScreen();
+  expect(phone.screen.queryByText('Ver historial anterior')).toBeNull();
+});
+
 test('an offline comment on a report that closes meanwhile stays, with the reason', async () => {
   await openReport();
   await phone.goOffline();

@@ -2,8 +2,8 @@ import { collection, doc, documentId, limit, orderBy, query, where } from 'fireb
 import { callFunction } from './backend';
 import { runDocumentTransaction } from './firestore';
 
-const MAX_EVENT_COUNT = 200;
-const RECENT_REPORT_COUNT = 3;
+// Home loads the first page too, so that the Reports tab has saved data before its first visit.
+const LIST_PAGE_SIZE = 8;
 
 export const REPORT_LISTS_QUERY_KEY = ['reports', 'list'];
 
@@ -12,6 +12,7 @@ export function defineReportListQuery(userId, filter) {
   return {
     queryKey: [...REPORT_LISTS_QUERY_KEY, filter],
     isEssential: true,
+    pageSize: LIST_PAGE_SIZE,
     buildSource: (db) =>
       query(
         collection(db, 'reports'),
@@ -21,15 +22,6 @@ export function defineReportListQuery(userId, filter) {
         orderBy(documentId(), 'desc'),
       ),
     getCursor: (report) => [new Date(report.createdAt), report.id],
-  };
-}
-
-export function defineRecentReportsQuery(userId) {
-  const { buildSource } = defineReportListQuery(userId, 'all');
-  return {
-    queryKey: [...REPORT_LISTS_QUERY_KEY, 'recent'],
-    isEssential: true,
-    buildSource: (db) => query(buildSource(db), limit(RECENT_REPORT_COUNT)),
   };
 }
 
@@ -64,8 +56,8 @@ export function defineReportEventsQuery(userId, reportId) {
         collection(db, 'reports', reportId, 'events'),
         where('userId', '==', userId),
         orderBy('index', 'desc'),
-        limit(MAX_EVENT_COUNT),
       ),
+    getCursor: ({ index }) => [index],
   };
 }
 

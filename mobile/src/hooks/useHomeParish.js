@@ -1,8 +1,8 @@
-import { defineRecentReportsQuery } from '../api/reports';
+import { defineReportListQuery } from '../api/reports';
 import { useSaveState, useStoreValue } from '../context/StoreContext';
 import { useUserId } from '../context/UserContext';
 import { reportFormsStore } from '../stores/reportFormsStore';
-import { useLiveQuery } from './useLiveQuery';
+import { usePagedQuery } from './usePagedQuery';
 
 /**
  * Returns the parish that the user chose, or else that of their last own report: a profile holds
@@ -15,7 +15,7 @@ export function useHomeParish() {
   const savedParishId = chosenParishId ?? lastParishId;
 
   // A new phone has nothing saved, but the account can have reports.
-  const { data: reports } = useLiveQuery(defineRecentReportsQuery(useUserId()), {
+  const { data: reports } = usePagedQuery(defineReportListQuery(useUserId(), 'all'), {
     isEnabled: !savedParishId,
   });
   const ownReport = reports?.find(({ mode, parishId }) => mode === 'own' && parishId);

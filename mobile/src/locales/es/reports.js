@@ -84,6 +84,7 @@ export const reports = {
     pendingPhotos_one: 'Falta subir 1 foto. Se sube sola, con señal y la app abierta.',
     pendingPhotos_other: 'Falta subir {{count}} fotos. Se suben solas, con señal y la app abierta.',
     photoRefused: 'Una foto no se envió.',
+    loadOlderEvents: 'Ver historial anterior',
     commentPending: 'Por enviar',
     commentRefused: 'Tu comentario no se envió.',
     commentPlaceholder: 'Agrega un comentario',

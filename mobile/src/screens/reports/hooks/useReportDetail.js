@@ -7,13 +7,13 @@ import {
 } from '../../../api/reports';
 import { useUserId } from '../../../context/UserContext';
 import { useListedDocument } from '../../../hooks/useListedDocument';
-import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
 
 /** Returns the live queries of a report and its events. The report's `data` is null when not found. */
 export function useReportDetail(reportId) {
   const queryClient = useQueryClient();
   const query = useListedDocument(defineReportQuery(reportId), REPORT_LISTS_QUERY_KEY, reportId);
-  const eventsQuery = useLiveQuery(defineReportEventsQuery(useUserId(), reportId));
+  const eventsQuery = usePagedQuery(defineReportEventsQuery(useUserId(), reportId));
   const isDraft = query.data?.status === 'draft';
 
   return {

@@ -3,8 +3,9 @@ import { buildReportTimeline } from '@mapire/domain/reports';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { QueryContent } from '../../../../components/QueryContent';
+import { LoadError, QueryContent } from '../../../../components/QueryContent';
 import { RefusedItemBanner } from '../../../../components/RefusedItemBanner';
 import { ReportNote } from '../../../../components/reports/ReportNote';
 import { Skeleton, SkeletonRow } from '../../../../components/Skeleton';
@@ -63,7 +64,23 @@ function Steps({ reportId, events }) {
   );
 }
 
+function OlderEventsButton({ eventsQuery }) {
+  const { t } = useTranslation();
+  const { nextPageError, isFetchingNextPage, fetchNextPage } = eventsQuery;
+  if (nextPageError && !isFetchingNextPage)
+    return <LoadError error={nextPageError} onRetry={fetchNextPage} isCompact />;
+  return (
+    <Button
+      variant="plain"
+      label={t('reports.detail.loadOlderEvents')}
+      isBusy={isFetchingNextPage}
+      onPress={fetchNextPage}
+    />
+  );
+}
+
 export function ReportTimeline({ reportId, eventsQuery }) {
+  const hasOlderEvents = eventsQuery.data?.at(-1)?.index > 0;
   const skeleton = (
     <Skeleton>
       <SkeletonRow />
@@ -72,6 +89,7 @@ export function ReportTimeline({ reportId, eventsQuery }) {
   );
   return (
     <Card>
+      {hasOlderEvents && <OlderEventsButton eventsQuery={eventsQuery} />}
       <QueryContent query={eventsQuery} skeleton={skeleton} isCompact>
         {(events) => <Steps reportId={reportId} events={events} />}
       </QueryContent>
