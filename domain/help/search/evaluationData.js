@@ -1,0 +1,71 @@
+// Model-labelled questions, written apart from the search index and its development set.
+// Tuning the search on them would invalidate the measurement.
+
+export const SHORT_QUESTIONS = {
+create_report:['buenas como hago pa poner una denuncia de una falla','quiero montar un reporte nuevo y no se por donde','cuales son los pasos pa reportar','donde le doy para reportar una averia','komo ago un rreporte','ayudame a registrar mi reclamo'],
+report_status:['q ha pasado con lo q reporte el lunes','quisiera saber como va mi caso','en que quedo mi reclamo','ya revisaron lo mio?','donde miro el avanse de mi reporte','hay novedades de mi solicitud'],
+status_meaning:['q quiere decir en revision','cual es la diferencia entre enviado y en proceso','no entiendo los estatus','me sale en proceso eso q significa','explicame los estados de un reporte','que sinifica resuelto'],
+response_time:['cuanto se tardan en venir','en cuantos dias me responden','pa cuando me resuelven','cuanto tiempo hay q esperar a la cuadrilla','demoran mucho en atender un reporte?','cual es el lapso de respuesta'],
+report_number:['donde sale el numero de mi reporte','perdi el codigo del reporte','para que sirve el L58','no anote el nro del caso','cual es mi numero de ticket','mande el reporte y no me dieron numero'],
+edit_report:['me equivoque en lo que escribi como lo corrijo','se puede modificar un reporte ya enviado','puse mal la direccion quiero cambiarla','como edito mi reporte','necesito acomodar un dato del reporte','quiero correjir el reporte'],
+add_comment:['como le respondo al operador','quiero agregar mas informacion a mi caso','puedo dejar un comentario','como le escribo al equipo que atiende mi reporte','me dejaron una nota como contesto','se me olvido decir algo, puedo añadirlo al reporte'],
+withdraw_report:['ya llego el agua quiero quitar el reporte','como anulo el reporte','mande el mismo reporte dos veces quiero borrar uno','quiero cancelar mi denuncia','como elimino un reclamo','ya no quiero seguir con el reporte'],
+rejected_report:['xq me rechazaron el reporte','mi caso sale rechazado y ahora que','no me aceptaron la denuncia','me negaron el reporte puedo mandarlo otra vez','motivos de rechaso','me rebotaron el reclamo'],
+unresolved_report:['dice resuelto pero seguimos igual','cerraron mi caso y nunca vino nadie','lo marcaron como solucionado y es mentira','vinieron pero el problema sigue','el reporte esta cerrado y todavia no hay agua','lo arreglaron y se volvio a dañar'],
+report_description:['que tengo q escribir en la descripcion','me dice que el texto es muy corto','cuantos caracteres puedo poner','que detalles debo dar de la falla','como explico bien el problema','cual es el minimo de letras'],
+report_photos:['cuantas fotos puedo montar','es obligatorio mandar foto','no me sube la imagen del reporte','puedo anexar un video de la falla','como adjunto fotos de la galeria','la camara no abre cuando voy a reportar'],
+report_location:['el gps no agarra','no se cual es mi parroquia','puedo escribir la direccion a mano','tengo que activar la ubicacion ajuro?','no aparece mi sector en la lista','la ubicasion sale mal'],
+offline_drafts:['puedo reportar sin megas','que pasa si se me cae la señal mientras envio','el reporte se quedo en borrador','la app sirve sin internet?','se me apago el tlf escribiendo el reporte se perdio?','donde estan mis borradores'],
+report_categories:['que cosas se pueden reportar','en que categoria va mi problema','que tipos de fallas atienden','se puede pedir medicinas por un reporte','no consigo la opcion para mi problema','cuales categorias hay'],
+indigenous_profile:['soy wayuu como activo mi perfil','para que es el perfil indigena','no me salen las categorias de pueblos indigenas','pertenezco a la etnia warao','como quito lo de indijena de mi cuenta','piden algun papel para demostrar que soy pemon'],
+third_party_report:['puedo reportar por mi abuela','mi vecino no tiene telefono puedo hacerle el reporte','reporte a nombre de otra persona','como reporto por un tercero','la persona afectada no tiene cedula','quiero poner la denuncia por mi mama'],
+collective_report:['somos 40 familias afectadas podemos hacer un solo reporte','como hago un reporte colectivo','quiero reportar por toda la comunidad','cuantas personas minimo para un reporte grupal','podemos reportar entre todos los vecinos','reporte comunitario'],
+privacy:['quien ve lo que yo reporto','el reporte es anonimo?','mis vecinos se van a enterar que fui yo','que hacen con mis datos','sale mi nombre y cedula publicado','me da miedo que sepan quien denuncio'],
+notifications:['no me llegan los avisos','me avisan cuando cambie el reporte?','como apago las notificaciones','como activo las alertas','no quiero que suene de noche','notificasiones del reporte'],
+report_cost:['reportar cuesta algo','es gratis?','hay q pagarle a la cuadrilla','cuanto cobran por hacer el reporte','me estan pidiendo real para atender el reporte','tiene algun costo poner la denuncia'],
+emergency:['hay una persona herida auxilio','se esta quemando una casa','a que numero llamo en una emergencia','necesito una ambulancia urgente','un señor se electrocuto','hay gente atrapada'],
+water:['tenemos 15 dias sin agua','hay un bote de agua en mi calle','el agua sale marron','se desbordaron las cloacas','no sale ni una gota por el chorro','se rompio un tubo de hidrocapital'],
+electricity:['se fue la lus desde anoche','puro bajon todo el dia','exploto el transformador','estamos a oscuras en el barrio','no hay corriente en mi edificio','los postes de la calle no prenden'],
+gas:['no ha venido el camion de las bombonas','tenemos dos meses sin gas','me dieron la bonbona oxidada','el gas directo no llega','donde reporto lo del gas','el cilindro vino dañado'],
+telecommunications:['el aba de cantv no sirve','el telefono de la casa no tiene tono','tengo una semana sin internet en la casa','se robaron los cables de cantv','no hay cobertura en el pueblo','se cayo la fibra optica'],
+metro:['las escaleras mecanicas de chacaito no sirven','el tren tiene 40 min de retraso','el vagon no tiene aire','el torniquete no me lee la tarjeta','la estacion plaza venezuela esta sucia','como reporto algo del metro'],
+natural_disaster:['se desbordo la quebrada','hubo un derrumbe en la via','se cayo una mata enorme con la lluvia','el temblor me agrieto la pared','se inundo todo el sector con el palo de agua','se vino el cerro'],
+};
+
+export const SHORT_OTHER_TOPICS = [
+'como pago la factura de la luz','quiero recargar saldo digitel','donde esta mi pedido','como cancelo una compra','cuanto tarda el delivery','me rechazaron la tarjeta','a como esta el dolar hoy','como saco la plata de la billetera','cuando vence mi cuota','cuantos puntos tengo','el codigo de descuento no funciona','como descargo el certificado','hay cursos de electricidad','los cursos son gratis?','como mando una foto por el chat','como bloqueo a alguien','no carga el documental','venden filtros de agua','cuanto debo de cantv','quiero cambiar la direccion de entrega','cual es el numero de mi orden','no me llego el cashback','cuanto cuesta una cocina a gas','como borro un mensaje','que significa pedido en camino',
+'cuantos litros de agua hay que tomar al dia','cual es la velocidad de la luz','remedio casero para los gases','cuantos centimetros tiene un metro','quien invento el internet','reporte del clima para mañana','como hago un reporte de pasantias','cuantos estados tiene venezuela','que numero salio en la loteria','como edito fotos para instagram','como cambio la clave del wifi','letra de luz de luna','receta de agua de panela','que es un tsunami','cuanto tiempo se cocina el arroz',
+'quien gano el caracas magallanes','cuentame un chiste','como saco el pasaporte','cuando pagan el bono','necesito trabajo','donde hay gasolina','quien es el presidente','hazme la tarea de matematica','horoscopo de leo','como abro una cuenta en el banco','me duele la cabeza que tomo','vendo moto bera','que hora es','como se dice perro en ingles','pasajes para margarita','asdfgh','mi novia me dejo','recomiendame una pelicula','como renuevo el rif','precio del bitcoin',
+];
+
+export const INDIRECT_QUESTIONS={
+create_report:['mire mija yo soy un señor mayor y es primera vez que agarro esto, digame que tengo que tocar para avisar de un daño','recien baje la aplicacion, x donde se empieza si uno quiere notificar un desperfecto'],
+report_status:['el miercoles les pase lo del poste y hasta el sol de hoy no se nada, en que anda eso','epa ya alguien agarro mi caso o sigue engavetado'],
+status_meaning:['la barrita morada tiene dos rayitas y dice algo de revision, eso es bueno o malo','antes decia enviado y amanecio con otra palabra, que diferencia hay'],
+response_time:['si lo mando hoy viernes sera que aparecen antes del lunes','mas o menos cuanto se echan ustedes en llegar a un sitio'],
+report_number:['la del condominio me pide un serial o algo que demuestre que ya avise, donde lo saco','me salieron unas letras con unos digitos al final, eso hay que guardarlo?'],
+edit_report:['el corrector me cambio las palabras y quedo un disparate, hay chance de arreglarlo','marque gas y era agua, ya lo mande, lo puedo cambiar'],
+add_comment:['el tecnico me pregunto a que hora estoy en la casa y no hallo como decirle','la cosa se puso peor desde que avise, donde anoto eso en el mismo caso'],
+withdraw_report:['resulta que era mi breker, que pena, como hago para que ya no vengan','mi chamo agarro el celular y mando un reporte jugando, quitenlo porfa'],
+rejected_report:['me aparece una equis roja y que no procede, que hice mal','me lo devolvieron diciendo que eso no les compete'],
+unresolved_report:['ustedes pusieron que listo pero aqui el tubo sigue chorreando igualito','la cuadrilla se tomo la foto y se fue sin reparar nada y ahora sale como terminado'],
+report_description:['puse solo no hay luz y no me deja avanzar, me pide mas','no soy bueno redactando, que conviene contar en el cuadro grande'],
+report_photos:['mi telefono tiene el lente partido, me reciben el caso sin evidencia grafica','tome seis retratos del hueco y solo me deja poner cuatro'],
+report_location:['estoy en el trabajo pero el problema es en mi casa, como le pongo el otro sitio','vivo en un caserio donde las calles no tienen nombre, como les indico donde es'],
+offline_drafts:['aqui la cobertura va y viene, si lo lleno ahorita se manda solo cuando baje al pueblo?','me quede sin saldo a mitad de camino y sale un relojito al lado del reporte'],
+report_categories:['aparte de agua y luz de que mas se encargan ustedes','el techo de la escuelita se esta cayendo, eso entra aqui o no'],
+indigenous_profile:['cuando me registre no marque que soy yukpa, todavia estoy a tiempo','somos de un pueblo originario del amazonas, hay algo especial para nosotros'],
+third_party_report:['la doñita de al lado no sabe leer y me pidio el favor de avisar lo suyo','el afectado es mi tio que vive rio arriba, lo meto con sus datos o con los mios'],
+collective_report:['soy vocera del consejo comunal y quiero meter una sola solicitud por las 80 casas','en vez de que cada quien mande el suyo se puede uno por todo el caserio'],
+privacy:['trabajo en un ministerio y no quiero problemas, esto le llega a mi jefe?','otra gente que use la aplicacion puede leer donde vivo'],
+notifications:['tengo que estar metiendome a cada rato o el telefono me pita cuando contesten','cambiaron mi caso y ni me entere porque el celular no sono'],
+report_cost:['ando limpio, por este tramite me van a descontar algo','el de la cuadrilla quiere 20 dolares pal fresco, eso es asi?'],
+emergency:['mi vecina se desmayo y no reacciona que hago','hay un cable echando chispas y los niños estan jugando cerca, alguien se puede matar'],
+water:['ya vamos pa tres semanas cargando tobos y pagando cisterna','en la esquina hay un rio de aguas servidas que apesta'],
+electricity:['con tanto sube y baja del voltaje ya se me quemo la nevera','sono un trancazo en el poste y media cuadra quedo apagada'],
+gas:['estamos cocinando con leña porque no despachan desde noviembre','pagamos el llenado de los cilindros y no los han devuelto'],
+telecommunications:['el modem tiene la lucecita roja desde el domingo','hay que subirse al cerro para que el celular agarre una rayita'],
+metro:['en propatria nos bajaron a todos y llevamos una hora en el anden','mi mama anda en silla de ruedas y el ascensor de la estacion nunca sirve'],
+natural_disaster:['el rio crecio en la madrugada y se metio el barro en las casas','el monte de atras del barrio lleva dos dias prendido en candela']};
+
+export const INDIRECT_OTHER_TOPICS=['compre una licuadora el martes y el motorizado nada que aparece','le meti saldo al numero equivocado, me devuelven los reales?','termine las clases de panaderia y no veo el diploma por ningun lado','me cobraron dos veces la misma compra con la de debito','puedo sacar un televisor fiado dando solo la inicial','mi hermana me escribio por aqui y no me abre la nota de voz','estoy en el estadio y quiero que me traigan una malta al puesto','ya pague el recibo de corpoelec por aqui y sigue saliendo la deuda','la entrevista del pelotero se queda pegada cargando','que hago con los puntos que tengo acumulados','mi hija tiene que exponer sobre el ciclo del agua, me ayudas','que telefono barato me recomiendas con buena camara','el carro me esta botando agua por el radiador','cuanto gana un electricista en chile','a que hora cierra el sambil los domingos','necesito una carta de renuncia bien redactada','se me perdio el perro ayer por la plaza','que significa soñar con un rio crecido','cuantos metros de tela lleva un pantalon','como le quito lo salado a unas caraotas','el banco me bloqueo el pago movil','donde saco los antecedentes penales','mi jefe no me ha pagado las utilidades','cual es el rio mas largo del mundo','quiero aprender a hablar wayuunaki','me hackearon el facebook','va a llover este fin de semana en valencia','mi vecino pone musica a todo volumen','como se calcula la resistencia en un circuito','feliz año mi gente bella'];
