@@ -15,8 +15,11 @@ module.exports = {
   },
   workspaces: {
     '.': {
-      // deployment.js forks it by its path.
-      entry: ['tests/support/production/serveArtifact.cjs'],
+      // Other files run these by their paths.
+      entry: [
+        'tests/support/production/serveArtifact.cjs',
+        'benchmarks/phone/{*.bench.js,jest.config.js,listRowSources.mjs}',
+      ],
       ignoreDependencies: [NATIVE_PACKAGE_PATTERN],
       ignoreBinaries: ['pdfinfo'],
     },
