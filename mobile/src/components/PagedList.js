@@ -51,6 +51,8 @@ export function PagedList({
   return (
     <FlashList
       data={items}
+      // FlashList does not call renderItem again for an item that only changed its index.
+      extraData={items}
       keyExtractor={({ id }) => id}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponent={header}
