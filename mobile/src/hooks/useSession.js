@@ -53,7 +53,11 @@ export function useSession() {
       saveSession((session) => updateSession(session, { profile }));
       if (profile) refreshStaleClaims(backend, profile).catch(reportError);
     };
-    return subscribeToProfile(backend, userId, handleProfile, reportError);
+    // The rules deny the profile to a session that has ended, which the account listener handles.
+    const handleError = (error) => {
+      if (error.code !== 'permission-denied') reportError(error);
+    };
+    return subscribeToProfile(backend, userId, handleProfile, handleError);
   }, [backend, isAuthConfirmed, reportError, saveSession, stage, userId]);
 
   return { userId, stage, isAuthConfirmed };
