@@ -73,9 +73,8 @@ module.exports = {
     defineProject('mobile', 'mobile', ANDROID_OPTIONS),
     defineProject('rules', 'tests/rules', NODE_OPTIONS, BACKEND_OPTIONS),
     defineProject('functions', 'tests/{functions,contracts}', NODE_OPTIONS, BACKEND_OPTIONS),
-    defineProject('acceptance', 'tests/acceptance', ANDROID_OPTIONS, BACKEND_OPTIONS),
-    defineProject('app', 'tests/app', ANDROID_OPTIONS, BACKEND_OPTIONS),
-    defineProject('routes-android', 'tests/routes', ANDROID_OPTIONS, BACKEND_OPTIONS),
+    // Jest compiles the app once per project, so all rendered Android tests share one.
+    defineProject('app', 'tests/{acceptance,app,routes}', ANDROID_OPTIONS, BACKEND_OPTIONS),
     defineProject('routes-ios', 'tests/routes', IOS_OPTIONS, BACKEND_OPTIONS),
     defineProject('browser', 'tests/browser', NODE_OPTIONS, BACKEND_OPTIONS, {
       globalSetup: '<rootDir>/tests/support/globalBrowserSetup.mjs',
