@@ -1,4 +1,6 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { getClientUrl } from '../../browser/servedClients.js';
+import { fileReport } from '../../seed/fileReport.js';
 import { refuseCalls, UNREACHABLE } from '../networkSteps.js';
 import { attachPhotos, fillWaterReport } from '../reportSteps.js';
 
@@ -18,7 +20,31 @@ async function sendRefusedReport({ page, server, users }) {
   await profileRef.update({ isIndigenous: true });
 }
 
+async function openLongHistory({ page, server, users }) {
+  const values = {
+    category: 'metro',
+    subcategory: 'delay',
+    metroStation: 'Chacao',
+    description: 'Los trenes pasan cada media hora.',
+  };
+  const { id: reportId } = await fileReport(server, users.neighbour, values);
+  for (let day = 1; day <= 25; day += 1) {
+    await server.call('addReportComment', users.neighbour, {
+      reportId,
+      requestId: `${reportId}-${day}`,
+      note: `Día ${day}: sigue el retraso.`,
+    });
+  }
+  await page.goto(getClientUrl('app', `/reports/${reportId}`));
+}
+
 export const scenarios = [
+  {
+    name: 'report-detail-long-history',
+    login: 'neighbour',
+    expectedText: 'Ver historial anterior',
+    prepare: openLongHistory,
+  },
   { ...LIST, name: 'report-list', isMain: true, expectedText: 'Escalera o ascensor' },
   {
     ...LIST,
