@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@mapire/domain/time';
 import { act, waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { tapPush } from '../support/phone/mocks/notifications';
+import { stallRequests } from '../support/phone/network';
 import { changeReportStatus, seedReport, WATER_REPORT } from '../support/reports';
 import { createCitizen, createStaff } from '../support/users';
 
@@ -33,6 +34,20 @@ test('a comment reaches the server and the timeline', async () => {
       expect.objectContaining({ note: 'También afecta a la escuela.' }),
     ),
   );
+});
+
+test('a sent comment stays on screen while the listener is cut off', async () => {
+  await openReport();
+  await phone.findLabel('Enviado, paso actual');
+  await phone.goOffline();
+  phone.network.intercept(stallRequests('/Listen/'));
+  await sendComment('También afecta a la escuela.');
+  await phone.findText(/Por enviar/);
+
+  await phone.goOnline();
+
+  await waitFor(() => expect(phone.screen.queryByText(/Por enviar/) === null).toBe(true));
+  expect(await phone.findText('También afecta a la escuela.')).toBeOnTheScreen();
 });
 
 test('a long history shows its newest page, and the older events on request', async () => {

@@ -3,6 +3,7 @@ import {
   addReportComment,
   answerReportResolution,
   attachReportPhoto,
+  defineReportEventsQuery,
   defineReportListQuery,
   defineReportQuery,
   deleteReportDraft,
@@ -71,6 +72,16 @@ function cacheSubmittedReport(queryClient, userId, report) {
   }
 }
 
+// Keeps the comment on screen between leaving the queue and arriving through the listener.
+function cacheSentComment(queryClient, userId, { id, payload: { reportId, note }, createdAt }) {
+  queryClient.setQueryData(defineReportEventsQuery(userId, reportId).queryKey, (events) => {
+    if (!events?.length || events.some(({ requestId }) => requestId === id)) return events;
+    const [{ status, index }] = events;
+    const comment = { id, requestId: id, kind: 'comment', actor: 'user', note, status, createdAt };
+    return [{ ...comment, index: index + 1 }, ...events];
+  });
+}
+
 export const REPORT_WRITE_HANDLERS = {
   report: async ({ payload }, { backend, userId, queryClient, markDispatched }) => {
     await saveReportDraft(backend, { ...payload, userId });
@@ -83,8 +94,10 @@ export const REPORT_WRITE_HANDLERS = {
   },
   reportPhoto: ({ payload, mediaUrl }, { backend }) =>
     attachReportPhoto(backend, { ...payload, photoUrl: mediaUrl }),
-  reportComment: ({ id, payload }, { backend }) =>
-    addReportComment(backend, { ...payload, requestId: id }),
+  reportComment: async (item, { backend, userId, queryClient }) => {
+    await addReportComment(backend, { ...item.payload, requestId: item.id });
+    cacheSentComment(queryClient, userId, item);
+  },
   reportResolution: async ({ payload }, { backend, queryClient }) => {
     await answerReportResolution(backend, payload);
     updateCachedReport(queryClient, payload.reportId, { isFixed: payload.isFixed });
