@@ -1,12 +1,13 @@
-/** Returns the paths of the documents under `parent` whose JSON holds any of `texts`. */
-export async function findDocumentsHolding(parent, texts) {
+import { listAllSnapshots } from './listAllSnapshots.js';
+
+/** Returns the paths of the documents in `db` whose JSON holds any of `texts`. */
+export async function findDocumentsHolding(db, texts) {
+  function holdsAnyText(snapshot) {
+    const json = JSON.stringify(snapshot.data() ?? {});
+    return texts.some((text) => json.includes(text));
+  }
+
+  const paths = (await listAllSnapshots(db)).filter(holdsAnyText).map(({ ref }) => ref.path);
   // The `fake…` collections stand for the vendors' own systems.
-  const collections = (await parent.listCollections()).filter(({ id }) => !id.startsWith('fake'));
-  const refs = (await Promise.all(collections.map((ref) => ref.listDocuments()))).flat();
-  const pathLists = refs.map(async (ref) => {
-    const json = JSON.stringify((await ref.get()).data() ?? {});
-    const ownPaths = texts.some((text) => json.includes(text)) ? [ref.path] : [];
-    return [...ownPaths, ...(await findDocumentsHolding(ref, texts))];
-  });
-  return (await Promise.all(pathLists)).flat();
+  return paths.filter((path) => !path.startsWith('fake'));
 }

@@ -31,11 +31,11 @@ async function saveCart({ page, server, users }, lines) {
 }
 
 function openSavedCart(lines, prepareCart) {
-  async function prepare(runContext) {
+  async function prepareSavedCart(runContext) {
     await saveCart(runContext, lines);
     await prepareCart?.(runContext);
   }
-  return { login: 'citizen', path: '/cart', prepare };
+  return { login: 'citizen', path: '/cart', prepare: prepareSavedCart };
 }
 
 async function listFullCartLines(server, excludedProductId) {

@@ -1,6 +1,7 @@
 import { ERROR_MESSAGES } from '@mapire/domain/errors';
 import * as definitions from '@mapire/functions/src/definitions.js';
 import { createUser } from '../../../dev/seed/createUser.js';
+import { listAllSnapshots } from '../../support/listAllSnapshots.js';
 import { collectOutcomes, setUpServer } from '../../support/server.js';
 import { buildProfile, createPhoneNumber } from '../../support/users.js';
 import { CITIZEN_INPUTS } from './badInput/citizenInputs.js';
@@ -83,14 +84,8 @@ function createCaller(server) {
   });
 }
 
-async function listDocumentVersions(parent) {
-  const collections = await parent.listCollections();
-  const refs = (await Promise.all(collections.map((ref) => ref.listDocuments()))).flat();
-  const versionLists = refs.map(async (ref) => [
-    [ref.path, (await ref.get()).updateTime],
-    ...(await listDocumentVersions(ref)),
-  ]);
-  return (await Promise.all(versionLists)).flat();
+async function listDocumentVersions(db) {
+  return (await listAllSnapshots(db)).map(({ ref, updateTime }) => [ref.path, updateTime]);
 }
 
 describe.each(CALLABLE_NAMES)('the sample inputs of %s', (name) => {

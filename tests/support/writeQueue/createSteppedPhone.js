@@ -16,12 +16,12 @@ export async function createSteppedPhone(server) {
     const steps = { disk: [], network: [] };
     const deferEffect = (channel, applyEffect) =>
       new Promise((resolve, reject) => {
-        function run() {
+        function runEffect() {
           const reply = Promise.resolve().then(applyEffect);
           const addReplyStep = () => steps[channel].unshift({ run: () => resolve(reply), reject });
           reply.then(addReplyStep, addReplyStep);
         }
-        steps[channel].push({ run, reject });
+        steps[channel].push({ run: runEffect, reject });
       });
 
     const dependencies = {

@@ -60,7 +60,7 @@ async function sendNewRequest(simulation, request, fault) {
  * `updateModel(reply)` applies an accepted request and returns the payment that it adds, if any.
  */
 function defineRequestOperation(functionName, { weight, parameters, buildRequest }) {
-  function run(simulation, values, fault) {
+  function runRequest(simulation, values, fault) {
     const fields = buildRequest(simulation.model, values);
     if (!fields) return null;
     const input = { ...fields.input, requestId: randomUUID() };
@@ -69,18 +69,18 @@ function defineRequestOperation(functionName, { weight, parameters, buildRequest
       ? sendExpiredRequest(simulation, request)
       : sendNewRequest(simulation, request, fault);
   }
-  return [functionName, { weight, parameters, run }];
+  return [functionName, { weight, parameters, run: runRequest }];
 }
 
 function defineJobOperation(jobName, weight, updateModel) {
-  async function run(simulation, _values, fault) {
+  async function runJobCopies(simulation, _values, fault) {
     await Promise.all(
       repeatInParallel(fault.copyCount ?? 1, () => runJobWithFault(simulation, jobName, fault)),
     );
     if (!fault.isCrash) updateModel?.(simulation.model, fault);
     return 'success';
   }
-  return [jobName, { weight, run }];
+  return [jobName, { weight, run: runJobCopies }];
 }
 
 /** The phone lost the reply to one of the latest accepted requests, and sends it again. */
