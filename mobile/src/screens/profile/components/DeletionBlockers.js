@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { useStoreValue } from '../../../context/StoreContext';
-import { sessionStore } from '../../../stores/sessionStore';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 
 const BLOCKERS = {
   open_order: { icon: 'cube', routeName: 'Orders' },
@@ -17,7 +16,7 @@ const BLOCKERS = {
 export function DeletionBlockers({ blockers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSuspended = useStoreValue(sessionStore, (session) => session.isSuspended);
+  const isSuspended = useIsSuspended();
 
   function renderBlocker(blocker) {
     const { icon, routeName } = BLOCKERS[blocker];
