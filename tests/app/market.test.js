@@ -13,6 +13,14 @@ const { server, launchSignedInPhone } = setUpApp();
 const launchShopper = async () => launchSignedInPhone(await createCitizen(server));
 const updateProduct = ({ id }, changes) => server.db.doc(`products/${id}`).update(changes);
 
+// The previous list stays on screen until the search's debounce ends, so only the whole list
+// proves that a result has arrived.
+function expectProductNames(phone, namePattern, expectedNames) {
+  const listNames = () =>
+    phone.screen.queryAllByText(namePattern).map(({ props }) => props.children);
+  return waitFor(() => expect(listNames()).toEqual(expectedNames));
+}
+
 test('without a rate, prices are in USD and the cart cannot continue', async () => {
   const product = await seedProduct(server);
   const phone = await launchShopper();
@@ -36,8 +44,7 @@ describe('the Market', () => {
 
     await phone.type(SEARCH_LABEL, 'BOCONO caf');
 
-    expect(await phone.findText('Café molido de Boconó')).toBeOnTheScreen();
-    expect(phone.screen.queryAllByText(/^Café \d/)).toHaveLength(0);
+    await expectProductNames(phone, /^Café/, ['Café molido de Boconó']);
   });
 
   test('lists only the active products that match each filter', async () => {
@@ -55,7 +62,7 @@ describe('the Market', () => {
 
     for (const [filterLabel, { name }] of Object.entries(fieldsByFilterLabel)) {
       await phone.press(filterLabel);
-      expect(await phone.findText(/^Artículo/)).toHaveTextContent(name);
+      await expectProductNames(phone, /^Artículo/, [name]);
     }
   });
 
@@ -86,10 +93,8 @@ describe('the Market', () => {
     await phone.goOffline();
 
     await phone.type(SEARCH_LABEL, 'audif');
-    await phone.findLabel('Reintentar');
 
-    expect(await phone.findText('Audífonos')).toBeOnTheScreen();
-    expect(phone.screen.queryByText('Laptop')).toBeNull();
+    await expectProductNames(phone, /^(Audífonos|Laptop)$/, ['Audífonos']);
   });
 
   test('offers no way to buy a sold-out product', async () => {
