@@ -3,7 +3,10 @@ import { registerRootComponent } from 'expo';
 import { use } from 'react';
 import { Platform } from 'react-native';
 import { createBrowserDependencies } from './browser/dependencies';
+import { emulateFontScale } from './browser/fontScale';
 import { createPhoneDependencies } from './phone/dependencies';
+
+if (Platform.OS === 'web') emulateFontScale();
 
 const dependencies =
   Platform.OS === 'web' ? createBrowserDependencies() : createPhoneDependencies();

@@ -9,6 +9,7 @@ const PHONE_VARIANTS = [
   { suffix: '', options: PHONE },
   { suffix: '.dark', options: { ...PHONE, colorScheme: 'dark' } },
   { suffix: '.small', options: { ...PHONE, viewport: { width: 320, height: 640 } } },
+  { suffix: '.large', options: { ...PHONE, viewport: { width: 360, height: 800 }, fontScale: 2 } },
 ];
 
 // The browser and the Firebase SDK log these for a request that is cut off or refused.
@@ -16,9 +17,16 @@ const FAILED_REQUEST_LOG = /^Failed to load resource|Could not reach Cloud Fires
 
 const sessionsByLogin = new Map();
 
-function listVariants({ client, isMain }) {
+function listAllVariants({ client, isMain }) {
   if (client === 'backOffice') return [{ suffix: '', options: DESKTOP }];
   return isMain ? PHONE_VARIANTS : PHONE_VARIANTS.slice(0, 1);
+}
+
+/** The variants of `scenario`, or only the one called `variantName`, such as "dark". */
+export function listVariants(scenario, variantName) {
+  return listAllVariants(scenario).filter(
+    ({ suffix }) => !variantName || suffix === `.${variantName}`,
+  );
 }
 
 /** Signs in and returns the browser storage, without cached queries so that each scenario loads anew. */
@@ -64,12 +72,12 @@ async function waitUntilSettled(page, { expectedText, isLoading }) {
  * - `client`: "app" (default) or "backOffice"; `login`: a key of TEST_LOGINS; `path`: where to start
  * - `prepare({ page, server, users })`: the steps from `path` to the state
  * - `cleanUp({ server, users })`: restores the seed data that `prepare` changed
- * - `isMain`: also capture it dark and at 320 × 640
+ * - `isMain`: also capture it dark, at 320 × 640, and at 360 × 800 with a font scale of 200%
  * - `stalledServices`: the services that never answer; `isLoading`: a skeleton is expected
  * - `hasFailedRequests`: the state comes from a request that is cut off or refused
  * - `expectedErrorLog`: a pattern for the error that the scenario causes on purpose
  */
-export async function captureScenario(runContext, scenario) {
+export async function captureScenario(runContext, scenario, variantName) {
   const {
     name,
     client = 'app',
@@ -81,7 +89,7 @@ export async function captureScenario(runContext, scenario) {
   } = scenario;
   const storageState = login && (await getSession(runContext, client, login));
 
-  for (const { suffix, options } of listVariants(scenario)) {
+  for (const { suffix, options } of listVariants(scenario, variantName)) {
     const { page, consoleErrors } = await openPage(runContext.browser, {
       ...options,
       storageState,
