@@ -36,7 +36,16 @@ const control = express()
     response.json(selectedEntries.map(([name]) => name));
   });
 
-export const functions = {
-  ...Object.fromEntries(callableEntries),
-  devControl: onRequest({ cors: true }, control),
-};
+// Under --inspect-functions, the CLI sends the function's name over IPC and the request over HTTP.
+// On a reused connection the request can be read first, and then runs the previous function.
+function disableKeepAlive(httpFunction) {
+  const handleRequest = (request, response) =>
+    httpFunction(request, response.set('Connection', 'close'));
+  return Object.assign(handleRequest, httpFunction);
+}
+
+export const functions = Object.fromEntries(
+  [...callableEntries, ['devControl', onRequest({ cors: true }, control)]].map(
+    ([name, httpFunction]) => [name, disableKeepAlive(httpFunction)],
+  ),
+);
