@@ -19,6 +19,7 @@ export const AUDIT_ACTION_LABELS = {
   saveExchangeRate: 'Cargó la tasa del día',
   saveBiller: 'Guardó una empresa de servicios',
   saveTopupAmounts: 'Cambió los montos de recarga',
+  retryPayment: 'Consultó un pago sin confirmar',
 
   saveCourse: 'Guardó un curso',
   deleteCourse: 'Eliminó un curso',
