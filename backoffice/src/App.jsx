@@ -4,12 +4,16 @@ import { ModalsProvider } from '@mantine/modals';
 import { Notifications } from '@mantine/notifications';
 import 'dayjs/locale/es';
 import { I18nextProvider } from 'react-i18next';
-import { BrowserRouter } from 'react-router';
+import { createBrowserRouter } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
 import { DependenciesContext } from './hooks/useDependencies.js';
 import { i18n } from './locales/i18n.js';
 import { SessionRouter } from './navigation/SessionRouter.jsx';
 import './theme/global.css';
 import { resolveCssVariables, theme } from './theme/theme.js';
+
+// Only a data router can block a navigation, which UnsavedChangesGuard needs.
+const router = createBrowserRouter([{ path: '*', Component: SessionRouter }]);
 
 /** `dependencies` is `{ backend }` and the optional providers. */
 export function App({ dependencies }) {
@@ -24,9 +28,7 @@ export function App({ dependencies }) {
           <DatesProvider settings={{ locale: 'es' }}>
             <ModalsProvider>
               <Notifications position="bottom-center" />
-              <BrowserRouter>
-                <SessionRouter />
-              </BrowserRouter>
+              <RouterProvider router={router} />
             </ModalsProvider>
           </DatesProvider>
         </MantineProvider>

@@ -1,11 +1,11 @@
 import { Button, Drawer, Group, Stack, Text } from '@mantine/core';
-import { useDisclosure, useWindowEvent } from '@mantine/hooks';
+import { useDisclosure } from '@mantine/hooks';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsUploading } from '../hooks/useMediaUpload.js';
-import { ConfirmDialog } from './ConfirmDialog.jsx';
 import { ErrorAlert } from './ErrorAlert.jsx';
 import classes from './FormDrawer.module.css';
+import { DiscardDialog, UnsavedChangesGuard } from './UnsavedChangesGuard.jsx';
 
 /**
  * A panel that edits `form` (see `useSchemaForm`) and passes its parsed values to `onSubmit`.
@@ -30,9 +30,11 @@ export function FormDrawer({
   const hasUnsavedChanges = isDirty || isUploading;
   const requestClose = hasUnsavedChanges ? discardDialog.open : onClose;
 
-  useWindowEvent('beforeunload', (event) => {
-    if (hasUnsavedChanges) event.preventDefault();
-  });
+  // Mantine's `closeOnEscape` listens on the window, so it also fires for a dialog over the drawer.
+  function closeOnEscape({ key, target }) {
+    const hasOpenDropdown = target.dataset.mantineStopPropagation === 'true';
+    if (key === 'Escape' && !hasOpenDropdown) requestClose();
+  }
 
   return (
     <>
@@ -42,7 +44,8 @@ export function FormDrawer({
         size={width}
         title={title}
         onClose={requestClose}
-        closeOnEscape={!isDiscardDialogOpen}
+        closeOnEscape={false}
+        onKeyDownCapture={closeOnEscape}
         trapFocus={!isDiscardDialogOpen}
         closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
         overlayProps={{ backgroundOpacity: 0.25 }}
@@ -73,17 +76,8 @@ export function FormDrawer({
           </Stack>
         </form>
       </Drawer>
-      {isDiscardDialogOpen && (
-        <ConfirmDialog
-          isDestructive
-          title={t('forms.discard.title')}
-          message={t('forms.discard.message')}
-          confirmLabel={t('forms.discard.confirm')}
-          cancelLabel={t('forms.discard.cancel')}
-          onConfirm={onClose}
-          onClose={discardDialog.close}
-        />
-      )}
+      {isDiscardDialogOpen && <DiscardDialog onDiscard={onClose} onClose={discardDialog.close} />}
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </>
   );
 }

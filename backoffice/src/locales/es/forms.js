@@ -3,7 +3,7 @@ export const forms = {
   invalidFields: 'Revisa los datos marcados en rojo.',
   discard: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que escribiste no se ha guardado y se perderá.',
+    message: 'Todavía no los has guardado y se van a perder.',
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
