@@ -4,7 +4,7 @@ export function putFile(url, file, { signal, onProgress }) {
     signal.throwIfAborted();
     const request = new XMLHttpRequest();
     signal.addEventListener('abort', () => request.abort());
-    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
     request.onerror = () => reject(new Error(`PUT ${url} failed`));
     request.onabort = () => reject(signal.reason);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CATALOGUE_MEDIA_AREA } from '@mapire/domain/catalogue';
 import {
   DAY_MS,
   getCaracasDate,
@@ -11,6 +12,8 @@ import { DISCOUNT_CODE_DATA, MERCHANT_DATA, PRODUCT_DATA } from './catalogueData
 import { renderPicture } from './pictures.js';
 
 const CATALOGUE_AGE_MS = 120 * DAY_MS;
+const IMAGE_SIDE_PX = 640;
+const THUMBNAIL_SIDE_PX = 400;
 
 const PRODUCT_DEFAULTS = {
   expectedRevision: 0,
@@ -52,20 +55,29 @@ function seedMerchant(server, staff, { id: merchantId, ...merchant }) {
     ...merchant,
     games: merchant.stadiumPartner ? buildGames(Date.now()) : [],
     merchantId,
+    expectedRevision: 0,
     requestId: randomUUID(),
   });
 }
 
 async function seedProduct(server, staff, { id: productId, pictures, stock, ...product }, now) {
-  const images = await Promise.all(
-    pictures.map(async ([emojiName, tone], index) =>
-      server.providers.mediaStore.upload(
-        await renderPicture(emojiName, tone),
-        buildMediaPath(staff.uid, 'catalogue', `${productId}-${index}.jpg`),
+  const uploadPictures = (sidePx) =>
+    Promise.all(
+      pictures.map(async ([emojiName, tone], index) =>
+        server.providers.mediaStore.upload(
+          await renderPicture(emojiName, tone, { width: sidePx, height: sidePx }),
+          buildMediaPath(staff.uid, CATALOGUE_MEDIA_AREA, `${productId}-${index}-${sidePx}.jpg`),
+        ),
       ),
-    ),
-  );
-  const input = { ...PRODUCT_DEFAULTS, ...product, productId, images, stockDelta: stock };
+    );
+  const input = {
+    ...PRODUCT_DEFAULTS,
+    ...product,
+    productId,
+    images: await uploadPictures(IMAGE_SIDE_PX),
+    thumbnails: await uploadPictures(THUMBNAIL_SIDE_PX),
+    stockDelta: stock,
+  };
   await server.call('saveProduct', staff, { ...input, requestId: randomUUID() }, { now });
 }
 
@@ -78,7 +90,7 @@ function seedDiscountCode(server, staff, { validDayOffsets, ...discountCode }) {
     ...discountCode,
     validFrom,
     validTo,
-    isNew: true,
+    expectedRevision: 0,
     requestId: randomUUID(),
   });
 }

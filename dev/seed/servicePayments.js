@@ -12,9 +12,9 @@ const WATER_CONTRACT = { billerId: 'hidrocapital', contractNumber: '70412260' };
 
 async function seedBillersAndTopupAmounts(server, catalogueAdmin) {
   const saveAsStaff = (name, input) =>
-    server.call(name, catalogueAdmin, { ...input, requestId: randomUUID() });
+    server.call(name, catalogueAdmin, { ...input, expectedRevision: 0, requestId: randomUUID() });
   await Promise.all([
-    ...BILLERS.map((biller) => saveAsStaff('saveBiller', { ...biller, isNew: true })),
+    ...BILLERS.map((biller) => saveAsStaff('saveBiller', biller)),
     ...Object.entries(TOPUP_AMOUNTS_BY_OPERATOR).map(([operatorId, amountsVesCents]) =>
       saveAsStaff('saveTopupAmounts', { operatorId, amountsVesCents }),
     ),

@@ -5,6 +5,7 @@ import {
   createParsedTextSchema,
   idSchema,
   makeOptional,
+  revisionSchema,
   singleLineTextSchema,
 } from '../schemas/index.js';
 import { sanitizeText } from '../text/index.js';
@@ -53,5 +54,5 @@ export const billerFormSchema = z.object({
 
 export const saveBillerSchema = billerFormSchema.extend({
   requestId: idSchema,
-  isNew: z.boolean(),
+  expectedRevision: revisionSchema,
 });

@@ -18,9 +18,13 @@ export const CARACAS_ZONES = ['VE-A', 'VE-M']
   .flatMap(listParishes)
   .map((parish) => ({ ...parish, neighbourhoods: NEIGHBOURHOODS_BY_PARISH_ID[parish.id] ?? [] }));
 
+const ZONE_IDS = CARACAS_ZONES.map(({ id }) => id);
+const zoneIdsSchema = z.array(z.enum(ZONE_IDS)).max(ZONE_IDS.length);
+
 export const saveCoverageSchema = z.object({
   requestId: idSchema,
-  parishIds: z.array(z.enum(CARACAS_ZONES.map(({ id }) => id))).max(CARACAS_ZONES.length),
+  addedParishIds: zoneIdsSchema,
+  removedParishIds: zoneIdsSchema,
 });
 
 /** `coverage` is the document at COVERAGE_PATH, or null when it does not exist. */
@@ -30,6 +34,21 @@ export function listCoverageZones(coverage) {
 
 export function isZoneCovered(coverage, parishId) {
   return listCoverageZones(coverage).some(({ id }) => id === parishId);
+}
+
+/** Returns the changes that turn `coverage` into the list `parishIds`. */
+export function diffCoverage(coverage, parishIds) {
+  const coveredIds = coverage?.parishIds ?? ZONE_IDS;
+  return {
+    addedParishIds: parishIds.filter((id) => !coveredIds.includes(id)),
+    removedParishIds: coveredIds.filter((id) => !parishIds.includes(id)),
+  };
+}
+
+/** Returns the `parishIds` of `coverage` after the changes. */
+export function applyCoverageChanges(coverage, { addedParishIds, removedParishIds }) {
+  const parishIds = new Set([...(coverage?.parishIds ?? ZONE_IDS), ...addedParishIds]);
+  return [...parishIds].filter((id) => !removedParishIds.includes(id));
 }
 
 /** Finds covered zones by parish or neighbourhood name. See `searchParishes` for the result. */

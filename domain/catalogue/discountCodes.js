@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { RefusalError } from '../errors/index.js';
 import { formatUsd, MAX_PRICE_USD_CENTS } from '../money/index.js';
-import { idSchema, singleLineTextSchema } from '../schemas/index.js';
+import { idSchema, revisionSchema, singleLineTextSchema } from '../schemas/index.js';
 import { getCaracasDate } from '../time/index.js';
 
 /** A typed code. It parses to the upper-case form, which is the ID of its document. */
@@ -37,7 +37,7 @@ export const discountCodeSchema = z
 
 export const saveDiscountCodeSchema = discountCodeSchema.safeExtend({
   requestId: idSchema,
-  isNew: z.boolean(),
+  expectedRevision: revisionSchema,
 });
 
 /** Returns "paused", "scheduled", "expired", "exhausted" or "active". Dates are Caracas days. */

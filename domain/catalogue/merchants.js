@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, singleLineTextSchema } from '../schemas/index.js';
+import { idSchema, revisionSchema, singleLineTextSchema } from '../schemas/index.js';
 
 export const MERCHANT_MAX_STORE_COUNT = 30;
 export const MERCHANT_MAX_GAME_COUNT = 60;
@@ -34,6 +34,7 @@ export const merchantSchema = z.object({
 export const saveMerchantSchema = merchantSchema.extend({
   requestId: idSchema,
   merchantId: idSchema,
+  expectedRevision: revisionSchema,
 });
 
 /** Returns the game during which `merchant` delivers to seats at `now`, or null. */

@@ -19,6 +19,7 @@ export const PRODUCT_CATEGORY_LABELS = {
   services: 'Servicios',
 };
 
+export const CATALOGUE_MEDIA_AREA = 'catalogue';
 export const PRODUCT_MAX_IMAGE_COUNT = 6;
 const MAX_STOCK = 1_000_000;
 const LOW_STOCK_THRESHOLD = 10;
@@ -32,12 +33,18 @@ export function isStockLow({ stock }) {
   return stock <= LOW_STOCK_THRESHOLD;
 }
 
+/** Returns the small copy of the cover, or null. `thumbnails` is in the order of `images`. */
+export function getThumbnailUrl(product) {
+  return product.thumbnails[0] ?? null;
+}
+
 /** Returns the USD cents of one unit after its discount. */
 export function calculateUsdPrice({ priceUsdCents, discountPct }) {
   return calculatePercentage(priceUsdCents, 100 - discountPct);
 }
 
 const percentageSchema = z.int().min(0, 'percentage_invalid').max(100, 'percentage_invalid');
+const photoUrlsSchema = z.array(mediaUrlSchema).max(PRODUCT_MAX_IMAGE_COUNT);
 
 /** The fields that staff edit. Stock is not one of them: it only changes by `stockDelta`. */
 export const productSchema = z
@@ -56,7 +63,8 @@ export const productSchema = z
     pointsEarned: z.int().min(0).max(100_000, 'number_too_large'),
     financingEligible: z.boolean(),
     stadiumEligible: z.boolean(),
-    images: z.array(mediaUrlSchema).max(PRODUCT_MAX_IMAGE_COUNT),
+    images: photoUrlsSchema,
+    thumbnails: photoUrlsSchema,
     active: z.boolean(),
   })
   .refine((product) => !(product.stadiumEligible && isService(product)), {
@@ -66,9 +74,11 @@ export const productSchema = z
 
 export const stockSchema = z.int().min(0).max(MAX_STOCK, 'number_too_large');
 
-export const saveProductSchema = productSchema.safeExtend({
-  requestId: idSchema,
-  productId: idSchema,
-  expectedRevision: revisionSchema,
-  stockDelta: z.int().min(-MAX_STOCK).max(MAX_STOCK),
-});
+export const saveProductSchema = productSchema
+  .safeExtend({
+    requestId: idSchema,
+    productId: idSchema,
+    expectedRevision: revisionSchema,
+    stockDelta: z.int().min(-MAX_STOCK).max(MAX_STOCK),
+  })
+  .refine(({ images, thumbnails }) => images.length === thumbnails.length);

@@ -12,8 +12,13 @@ export function parseVideoUrl(text) {
   return mediaUrlSchema.safeParse(url).success ? new URL(url).href : null;
 }
 
-/** Phones block cleartext traffic, so a video outside the optional `mediaStore` needs HTTPS. */
-export function requireStreamableUrl(url, mediaStore) {
-  if (!url.startsWith('https://') && !mediaStore?.getPath(url))
+/** Checks the URL of an upload, or of a link when `sizeBytes` is null. `mediaStore` is optional. */
+export function requireValidVideoUrl({ url, sizeBytes }, mediaStore) {
+  const storePath = mediaStore?.getPath(url);
+  // Phones block cleartext traffic.
+  if (!storePath && !url.startsWith('https://'))
     throw new RefusalError('video_url_insecure', `url ${url} is not HTTPS`);
+  // An upload is removed with the document that it was made for, which would break the link.
+  if (sizeBytes === null && storePath?.startsWith('users/'))
+    throw new RefusalError('video_url_uploaded', `url ${url} links to an uploaded file`);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CONTACT_SCHEMAS_BY_KIND } from '../accounts/index.js';
 import { centsSchema, typedAmountSchema } from '../money/index.js';
 import { paymentRequestSchema } from '../payments/index.js';
-import { idSchema } from '../schemas/index.js';
+import { idSchema, revisionSchema } from '../schemas/index.js';
 import { OPERATOR_NAMES } from './operators.js';
 
 export const MAX_TOPUP_AMOUNT_COUNT = 12;
@@ -25,6 +25,7 @@ export const topupAmountsFormSchema = z.object({
 
 export const saveTopupAmountsSchema = z.object({
   requestId: idSchema,
+  expectedRevision: revisionSchema,
   operatorId: operatorIdSchema,
   amountsVesCents: z
     .array(topupAmountSchema)

@@ -21,6 +21,7 @@ export const PRODUCT_FIELDS = {
   financingEligible: false,
   stadiumEligible: false,
   images: [],
+  thumbnails: [],
   active: true,
 };
 
@@ -42,7 +43,7 @@ async function seedDocument(server, documentPath, data) {
 }
 
 export function seedMerchant(server, { id = randomUUID(), ...overrides } = {}) {
-  return seedDocument(server, `merchants/${id}`, { ...MERCHANT_FIELDS, ...overrides });
+  return seedDocument(server, `merchants/${id}`, { ...MERCHANT_FIELDS, revision: 1, ...overrides });
 }
 
 /** Seeds a stadium partner whose game started an hour ago and ends in three hours. */
@@ -77,6 +78,12 @@ export async function seedProduct(server, { id = randomUUID(), ...overrides } = 
 }
 
 export function seedDiscountCode(server, overrides) {
-  const code = { ...DISCOUNT_CODE_FIELDS, usesCount: 0, createdAt: new Date(), ...overrides };
+  const code = {
+    ...DISCOUNT_CODE_FIELDS,
+    usesCount: 0,
+    revision: 1,
+    createdAt: new Date(),
+    ...overrides,
+  };
   return seedDocument(server, `discountCodes/${code.code}`, code);
 }

@@ -19,17 +19,25 @@ export function useMediaUpload({ kind, area, onUploaded }) {
   const { backend, mediaStore } = useDependencies();
   const [progress, setProgress] = useState(0);
   const abortController = useRef(null);
-  const { extension, prepareFile } = MEDIA_KINDS[kind];
+  const { extension, prepareFile, prepareThumbnail } = MEDIA_KINDS[kind];
+
+  function storeFile(file, options) {
+    const fileName = `${crypto.randomUUID()}.${extension}`;
+    const path = buildMediaPath(backend.auth.currentUser.uid, area, fileName);
+    return mediaStore.upload(file, path, options);
+  }
 
   async function uploadFile(pickedFile) {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const fileName = `${crypto.randomUUID()}.${extension}`;
-    const path = buildMediaPath(backend.auth.currentUser.uid, area, fileName);
 
     setProgress(0);
     const file = await prepareFile(pickedFile);
-    return { file, url: await mediaStore.upload(file, path, { signal, onProgress: setProgress }) };
+    const url = await storeFile(file, { signal, onProgress: setProgress });
+    if (!prepareThumbnail) return { file, url };
+
+    const thumbnailUrl = await storeFile(await prepareThumbnail(pickedFile), { signal });
+    return { file, url, thumbnailUrl };
   }
 
   const { mutate, reset, isPending, variables, error } = useMutation({

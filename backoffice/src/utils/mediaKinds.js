@@ -2,14 +2,15 @@ import { RefusalError } from '@mapire/domain/errors';
 import { BRAND_COLORS } from '@mapire/domain/theme';
 
 const MAX_IMAGE_SIDE_PX = 960;
+const MAX_THUMBNAIL_SIDE_PX = 400;
 const JPEG_QUALITY = 0.8;
 
 /** Returns an upright JPEG without tags, small enough for a phone on prepaid data. */
-async function compressImage(file) {
+async function compressImage(file, maxSidePx) {
   const bitmap = await createImageBitmap(file).catch((error) => {
     throw new RefusalError('image_unreadable', `${file.name} cannot be decoded: ${error.message}`);
   });
-  const scale = Math.min(1, MAX_IMAGE_SIDE_PX / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, maxSidePx / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(
     Math.ceil(bitmap.width * scale),
     Math.ceil(bitmap.height * scale),
@@ -31,11 +32,17 @@ function requireMp4(file) {
   return file;
 }
 
+const IMAGE_KIND = {
+  accept: 'image/jpeg,image/png,image/webp',
+  extension: 'jpg',
+  prepareFile: (file) => compressImage(file, MAX_IMAGE_SIDE_PX),
+};
+
 export const MEDIA_KINDS = {
-  image: {
-    accept: 'image/jpeg,image/png,image/webp',
-    extension: 'jpg',
-    prepareFile: compressImage,
+  image: IMAGE_KIND,
+  imageWithThumbnail: {
+    ...IMAGE_KIND,
+    prepareThumbnail: (file) => compressImage(file, MAX_THUMBNAIL_SIDE_PX),
   },
   video: { accept: 'video/mp4', extension: 'mp4', prepareFile: requireMp4 },
 };

@@ -82,7 +82,7 @@ export const scenarios = [
   {
     ...openPage('/coverage'),
     name: 'backoffice-catalogue-coverage',
-    expectedText: 'Cambios sin guardar',
+    expectedText: '1 cambio sin guardar',
     prepare: ({ page }) => page.getByLabel('Macarao').uncheck(),
   },
 ];

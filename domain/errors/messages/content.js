@@ -12,9 +12,8 @@ export const CONTENT_ERROR_MESSAGES = {
   course_lessons_kept: 'Un curso que ya se publicó debe conservar al menos una lección.',
   course_was_published:
     'Este curso ya se publicó y puede tener inscritos. Retíralo del catálogo en vez de eliminarlo.',
-  content_changed:
-    'Otra persona cambió o eliminó esto mientras lo editabas. Ciérralo y ábrelo otra vez para ver la última versión.',
   video_required: 'Sube un video, o pega su enlace y pulsa «Usar enlace».',
+  video_url_uploaded: 'Ese archivo pertenece a otra lección o a otro video. Súbelo de nuevo aquí.',
   video_url_invalid: 'Pega el enlace completo, por ejemplo https://ejemplo.com/video.mp4.',
   video_url_insecure: 'El enlace debe empezar por https:// para que los teléfonos lo reproduzcan.',
   video_metadata_unreadable:

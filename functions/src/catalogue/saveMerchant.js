@@ -1,6 +1,8 @@
 import { saveMerchantSchema } from '@mapire/domain/catalogue';
+import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
 import { writeAuditRecord } from '../core/auditLog.js';
+import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 
 async function requireNoStadiumProducts(transaction, { db }, merchantId) {
@@ -32,16 +34,18 @@ export const saveMerchant = {
   access: 'catalogue_admin',
   schema: saveMerchantSchema,
   handler(context) {
-    const { merchantId, name, stores, stadiumPartner, games } = context.input;
+    const { merchantId, expectedRevision, name, stores, stadiumPartner, games } = context.input;
     const merchantRef = context.db.doc(`merchants/${merchantId}`);
 
     return runIdempotentTransaction(context, async (transaction) => {
+      requireRevision(readDocument(await transaction.get(merchantRef)), expectedRevision);
       if (!stadiumPartner) await requireNoStadiumProducts(transaction, context, merchantId);
       transaction.set(merchantRef, {
         name,
         stores,
         stadiumPartner,
         games: stadiumPartner ? buildGameSchedule(games, context.now) : [],
+        revision: expectedRevision + 1,
       });
       writeAuditRecord(transaction, context, merchantRef.path, { name, stadiumPartner });
     });

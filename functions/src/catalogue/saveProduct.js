@@ -1,7 +1,12 @@
-import { buildSearchTokens, saveProductSchema } from '@mapire/domain/catalogue';
+import {
+  buildSearchTokens,
+  CATALOGUE_MEDIA_AREA,
+  saveProductSchema,
+} from '@mapire/domain/catalogue';
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
 import { writeAuditRecord } from '../core/auditLog.js';
+import { listReplacedUrls, removeReplacedMedia } from '../core/removeReplacedMedia.js';
 import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
 import { requireOwnMediaUrl } from '../providers/requireOwnMediaUrl.js';
@@ -18,6 +23,44 @@ function requireEligibleMerchant(merchant, { merchantId, stadiumEligible }) {
   }
 }
 
+/** A photo that the product already has can be another admin's upload. */
+function requireOwnNewPhotos(context, savedProduct, { images, thumbnails }) {
+  const savedUrls = savedProduct ? [...savedProduct.images, ...savedProduct.thumbnails] : [];
+  for (const url of [...images, ...thumbnails]) {
+    if (!savedUrls.includes(url)) requireOwnMediaUrl(context, url, CATALOGUE_MEDIA_AREA);
+  }
+}
+
+async function writeProduct(transaction, context) {
+  const { db, now } = context;
+  const { requestId, productId, expectedRevision, stockDelta, ...fields } = context.input;
+  const productRef = db.doc(`products/${productId}`);
+  const snapshots = await transaction.getAll(productRef, db.doc(`merchants/${fields.merchantId}`));
+  const [savedProduct, merchant] = snapshots.map(readDocument);
+
+  requireRevision(savedProduct, expectedRevision);
+  requireEligibleMerchant(merchant, fields);
+  requireOwnNewPhotos(context, savedProduct, fields);
+
+  const stock = Math.max(0, (savedProduct?.stock ?? 0) + stockDelta);
+  transaction.set(productRef, {
+    ...fields,
+    stock,
+    revision: expectedRevision + 1,
+    searchTokens: buildSearchTokens(fields),
+    createdAt: new Date(savedProduct?.createdAt ?? now),
+  });
+  writeAuditRecord(transaction, context, productRef.path, {
+    name: fields.name,
+    priceUsdCents: fields.priceUsdCents,
+    discountPct: fields.discountPct,
+    active: fields.active,
+    stockDelta,
+  });
+  // Past orders show a product's thumbnail, so only a removed photo's full image is unused.
+  return { stock, replacedUrls: listReplacedUrls(savedProduct?.images ?? [], fields.images) };
+}
+
 /**
  * Creates or updates a product. Stock changes by `stockDelta`, so units that were sold while the
  * form was open stay sold. Only this function raises `revision`, so a sale causes no conflict.
@@ -25,37 +68,11 @@ function requireEligibleMerchant(merchant, { merchantId, stadiumEligible }) {
 export const saveProduct = {
   access: 'catalogue_admin',
   schema: saveProductSchema,
-  handler(context) {
-    const { db, now } = context;
-    const { requestId, productId, expectedRevision, stockDelta, ...fields } = context.input;
-    const productRef = db.doc(`products/${productId}`);
-    const merchantRef = db.doc(`merchants/${fields.merchantId}`);
-
-    return runIdempotentTransaction(context, async (transaction) => {
-      const snapshots = await transaction.getAll(productRef, merchantRef);
-      const [product, merchant] = snapshots.map(readDocument);
-      requireRevision(product, { expectedRevision, refusalReason: 'product_revision_conflict' });
-      requireEligibleMerchant(merchant, fields);
-      for (const imageUrl of fields.images) {
-        if (!product?.images.includes(imageUrl)) requireOwnMediaUrl(context, imageUrl, 'catalogue');
-      }
-
-      const stock = Math.max(0, (product?.stock ?? 0) + stockDelta);
-      transaction.set(productRef, {
-        ...fields,
-        stock,
-        revision: expectedRevision + 1,
-        searchTokens: buildSearchTokens(fields),
-        createdAt: new Date(product?.createdAt ?? now),
-      });
-      writeAuditRecord(transaction, context, productRef.path, {
-        name: fields.name,
-        priceUsdCents: fields.priceUsdCents,
-        discountPct: fields.discountPct,
-        active: fields.active,
-        stockDelta,
-      });
-      return { stock };
-    });
+  async handler(context) {
+    const { stock, replacedUrls } = await runIdempotentTransaction(context, (transaction) =>
+      writeProduct(transaction, context),
+    );
+    await removeReplacedMedia(context, CATALOGUE_MEDIA_AREA, replacedUrls);
+    return { stock };
   },
 };

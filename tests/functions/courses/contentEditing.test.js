@@ -1,10 +1,10 @@
+import { CONTENT_MEDIA_AREA } from '@mapire/domain/media';
 import { buildLessons, buildVideo, saveCourse, saveMediaItem } from '../../support/content.js';
+import { isMediaFileStored, uploadMediaFile } from '../../support/mediaFiles.js';
 import { setUpServer } from '../../support/server.js';
 import { createStaff } from '../../support/users.js';
 
 const server = setUpServer();
-
-const INSECURE_VIDEO = { ...buildVideo('insecure'), url: 'http://videos.test/insecure.mp4' };
 
 let editor;
 
@@ -23,17 +23,20 @@ describe.each([
     saveDocument: saveCourse,
     deleteDocument: deleteCourse,
     pictureField: 'coverUrl',
-    insecureFields: { lessons: [{ id: 'first', title: 'Uno', video: INSECURE_VIDEO }] },
+    buildVideoFields: (video) => ({ lessons: [{ id: 'first', title: 'Uno', video }] }),
   },
   {
     path: 'mediaItems/delta',
     saveDocument: saveMediaItem,
     deleteDocument: deleteMediaItem,
     pictureField: 'thumbUrl',
-    insecureFields: { video: INSECURE_VIDEO },
+    buildVideoFields: (video) => ({ video }),
   },
-])('$path', ({ path, saveDocument, deleteDocument, pictureField, insecureFields }) => {
+])('$path', ({ path, saveDocument, deleteDocument, pictureField, buildVideoFields }) => {
   const saveAsEditor = (fields) => saveDocument(server, editor, fields);
+  const buildLinkFields = (url) => buildVideoFields({ ...buildVideo('link'), url });
+  const buildUploadFields = (url) =>
+    buildVideoFields({ ...buildVideo('upload'), url, sizeBytes: 5 });
 
   test('cannot be saved by another role', async () => {
     const operator = await createStaff(server, 'operator', 'catalogue_admin');
@@ -62,11 +65,24 @@ describe.each([
   test('refuses an edit of an older revision', async () => {
     await saveAsEditor();
     await saveAsEditor();
-    await expect(saveAsEditor({ expectedRevision: 1 })).toBeRefusedWith('content_changed');
+    await expect(saveAsEditor({ expectedRevision: 1 })).toBeRefusedWith('revision_conflict');
   });
 
   test('refuses a video URL without HTTPS', async () => {
-    await expect(saveAsEditor(insecureFields)).toBeRefusedWith('video_url_insecure');
+    const fields = buildLinkFields('http://videos.test/insecure.mp4');
+    await expect(saveAsEditor(fields)).toBeRefusedWith('video_url_insecure');
+  });
+
+  test('refuses a link to an uploaded video', async () => {
+    const fields = buildLinkFields(await uploadMediaFile(server, editor, CONTENT_MEDIA_AREA));
+    await expect(saveAsEditor(fields)).toBeRefusedWith('video_url_uploaded');
+  });
+
+  test("does not remove another area's file with its video", async () => {
+    const chatFileUrl = await uploadMediaFile(server, { uid: 'citizen' }, 'chat');
+    await saveAsEditor(buildUploadFields(chatFileUrl));
+    await saveAsEditor();
+    expect(await isMediaFileStored(chatFileUrl)).toBe(true);
   });
 
   test('refuses a picture outside the MediaStore', async () => {
@@ -78,6 +94,43 @@ describe.each([
     await saveAsEditor({ isPublished: false });
     await deleteDocument(editor);
     expect(await server.getDocument(path)).toBeNull();
+  });
+
+  describe('with an uploaded picture and video', () => {
+    let pictureUrl;
+    let videoUrl;
+    beforeEach(async () => {
+      pictureUrl = await uploadMediaFile(server, editor, CONTENT_MEDIA_AREA);
+      videoUrl = await uploadMediaFile(server, editor, CONTENT_MEDIA_AREA);
+      await saveAsEditor({
+        ...buildUploadFields(videoUrl),
+        [pictureField]: pictureUrl,
+        isPublished: false,
+      });
+    });
+
+    const getStoredFiles = async () => ({
+      hasPicture: await isMediaFileStored(pictureUrl),
+      hasVideo: await isMediaFileStored(videoUrl),
+    });
+
+    test('removes only the picture when it is cleared', async () => {
+      await saveAsEditor({ ...buildUploadFields(videoUrl), [pictureField]: null });
+      expect(await getStoredFiles()).toEqual({ hasPicture: false, hasVideo: true });
+    });
+
+    test('removes only the video when it is replaced', async () => {
+      await saveAsEditor({
+        ...buildLinkFields('https://videos.test/new.mp4'),
+        [pictureField]: pictureUrl,
+      });
+      expect(await getStoredFiles()).toEqual({ hasPicture: true, hasVideo: false });
+    });
+
+    test('removes both files when it is deleted', async () => {
+      await deleteDocument(editor);
+      expect(await getStoredFiles()).toEqual({ hasPicture: false, hasVideo: false });
+    });
   });
 });
 

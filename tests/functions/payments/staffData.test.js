@@ -12,8 +12,12 @@ const server = setUpServer();
 const NOW = Date.parse('2027-01-09T01:30:00Z');
 const RATE = { date: getCaracasDate(NOW), usdToVes: '104.5000' };
 const RATE_INPUT = { ...RATE, isLargeChangeConfirmed: false };
-const BILLER_INPUT = { ...BILLERS[0], isNew: true };
-const AMOUNTS_INPUT = { operatorId: 'digitel', amountsVesCents: [900, 500, 900] };
+const BILLER_INPUT = { ...BILLERS[0], expectedRevision: 0 };
+const AMOUNTS_INPUT = {
+  operatorId: 'digitel',
+  amountsVesCents: [900, 500, 900],
+  expectedRevision: 0,
+};
 
 let admin;
 beforeEach(async () => {
@@ -104,6 +108,16 @@ describe('a rate entered by hand', () => {
   test.each(['2027-01-07', '2027-01-14'])('is refused for the date %s', async (date) => {
     await expect(saveRate({ date })).toBeRefusedWith('rate_date_invalid');
   });
+});
+
+test.each([
+  ['saveBiller', BILLER_INPUT],
+  ['saveTopupAmounts', AMOUNTS_INPUT],
+])('%s refuses a form that was opened before another edit', async (name, input) => {
+  const edit = { ...input, expectedRevision: 1 };
+  await callAsStaff(name, input);
+  await callAsStaff(name, edit);
+  await expect(callAsStaff(name, edit)).toBeRefusedWith('revision_conflict');
 });
 
 test("a new biller cannot take another's code", async () => {

@@ -2,7 +2,7 @@ export const billers = {
   pageTitle: 'Recargas y facturas',
   title: 'Empresas de servicios',
   add: 'Agregar empresa',
-  saved: 'Guardaste {{name}}.',
+  saved: 'Guardamos «{{name}}».',
   emptyTitle: 'Aún no hay empresas',
   emptyMessage: 'Agrega las que acepta tu proveedor de pagos para que aparezcan en la app.',
   noProvider: 'Falta configurar el proveedor, así que la app todavía no ofrece este servicio.',
@@ -12,7 +12,7 @@ export const billers = {
   fields: {
     name: 'Empresa',
     billerId: 'Código del proveedor',
-    billerIdHint: 'Con él identifica el proveedor de pagos a esta empresa. No se puede cambiar.',
+    billerIdHint: 'El que usa el proveedor de pagos para esta empresa. No se puede cambiar.',
     category: 'Servicio',
     contractLabel: 'Dato que se pide',
     contractHint: 'Ayuda para encontrarlo (opcional)',
@@ -24,12 +24,13 @@ export const billers = {
   topups: {
     title: 'Montos de recarga',
     edit: 'Editar',
-    editTitle: 'Montos de {{operator}}',
+    editTitle: 'Montos de {{name}}',
+    hint: 'La app ofrece solo estos montos, de menor a mayor.',
     none: 'Sin montos: la app no ofrece recargas de esta operadora.',
     amount: 'Monto {{position}}',
     currency: 'Bs.',
     add: 'Agregar monto',
     remove: 'Quitar monto {{position}}',
-    saved: 'Guardaste los montos de {{operator}}.',
+    saved: 'Guardamos los montos de {{name}}.',
   },
 };

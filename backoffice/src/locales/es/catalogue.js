@@ -38,7 +38,9 @@ export const catalogue = {
     stadiumHint: 'Solo para comercios aliados del estadio.',
     photos: {
       label: 'Fotos',
-      hint: 'Hasta {{maxCount}}. La primera es la portada.',
+      hint: 'Hasta {{maxCount}}. Elige la portada con la estrella.',
+      upload: 'Subir foto',
+      cover: 'Portada',
       position: 'Foto {{position}}',
       makeCover: 'Usar la foto {{position}} de portada',
       remove: 'Quitar la foto {{position}}',
@@ -127,7 +129,9 @@ export const catalogue = {
     summary:
       'El delivery gratis llega a {{coveredCount}} de las {{zoneCount}} parroquias de Caracas.',
     municipality: 'Municipio {{name}}',
-    unsaved: 'Cambios sin guardar',
+    coveredCount: '{{coveredCount}} de {{zoneCount}}',
+    unsaved_one: '1 cambio sin guardar',
+    unsaved_other: '{{count}} cambios sin guardar',
     saved: 'Guardamos la cobertura.',
     noZones: 'Sin ninguna parroquia marcada, la app deja de ofrecer delivery.',
   },

@@ -40,7 +40,7 @@ export function BillerForm({ biller, onClose }) {
       title={isNew ? t('billers.add') : biller.name}
       form={form}
       mutation={save}
-      onSubmit={(values) => save.mutate({ ...values, isNew })}
+      onSubmit={(values) => save.mutate({ ...values, expectedRevision: biller.revision ?? 0 })}
       onClose={onClose}
     >
       <FormField {...bindField('name')} data-autofocus />

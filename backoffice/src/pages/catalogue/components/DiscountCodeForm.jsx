@@ -19,6 +19,7 @@ export function DiscountCodeForm({ discountCode, onClose }) {
   const { t } = useTranslation('translation', { keyPrefix: 'catalogue.codes' });
   const now = useNow();
   const isNew = !discountCode;
+  const expectedRevision = discountCode?.revision ?? 0;
   const form = useSchemaForm(
     discountCodeFormSchema,
     buildDiscountCodeFormValues(discountCode, now),
@@ -36,7 +37,7 @@ export function DiscountCodeForm({ discountCode, onClose }) {
       title={isNew ? t('create') : t('edit', { code: discountCode.code })}
       form={form}
       mutation={save}
-      onSubmit={(fields) => save.mutate({ ...fields, isNew })}
+      onSubmit={(fields) => save.mutate({ ...fields, expectedRevision })}
       onClose={onClose}
     >
       {isNew && <FormField {...getFieldProps('code')} description={t('codeHint')} data-autofocus />}

@@ -13,6 +13,7 @@ import { GamesSection, StoresSection } from './MerchantSections.jsx';
 export function MerchantForm({ merchant, onClose }) {
   const { t } = useTranslation('translation', { keyPrefix: 'catalogue.merchants' });
   const [merchantId] = useState(() => merchant?.id ?? crypto.randomUUID());
+  const expectedRevision = merchant?.revision ?? 0;
   const form = useSchemaForm(merchantFormSchema, buildMerchantFormValues(merchant));
   const save = useCallable('saveMerchant', {
     onSuccess(_result, { name }) {
@@ -26,7 +27,7 @@ export function MerchantForm({ merchant, onClose }) {
       title={t(merchant ? 'edit' : 'create')}
       form={form}
       mutation={save}
-      onSubmit={(fields) => save.mutate({ ...fields, merchantId })}
+      onSubmit={(fields) => save.mutate({ ...fields, merchantId, expectedRevision })}
       onClose={onClose}
     >
       <FormField control={form.control} name="name" label={t('name')} data-autofocus />

@@ -9,7 +9,7 @@ import { FormField } from '../../../components/FormField.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
 import { productFormSchema } from '../forms/productForm.js';
 import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
-import { ProductPhotosInput } from './ProductPhotosInput.jsx';
+import { ProductPhotosField } from './ProductPhotosField.jsx';
 
 const { priceUsdCents, discountPct } = productFormSchema.shape;
 const pricingSchema = z.object({ priceUsdCents, discountPct });
@@ -53,7 +53,7 @@ export function ProductFields({ control, merchants, isNew }) {
       {isService(values) && <Hint>{t('serviceHint')}</Hint>}
       <FormField {...getFieldProps('description')} component={Textarea} autosize minRows={2} />
       <FormField {...getFieldProps('keywords')} placeholder={t('keywordsPlaceholder')} />
-      <FormField component={ProductPhotosInput} control={control} name="images" />
+      <ProductPhotosField control={control} />
 
       <Title order={3} mt="xs">
         {t('sections.pricing')}

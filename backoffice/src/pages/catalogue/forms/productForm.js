@@ -10,6 +10,7 @@ const BLANK_VALUES = {
   description: '',
   keywords: '',
   images: [],
+  thumbnails: [],
   priceUsdCents: '',
   discountPct: '0',
   cashbackPct: '0',

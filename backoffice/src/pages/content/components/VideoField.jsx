@@ -6,7 +6,7 @@ import {
   formatFileSize,
   formatPlaybackTime,
   parseVideoUrl,
-  requireStreamableUrl,
+  requireValidVideoUrl,
 } from '@mapire/domain/media';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -26,7 +26,7 @@ function VideoUrlInput({ onChange }) {
   async function readLinkedVideo() {
     const url = parseVideoUrl(text);
     if (!url) throw new RefusalError('video_url_invalid', `text "${text}" is not a URL`);
-    requireStreamableUrl(url, mediaStore);
+    requireValidVideoUrl({ url, sizeBytes: null }, mediaStore);
     return readVideo(url, null);
   }
 
