@@ -8,7 +8,7 @@ function requireUsableSession({ uid, claims, account }, access) {
   if (status === 'deleted' || status === 'revoked') {
     throw new RefusalError('session_revoked', `the session status of user ${uid} is ${status}`);
   }
-  // A suspended user keeps "account" access, to sign out and to delete the account.
+  // A suspended user keeps "account" access: to appeal, settle orders, sign out and delete the account.
   if (status === 'suspended' && access !== 'account') {
     throw new RefusalError('account_suspended', `user ${uid} is suspended`);
   }
