@@ -15,10 +15,8 @@ const updateProduct = ({ id }, changes) => server.db.doc(`products/${id}`).updat
 
 // The previous list stays on screen until the search's debounce ends, so only the whole list
 // proves that a result has arrived.
-function expectProductNames(phone, namePattern, expectedNames) {
-  const listNames = () =>
-    phone.screen.queryAllByText(namePattern).map(({ props }) => props.children);
-  return waitFor(() => expect(listNames()).toEqual(expectedNames));
+function listProductNames(phone, namePattern) {
+  return phone.screen.queryAllByText(namePattern).map(({ props }) => props.children);
 }
 
 test('without a rate, prices are in USD and the cart cannot continue', async () => {
@@ -44,7 +42,9 @@ describe('the Market', () => {
 
     await phone.type(SEARCH_LABEL, 'BOCONO caf');
 
-    await expectProductNames(phone, /^Café/, ['Café molido de Boconó']);
+    await waitFor(() =>
+      expect(listProductNames(phone, /^Café/)).toEqual(['Café molido de Boconó']),
+    );
   });
 
   test('lists only the active products that match each filter', async () => {
@@ -62,7 +62,7 @@ describe('the Market', () => {
 
     for (const [filterLabel, { name }] of Object.entries(fieldsByFilterLabel)) {
       await phone.press(filterLabel);
-      await expectProductNames(phone, /^Artículo/, [name]);
+      await waitFor(() => expect(listProductNames(phone, /^Artículo/)).toEqual([name]));
     }
   });
 
@@ -94,7 +94,9 @@ describe('the Market', () => {
 
     await phone.type(SEARCH_LABEL, 'audif');
 
-    await expectProductNames(phone, /^(Audífonos|Laptop)$/, ['Audífonos']);
+    await waitFor(() =>
+      expect(listProductNames(phone, /^(Audífonos|Laptop)$/)).toEqual(['Audífonos']),
+    );
   });
 
   test('offers no way to buy a sold-out product', async () => {
