@@ -5,7 +5,8 @@ import { completeReversal, reverseOrder } from './reverseOrder.js';
 
 /** Cancels the caller's order and returns what it took. A repeat changes nothing. */
 export const cancelOrder = {
-  access: 'citizen',
+  // A suspended user can still settle an order.
+  access: 'account',
   schema: cancelOrderSchema,
   async handler(context) {
     await context.db.runTransaction(async (transaction) => {

@@ -57,7 +57,8 @@ async function startInstalmentPayment(transaction, context) {
 
 /** Pays an order's earliest unpaid instalment, by card or wallet, at the current rate. */
 export const payInstalment = {
-  access: 'citizen',
+  // A suspended user can still settle an order.
+  access: 'account',
   schema: payInstalmentSchema,
   handler: (context) =>
     runPaymentRequest(context, (transaction) => startInstalmentPayment(transaction, context)),

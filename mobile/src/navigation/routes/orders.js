@@ -1,8 +1,5 @@
-export const ORDER_ROUTES = [
-  {
-    name: 'Checkout',
-    getComponent: () => require('../../screens/checkout/CheckoutScreen').CheckoutScreen,
-  },
+/** The routes that a suspended user keeps. */
+export const ORDER_HISTORY_ROUTES = [
   {
     name: 'Orders',
     path: 'orders',
@@ -14,4 +11,12 @@ export const ORDER_ROUTES = [
     getId: ({ params }) => params?.orderId,
     getComponent: () => require('../../screens/orders/OrderDetailScreen').OrderDetailScreen,
   },
+];
+
+export const ORDER_ROUTES = [
+  {
+    name: 'Checkout',
+    getComponent: () => require('../../screens/checkout/CheckoutScreen').CheckoutScreen,
+  },
+  ...ORDER_HISTORY_ROUTES,
 ];

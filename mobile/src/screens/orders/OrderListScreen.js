@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useUserId } from '../../context/UserContext';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { OrderCard } from './components/OrderCard';
 
@@ -16,6 +17,7 @@ const renderOrder = ({ item }) => <OrderCard order={item} />;
 
 export function OrderListScreen({ navigation }) {
   const { t } = useTranslation();
+  const isSuspended = useIsSuspended();
   const [filterName, setFilterName] = useState('all');
   const ordersQuery = usePagedQuery(defineOrderListQuery(useUserId(), filterName));
   const filterOptions = ORDER_LIST_FILTER_NAMES.map((value) => ({
@@ -23,15 +25,16 @@ export function OrderListScreen({ navigation }) {
     label: t(`orders.filters.${value}`),
   }));
 
+  const openMarketAction = {
+    label: t('orders.openMarket'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Market' }),
+  };
   const emptyState = (
     <EmptyState
       icon="cube-outline"
       title={t(`orders.empty.${filterName}.title`)}
       message={t(`orders.empty.${filterName}.message`)}
-      action={{
-        label: t('orders.openMarket'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Market' }),
-      }}
+      action={isSuspended ? undefined : openMarketAction}
     />
   );
 

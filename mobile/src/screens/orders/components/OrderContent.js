@@ -13,6 +13,7 @@ import { OrderBreakdown } from '../../../components/orders/OrderBreakdown';
 import { RewardsBanner } from '../../../components/orders/RewardsBanner';
 import { PushPrompt } from '../../../components/PushPrompt';
 import { Section } from '../../../components/Section';
+import { useIsSuspended } from '../../../hooks/useIsSuspended';
 import { CancelOrderButton } from './CancelOrderButton';
 import { InstalmentSection } from './InstalmentSection';
 import { RefundSection } from './RefundSection';
@@ -20,7 +21,9 @@ import { RefundSection } from './RefundSection';
 export function OrderContent({ order, usdToVes, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSuspended = useIsSuspended();
   const isPaid = isOrderPaid(order);
+  const openProduct = ({ productId }) => navigation.push('Product', { productId });
 
   return (
     <>
@@ -32,7 +35,7 @@ export function OrderContent({ order, usdToVes, now }) {
         <OrderBreakdown
           order={order}
           paymentRows={listPaymentRows(order)}
-          onOpenItem={({ productId }) => navigation.push('Product', { productId })}
+          onOpenItem={isSuspended ? undefined : openProduct}
         />
         <RowGroup>
           {listDestinations(order).map(({ fulfilment, title, subtitle }) => (
