@@ -1,16 +1,20 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { createLimitedStorage } from '../../../tests/support/phone/storage';
-import { sendPaymentRequest } from '../api/payments';
+import { expirePaymentRequest, sendPaymentRequest } from '../api/payments';
 import { paymentRequestsStore } from '../stores/paymentRequestsStore';
 import { loadStoreRegistry } from '../stores/storeRegistry';
 import { createPaymentRequestSender } from './paymentRequests';
 
-jest.mock('../api/payments', () => ({ sendPaymentRequest: jest.fn() }));
+jest.mock('../api/payments', () => ({
+  expirePaymentRequest: jest.fn(),
+  sendPaymentRequest: jest.fn(),
+}));
 
 let store;
 let sender;
 
 const getSavedRequest = () => store.getState().topup;
+const resendRequest = () => sender.resendRequest(getSavedRequest());
 
 beforeEach(async () => {
   const registry = await loadStoreRegistry(createLimitedStorage(), 'user:a:');
@@ -20,17 +24,31 @@ beforeEach(async () => {
   await sender.sendNewRequest('sendTopup', {});
 });
 
-test.each(['rate_limited', 'session_revoked', 'account_suspended', 'profile_required'])(
-  'a request with a lost reply stays unconfirmed when its resend is refused with %s',
-  async (reason) => {
-    sendPaymentRequest.mockRejectedValueOnce(new RefusalError(reason));
-    expect(await sender.resendRequest(getSavedRequest())).toBeNull();
-    expect(getSavedRequest()).toBeDefined();
-  },
-);
+describe('a request whose resend is refused', () => {
+  beforeEach(() => sendPaymentRequest.mockRejectedValueOnce(new RefusalError('price_changed')));
 
-test('a request with a lost reply ends when the handler refuses its resend', async () => {
-  sendPaymentRequest.mockRejectedValueOnce(new RefusalError('price_changed'));
-  await expect(sender.resendRequest(getSavedRequest())).toBeRefusedWith('price_changed');
-  expect(getSavedRequest()).toBeUndefined();
+  test('ends with that refusal once its ID has expired', async () => {
+    expirePaymentRequest.mockResolvedValueOnce({ isExpired: true });
+    await expect(resendRequest()).toBeRefusedWith('price_changed');
+    expect(getSavedRequest()).toBeUndefined();
+  });
+
+  test('returns the payment that a delayed copy made meanwhile', async () => {
+    expirePaymentRequest.mockResolvedValueOnce({ paymentId: 'payment' });
+    expect(await resendRequest()).toEqual({ paymentId: 'payment' });
+  });
+
+  test.each([
+    ['times out', new Error('timeout')],
+    ['is refused', new RefusalError('session_revoked')],
+  ])('stays unconfirmed when expiring its ID %s', async (_description, error) => {
+    expirePaymentRequest.mockRejectedValueOnce(error);
+    expect(await resendRequest()).toBeNull();
+    expect(getSavedRequest()).toBeDefined();
+  });
+});
+
+test('a resend under an expired ID is refused', async () => {
+  sendPaymentRequest.mockResolvedValueOnce({ isExpired: true });
+  await expect(resendRequest()).toBeRefusedWith('payment_request_expired');
 });
