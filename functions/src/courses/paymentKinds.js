@@ -1,4 +1,4 @@
-import { notifyLateDecline, notifyPayer } from '../payments/paymentNotifications.js';
+import { notifyLateDecline, notifyLateOutcome } from '../payments/paymentNotifications.js';
 import { createEnrolment, getEnrolmentRef } from './courseDocuments.js';
 
 async function enrolPayer(transaction, context, payment) {
@@ -6,10 +6,7 @@ async function enrolPayer(transaction, context, payment) {
   const enrolment = await transaction.get(getEnrolmentRef(context, userId, details.courseId));
   if (enrolment.exists) return { shouldRefund: true };
   createEnrolment(transaction, context, { userId, courseId: details.courseId, paymentId });
-
-  // An approval within the paying request is on screen, and needs no push.
-  if (payment.createdAt === context.now.getTime()) return null;
-  return notifyPayer(transaction, context, payment, {
+  return notifyLateOutcome(transaction, context, payment, {
     title: 'Pago confirmado',
     body: `Ya puedes empezar «${payment.subtitle}».`,
   });

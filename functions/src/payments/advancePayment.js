@@ -8,18 +8,18 @@ import { fulfilStep } from './steps/fulfilStep.js';
 import { refundStep } from './steps/refundStep.js';
 
 // `payment.pendingStep` names what a provider has yet to do. A step asks that provider under an
-// idempotency key, outside any transaction. The settler of the outcome's status then records the
+// idempotency key, outside any transaction. The handler of the outcome's status then records the
 // outcome and the next step in one transaction, so a crash at any point repeats only the request.
 const STEPS = { charge: chargeStep, fulfil: fulfilStep, refund: refundStep };
 
 /** Resolves to false when the step is still pending. */
 async function runPendingStep(context, payment) {
-  const { requestOutcome, settlers } = STEPS[payment.pendingStep];
+  const { requestOutcome, outcomeHandlers } = STEPS[payment.pendingStep];
   const description = `step ${payment.pendingStep} of payment ${payment.id}`;
   const outcome = await callProvider(description, () => requestOutcome(context, payment));
   if (!outcome) return false;
 
-  const settleOutcome = settlers[outcome.status];
+  const settleOutcome = outcomeHandlers[outcome.status];
   if (!settleOutcome) {
     logger.warn(`${description} returned status ${outcome.status} and will be retried`);
     return false;

@@ -7,10 +7,15 @@ export function notifyPayer(transaction, context, { id, userId, deepLink }, { ti
   return { notificationIds: [notification.id] };
 }
 
-/** An `onDeclined` hook. A decline within the paying request is on screen, and needs no push. */
+/** Like `notifyPayer`, except within the request that created the payment: its reply is on screen. */
+export function notifyLateOutcome(transaction, context, payment, message) {
+  const isPayingRequest = payment.createdAt === context.now.getTime();
+  return isPayingRequest ? null : notifyPayer(transaction, context, payment, message);
+}
+
+/** An `onDeclined` hook. */
 export function notifyLateDecline(transaction, context, payment) {
-  if (payment.createdAt === context.now.getTime()) return null;
-  return notifyPayer(transaction, context, payment, {
+  return notifyLateOutcome(transaction, context, payment, {
     title: `${payment.title}: tarjeta rechazada`,
     body: 'Tu banco rechazó el pago y no te cobramos nada.',
   });

@@ -172,7 +172,7 @@ describe('expirePaymentRequest', () => {
   });
 });
 
-describe('with a kind of its own', () => {
+describe('with a custom payment kind', () => {
   const buildContext = (kind) => ({
     ...server.buildContext(),
     caller: citizen,
@@ -202,7 +202,7 @@ describe('with a kind of its own', () => {
   test.each([
     ['card', buildCardChoice(TOPUP.vesCents)],
     ['wallet', WALLET_CHOICE],
-  ])('an approval that comes too late is refunded to the %s', async (_method, paymentChoice) => {
+  ])('an approval with shouldRefund is refunded to the %s', async (_method, paymentChoice) => {
     const context = buildContext({ onApproved: () => ({ shouldRefund: true }) });
     const payment = await advancePayment(context, await createSamplePayment(paymentChoice));
     expect(payment).toMatchObject({ status: 'refunded', pendingStep: null });

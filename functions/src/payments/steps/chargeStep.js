@@ -66,5 +66,5 @@ async function settleDecline(transaction, context, pendingPayment, { declineReas
 
 export const chargeStep = {
   requestOutcome: requestCharge,
-  settlers: { approved: settleApproval, declined: settleDecline },
+  outcomeHandlers: { approved: settleApproval, declined: settleDecline },
 };

@@ -24,5 +24,5 @@ async function settleFailure(transaction, context, payment) {
 /** Delivers what an approved payment bought from another provider: a top-up or a bill payment. */
 export const fulfilStep = {
   requestOutcome: (context, payment) => context.paymentKinds[payment.kind].fulfil(context, payment),
-  settlers: { confirmed: settleConfirmation, failed: settleFailure },
+  outcomeHandlers: { confirmed: settleConfirmation, failed: settleFailure },
 };

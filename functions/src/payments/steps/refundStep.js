@@ -13,5 +13,8 @@ function settleRefund(transaction, context, payment, { reference }) {
   updatePayment(transaction, context, payment, { refundRef: reference, pendingStep: null });
 }
 
-/** A declined refund has no settler, so it stays pending and is retried until it is approved. */
-export const refundStep = { requestOutcome: requestRefund, settlers: { approved: settleRefund } };
+/** A declined refund has no handler, so it stays pending and is retried until it is approved. */
+export const refundStep = {
+  requestOutcome: requestRefund,
+  outcomeHandlers: { approved: settleRefund },
+};
