@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@mapire/domain/time';
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { TEST_CARD_NUMBERS } from '../../dev/fakes/testNumbers';
+import { createFakeCardTokenizer } from '../../dev/fakes/cardTokenizer';
+import { TEST_CARD_NUMBERS, TEST_TOPUP_NUMBERS } from '../../dev/fakes/testNumbers';
 import { setUpApp } from '../support/app';
 import { fillCardForm, payWithNewCard } from '../support/cardForm';
 import { buildCardChoice, getNetChargedVesCents } from '../support/money';
@@ -11,10 +12,12 @@ import { openTopupSheet } from '../support/topupForm';
 const { server, launchSignedInPhone } = setUpApp();
 
 let citizen;
+let cardTokenizer;
 let phone;
 beforeEach(async () => {
   citizen = await seedServicePayer(server);
-  phone = await launchSignedInPhone(citizen);
+  cardTokenizer = createFakeCardTokenizer();
+  phone = await launchSignedInPhone(citizen, { cardTokenizer });
 });
 
 async function openCardForm() {
@@ -61,6 +64,25 @@ test('charges once for a double tap', async () => {
   fireEvent.press(confirmButton);
   await phone.findText('Recarga lista');
   expect(await server.listDocuments('payments')).toHaveLength(1);
+});
+
+test('pays for the confirmed number when the form changes during tokenisation', async () => {
+  const { tokenize } = cardTokenizer;
+  let finishTokenizing;
+  cardTokenizer.tokenize = (card) =>
+    new Promise((resolve) => (finishTokenizing = () => resolve(tokenize(card))));
+  await openCardForm();
+  await payWithNewCard(phone);
+  await waitFor(() => expect(finishTokenizing).toBeDefined());
+
+  await phone.press('Cerrar');
+  await phone.type('Número', '0412-555 09 09');
+  finishTokenizing();
+
+  await phone.findText('Recarga lista');
+  expect(await server.listDocuments('payments')).toMatchObject([
+    { details: { accountNumber: TEST_TOPUP_NUMBERS.confirmed } },
+  ]);
 });
 
 test('deletes a saved card', async () => {

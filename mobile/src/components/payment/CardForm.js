@@ -9,19 +9,36 @@ import { Field, FieldRow } from '../Field';
 import { IconText } from '../IconText';
 import { SwitchRow } from '../SwitchRow';
 import { FormTextField } from '../TextField';
-import { detectCardBrand, formatCardExpiry, formatCardNumber } from './cardInput';
+import {
+  detectCardBrand,
+  formatCardExpiry,
+  formatCardNumber,
+  isCardExpiryComplete,
+  isCardNumberComplete,
+} from './cardInput';
 
 const MIN_FIELD_WIDTH = 132;
 
-/** A numeric field that is formatted as it is typed, and checked when the user leaves it. */
-function DigitsField({ form, name, formatText = String, ...props }) {
+/**
+ * A numeric field that is formatted as it is typed, and checked when the user leaves it. Once
+ * `isComplete(text)`, the focus moves to the field `nextName`.
+ */
+function DigitsField({ form, name, nextName, formatText = String, isComplete, ...props }) {
   const { value, onChange } = useFormField(form.control, name);
+
+  function changeText(text) {
+    onChange(formatText(text));
+    if (isComplete?.(text)) form.setFocus(nextName);
+  }
+
   return (
     <FormTextField
       control={form.control}
       name={name}
       inputMode="numeric"
-      onChangeText={(text) => onChange(formatText(text))}
+      enterKeyHint={nextName ? 'next' : 'done'}
+      onSubmitEditing={() => nextName && form.setFocus(nextName)}
+      onChangeText={changeText}
       onBlur={() => value !== '' && form.trigger(name)}
       onChange={() => form.clearErrors(name)}
       {...props}
@@ -60,8 +77,8 @@ export function CardForm({ form }) {
         formatText={formatCardNumber}
         autoComplete="cc-number"
         trailing={brand && <Badge tone="primary" label={CARD_BRAND_LABELS[brand]} />}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('expiry')}
+        isComplete={isCardNumberComplete}
+        nextName="expiry"
       />
       <FieldRow minFieldWidth={MIN_FIELD_WIDTH}>
         <DigitsField
@@ -71,8 +88,8 @@ export function CardForm({ form }) {
           placeholder={t('payments.card.expiryPlaceholder')}
           formatText={formatCardExpiry}
           autoComplete="cc-exp"
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('securityCode')}
+          isComplete={isCardExpiryComplete}
+          nextName="securityCode"
         />
         <DigitsField
           form={form}

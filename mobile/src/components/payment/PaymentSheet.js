@@ -47,8 +47,9 @@ export function PaymentSheet({
   const amounts = { amountVesCents, amountUsdCents };
   const choice = usePaymentChoice({ ...amounts, isCardOnly });
   const { cardForm } = choice;
-  const confirmation = useAction(choice.buildChoice, {
-    onSuccess: (paymentChoice) => onConfirm(paymentChoice),
+  // It keeps the `onConfirm` of the tap: the user can edit the purchase while a card is tokenised.
+  const confirmation = useAction(async (cardFormValues) => {
+    onConfirm(await choice.buildChoice(cardFormValues));
   });
   const isBusy = confirmation.isPending || request.isSending;
 

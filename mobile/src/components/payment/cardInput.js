@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 const DEFAULT_GAPS = [4, 8, 12];
 const MAX_NUMBER_LENGTH = 19;
+const VARIABLE_LENGTH_BRANDS = ['maestro', 'diners-club'];
 
 function extractDigits(text) {
   return text.replace(/\D/g, '');
@@ -68,6 +69,15 @@ const commonFieldsSchema = z.object({
   type: cardSchema.shape.type,
   shouldSaveCard: z.boolean(),
 });
+
+/** A valid number of a brand with several usual lengths can be the start of a longer one. */
+export function isCardNumberComplete(text) {
+  return !getNumberErrorReason(text) && !VARIABLE_LENGTH_BRANDS.includes(detectCardBrand(text));
+}
+
+export function isCardExpiryComplete(text) {
+  return commonFieldsSchema.shape.expiry.safeParse(text).success;
+}
 
 /** Venezuelan banks also ask for the holder's cédula. */
 export const cardFormSchema = z

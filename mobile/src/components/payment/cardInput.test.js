@@ -1,4 +1,11 @@
-import { cardFormSchema, detectCardBrand, formatCardExpiry, formatCardNumber } from './cardInput';
+import {
+  cardFormSchema,
+  detectCardBrand,
+  formatCardExpiry,
+  formatCardNumber,
+  isCardExpiryComplete,
+  isCardNumberComplete,
+} from './cardInput';
 
 const AMEX_NUMBER = '378282246310005';
 const CARD = {
@@ -57,6 +64,21 @@ test.each([
   [AMEX_NUMBER, '3782 822463 10005'],
 ])('the number %p is shown as %p', (text, expectedText) => {
   expect(formatCardNumber(text)).toBe(expectedText);
+});
+
+test.each([
+  [CARD.number, true],
+  ['4111 1111 1111 1112', false],
+  ['5899 4100 0004', false],
+])('isCardNumberComplete(%p) is %p', (text, expectedResult) => {
+  expect(isCardNumberComplete(text)).toBe(expectedResult);
+});
+
+test.each([
+  ['12/29', true],
+  ['12/20', false],
+])('isCardExpiryComplete(%p) is %p', (text, expectedResult) => {
+  expect(isCardExpiryComplete(text)).toBe(expectedResult);
 });
 
 test.each([
