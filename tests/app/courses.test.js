@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
-import { payWithNewCard } from '../support/cardForm';
+import { fillCardForm, payWithNewCard } from '../support/cardForm';
 import { buildLessons, buildVideo, enrolUser, getEnrolment, saveCourse } from '../support/content';
 import { seedRate } from '../support/money';
 import { takeSharedFile } from '../support/phone/mocks/sharing';
 import { findPlayingVideo } from '../support/phone/mocks/video';
+import { stallRequests } from '../support/phone/network';
 import { createCitizen, createStaff } from '../support/users';
 
 const { server, launchSignedInPhone } = setUpApp();
@@ -57,8 +58,10 @@ async function downloadCertificate(dependencyOverrides) {
 test('the paid filter lists only paid courses, priced in bolívares', async () => {
   const phone = await openCatalogue();
   await phone.press('De pago');
-  expect(await phone.findText('Bs. 120,00')).toBeOnTheScreen();
-  expect(phone.screen.queryByText('Panadería desde casa')).toBeNull();
+  await waitFor(() => {
+    expect(phone.screen.queryByText('Bs. 120,00')).toBeOnTheScreen();
+    expect(phone.screen.queryByText('Panadería desde casa')).not.toBeOnTheScreen();
+  });
 });
 
 test('a free course is in Mis cursos after enrolment', async () => {
@@ -68,8 +71,10 @@ test('a free course is in Mis cursos after enrolment', async () => {
   await phone.findText('Empezar el curso');
   await phone.press('Volver');
   await phone.press('Mis cursos');
-  expect(await phone.findText('0 de 2 completadas')).toBeOnTheScreen();
-  expect(phone.screen.queryByText(PAID_COURSE.title)).toBeNull();
+  await waitFor(() => {
+    expect(phone.screen.queryByText('0 de 2 completadas')).toBeOnTheScreen();
+    expect(phone.screen.queryByText(PAID_COURSE.title)).not.toBeOnTheScreen();
+  });
 });
 
 test('the next lesson plays at the speed that the user chose', async () => {
@@ -88,6 +93,14 @@ test('a lesson opens in full screen', async () => {
   const { phone, player } = await openPendingLesson(0);
   await phone.press('Pantalla completa');
   expect(player.isFullscreen).toBe(true);
+});
+
+test('a lesson leaves full screen when it ends', async () => {
+  const { phone, player } = await openPendingLesson(0);
+  await phone.press('Pantalla completa');
+  await player.simulateEnd();
+  await phone.findLabel('Siguiente lección');
+  expect(player.isFullscreen).toBe(false);
 });
 
 test('a lesson resumes after the app is killed', async () => {
@@ -139,6 +152,18 @@ test('a paid course plays after a declined card is replaced by an approved one',
   await phone.findText('¡El curso ya es tuyo!');
   await phone.press('Empezar el curso');
   expect((await findPlayingVideo()).uri).toBe(buildVideo('lesson-1').url);
+});
+
+test('an approved purchase is confirmed while Firestore is unreachable', async () => {
+  const phone = await openPaymentSheet();
+  await fillCardForm(phone);
+  phone.network.intercept(stallRequests('/Listen/channel'));
+  await phone.goOffline();
+  await phone.goOnline();
+
+  await phone.press('Confirmar pago');
+
+  expect(await phone.findText('¡El curso ya es tuyo!')).toBeOnTheScreen();
 });
 
 test('a payment without an outcome is shown as confirming, with no way to pay again', async () => {

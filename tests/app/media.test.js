@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { saveMediaItem } from '../support/content';
 import { countVideoPlayers, findPlayingVideo } from '../support/phone/mocks/video';
@@ -29,8 +29,10 @@ test('the feed loads no video', () => {
 
 test('the feed is filtered by type', async () => {
   await phone.press('Eventos');
-  expect(await phone.findText('El juego')).toBeOnTheScreen();
-  expect(phone.screen.queryByText('Los caños del delta')).toBeNull();
+  await waitFor(() => {
+    expect(phone.screen.queryByText('El juego')).toBeOnTheScreen();
+    expect(phone.screen.queryByText('Los caños del delta')).not.toBeOnTheScreen();
+  });
 });
 
 test('the end of the feed loads the next page', async () => {
@@ -49,7 +51,7 @@ test('the end of the feed loads the next page', async () => {
 test('opening a related item stops the video', async () => {
   const player = await playDocumentary();
   await phone.press(/El juego/);
-  expect(player.isReleased).toBe(true);
+  await waitFor(() => expect(player.isReleased).toBe(true));
 });
 
 test('a video resumes where the user left it', async () => {
@@ -67,12 +69,18 @@ test('a failed video is retried from where it stopped', async () => {
   expect((await findPlayingVideo()).currentTime).toBe(20);
 });
 
-test('a video that buffers offline says that it needs a connection', async () => {
+test('a video that stops offline can be resumed from its poster after a reconnect', async () => {
   const player = await playDocumentary();
+  await player.simulateProgress(20);
   await player.simulateStatus('loading');
   await phone.findText('Cargando video');
   await phone.goOffline();
-  expect(await phone.findText('Necesitas conexión para verlo')).toBeOnTheScreen();
+  await phone.findText('Necesitas conexión para verlo');
+
+  await phone.goOnline();
+  await phone.press('Reproducir video');
+
+  expect((await findPlayingVideo()).currentTime).toBe(20);
 });
 
 test('a video that staff unpublish is no longer available', async () => {

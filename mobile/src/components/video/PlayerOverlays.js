@@ -22,15 +22,18 @@ export function PosterOverlay({ posterUri, onPlay }) {
   );
 }
 
-export function BufferingOverlay() {
+export function BufferingOverlay({ posterUri }) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.overlay, styles.buffering]}>
-      <ActivityIndicator aria-hidden size="large" color={BRAND_COLORS.white} />
-      <AppText {...OVERLAY_TEXT_PROPS} variant="label" aria-live="polite">
-        {t('media.player.buffering')}
-      </AppText>
-    </View>
+    <>
+      {posterUri && <Photo uri={posterUri} style={StyleSheet.absoluteFill} />}
+      <View style={[styles.overlay, styles.buffering]}>
+        <ActivityIndicator aria-hidden size="large" color={BRAND_COLORS.white} />
+        <AppText {...OVERLAY_TEXT_PROPS} variant="label" aria-live="polite">
+          {t('media.player.buffering')}
+        </AppText>
+      </View>
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { BufferingOverlay } from './PlayerOverlays';
 
@@ -16,6 +16,7 @@ function updatePlayer(player, properties) {
 /** One playback attempt: it plays from `startPositionSeconds`, and frees the player on unmount. */
 export function VideoPlayback({
   uri,
+  posterUri,
   viewRef,
   startPositionSeconds,
   playbackRate,
@@ -33,8 +34,18 @@ export function VideoPlayback({
   if (status === 'readyToPlay' && !hasLoaded) setHasLoaded(true);
   const isBuffering = !hasLoaded || status === 'loading';
   const reportFailure = useEffectEvent(onFailure);
+  const isFullscreen = useRef(false);
 
-  useEventListener(player, 'playToEnd', onEnd);
+  // Full screen hides the next action and the error. On Android, only a player listener can exit it.
+  function exitFullscreen() {
+    if (isFullscreen.current) viewRef.current.exitFullscreen();
+  }
+
+  useEventListener(player, 'statusChange', (event) => event.status === 'error' && exitFullscreen());
+  useEventListener(player, 'playToEnd', () => {
+    exitFullscreen();
+    onEnd();
+  });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (player.playing) onProgress(currentTime);
   });
@@ -71,9 +82,11 @@ export function VideoPlayback({
         nativeControls={hasLoaded}
         contentFit="contain"
         fullscreenOptions={{ enable: true, orientation: fullscreenOrientation }}
+        onFullscreenEnter={() => (isFullscreen.current = true)}
+        onFullscreenExit={() => (isFullscreen.current = false)}
         style={styles.view}
       />
-      {isBuffering && <BufferingOverlay />}
+      {isBuffering && <BufferingOverlay posterUri={hasLoaded ? null : posterUri} />}
     </>
   );
 }

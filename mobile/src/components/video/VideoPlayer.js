@@ -51,11 +51,17 @@ export function VideoPlayer({
     onEnd?.();
   }
 
+  // A video that stopped offline has not failed: its poster returns with the connection.
+  function handleFailure() {
+    setPlayback({ status: isOffline ? 'stopped' : 'failed' });
+  }
+
   function renderContent() {
     if (playback.status === 'started') {
       return (
         <VideoPlayback
           uri={uri}
+          posterUri={posterUri}
           viewRef={viewRef}
           playbackRate={playbackRate}
           fullscreenOrientation={fullscreenOrientation}
@@ -63,7 +69,7 @@ export function VideoPlayer({
           isOffline={isOffline}
           onProgress={handleProgress}
           onEnd={handleEnd}
-          onFailure={() => setPlayback({ status: 'failed' })}
+          onFailure={handleFailure}
         />
       );
     }

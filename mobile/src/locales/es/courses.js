@@ -54,7 +54,7 @@ export const courses = {
     price: 'Precio del curso',
     rate: 'Tasa BCV',
     continue: 'Continuar al pago',
-    sheetTitle: 'Pagar curso',
+    sheetTitle: 'Confirma tu inscripción',
     lastAttemptDeclined: 'Tu último pago no pasó.',
     pendingTitle: 'Estamos confirmando tu pago',
     pendingMessage: 'Apenas se apruebe podrás empezar «{{title}}».',

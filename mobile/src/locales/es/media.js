@@ -3,7 +3,7 @@ export const media = {
   filterLabel: 'Tipo de video',
   allTypes: 'Todo',
   exclusive: 'Solo en Mapire',
-  published: 'Publicado: {{timeAgo}}',
+  published: 'Publicado el {{date}}',
   recent: 'Más recientes',
   related: 'También te puede gustar',
   viewAll: 'Ver todos los videos',

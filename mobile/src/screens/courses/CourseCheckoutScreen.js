@@ -28,12 +28,10 @@ function PendingPurchase({ header, course, payment }) {
 function Checkout({ header, course, enrolment }) {
   const sheet = useDisclosure();
   const payment = useLatestCoursePayment(course.id);
-  const request = useCoursePurchase(course.id, (result) => {
-    if (result.payment.status !== 'declined') sheet.close();
-  });
+  const request = useCoursePurchase(course.id, sheet.close);
   const props = { header, course, payment };
 
-  if (enrolment) return <PurchaseConfirmation {...props} />;
+  if (enrolment || payment?.status === 'approved') return <PurchaseConfirmation {...props} />;
   // Every payment is pending for a moment, and the sheet must stay open for a possible decline.
   if (payment?.status === 'pending' && !sheet.isOpen) return <PendingPurchase {...props} />;
   return <CheckoutForm {...props} request={request} sheet={sheet} />;

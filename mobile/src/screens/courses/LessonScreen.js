@@ -13,6 +13,7 @@ import { SPACING } from '../../constants/theme';
 import { CertificateCard } from './components/CertificateCard';
 import { CompletedCourseAction } from './components/CompletedCourseAction';
 import { CourseLoader } from './components/CourseLoader';
+import { EnrolmentStatus } from './components/EnrolmentStatus';
 import { LessonList } from './components/LessonList';
 import { LessonVideo } from './components/LessonVideo';
 import { RefusedCourseWrites } from './components/RefusedCourseWrites';
@@ -90,7 +91,11 @@ function LessonContent({ course, enrolment, lessonId }) {
       <ScrollContent key={lesson.id}>
         <LessonHeading lessons={lessons} lesson={lesson} isCompleted={isCompleted} />
         <RefusedCourseWrites courseId={course.id} />
-        {enrolment.certificate && <CertificateCard certificate={enrolment.certificate} />}
+        {enrolment.certificate ? (
+          <CertificateCard certificate={enrolment.certificate} />
+        ) : (
+          <EnrolmentStatus course={course} enrolment={enrolment} />
+        )}
         <LessonList
           lessons={lessons}
           completedLessonIds={progress.completedLessonIds}

@@ -71,10 +71,15 @@ export function useVideoPlayer(uri, setUpPlayer) {
   return player;
 }
 
-export function VideoView({ ref, player }) {
+export function VideoView({ ref, player, onFullscreenEnter, onFullscreenExit }) {
   useImperativeHandle(ref, () => ({
     async enterFullscreen() {
       player.isFullscreen = true;
+      onFullscreenEnter();
+    },
+    async exitFullscreen() {
+      player.isFullscreen = false;
+      onFullscreenExit();
     },
   }));
   return null;

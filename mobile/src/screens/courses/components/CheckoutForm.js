@@ -1,7 +1,6 @@
 import { translateRefusal } from '@mapire/domain/errors';
 import { convertUsdToVes, formatRate, formatUsd } from '@mapire/domain/money';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
@@ -16,6 +15,7 @@ import { SkeletonCards } from '../../../components/Skeleton';
 import { SummaryRow } from '../../../components/SummaryRow';
 import { useIsOffline } from '../../../context/NetworkContext';
 import { useRate } from '../../../hooks/useRate';
+import { formatCourseSummary } from '../courseLabels';
 import { CourseCard } from './CourseCard';
 import { CoursePriceRow } from './CoursePrice';
 import { FreeEnrolmentAction } from './EnrolmentActions';
@@ -116,7 +116,9 @@ export function CheckoutForm({ header, course, payment, request, sheet }) {
           request={request}
           onConfirm={(paymentChoice) => request.send({ courseId: course.id, paymentChoice })}
         >
-          <AppText color="textSecondary">{course.title}</AppText>
+          <RowGroup>
+            <ListRow icon="school" title={course.title} subtitle={formatCourseSummary(t, course)} />
+          </RowGroup>
         </PaymentSheet>
       )}
     </Screen>

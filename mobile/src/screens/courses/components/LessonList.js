@@ -12,15 +12,20 @@ import { useStoreValue } from '../../../context/StoreContext';
 import { useColors } from '../../../context/ThemeContext';
 import { getPositionSeconds, playbackStore } from '../../../stores/playbackStore';
 
-function LessonMarker({ number, isCompleted }) {
+function LessonMarker({ number, isCompleted, isCurrent }) {
   const colors = useColors();
-  const backgroundColor = isCompleted ? colors.successTint : colors.neutralTint;
+  const pendingColor = isCurrent ? colors.primary : colors.neutralTint;
+  const backgroundColor = isCompleted ? colors.successTint : pendingColor;
   return (
     <View style={[styles.marker, { backgroundColor }]}>
       {isCompleted ? (
         <Icon name="checkmark" size="sm" color="success" />
       ) : (
-        <AppText variant="label" color="neutral" allowFontScaling={false}>
+        <AppText
+          variant="label"
+          color={isCurrent ? 'onPrimary' : 'neutral'}
+          allowFontScaling={false}
+        >
           {number}
         </AppText>
       )}
@@ -48,7 +53,7 @@ const LessonRow = memo(function LessonRow({ lesson, number, isCompleted, isCurre
 
   return (
     <ListRow
-      leading={<LessonMarker number={number} isCompleted={isCompleted} />}
+      leading={<LessonMarker number={number} isCompleted={isCompleted} isCurrent={isCurrent} />}
       title={lesson.title}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={trailing}

@@ -23,7 +23,7 @@ export function LessonVideo({ course, lesson, onEnd }) {
         {videosQuery.error ? (
           <FailureOverlay isOffline={isOffline} onRetry={videosQuery.refetch} />
         ) : (
-          <BufferingOverlay />
+          <BufferingOverlay posterUri={course.coverUrl} />
         )}
       </View>
     );

@@ -1,4 +1,4 @@
-import { formatTimeAgo } from '@mapire/domain/formats';
+import { formatLongDate } from '@mapire/domain/formats';
 import { formatFileSize, MEDIA_TYPES } from '@mapire/domain/media';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +7,13 @@ import { Badge } from '../../../components/Badge';
 import { SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 
-/** An item's badges, title, age and size. The size of a video given by URL is unknown. */
+/** An item's badges, title, date and size. The size of a video given by URL is unknown. */
 export function MediaHeading({ item, style }) {
   const { t } = useTranslation();
   const now = useNow();
   const { label, tone } = MEDIA_TYPES[item.type];
   const facts = [
-    t('media.published', { timeAgo: formatTimeAgo(item.publishedAt, now) }),
+    t('media.published', { date: formatLongDate(item.publishedAt, now) }),
     item.sizeBytes && formatFileSize(item.sizeBytes),
   ];
 
