@@ -1,10 +1,12 @@
+import { getRecipientId } from '@mapire/domain/payments';
 import { DAY_MS } from '@mapire/domain/time';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { Modal, Share } from 'react-native';
-import { TEST_CONTRACT_NUMBERS } from '../../dev/fakes/testNumbers';
+import { TEST_CONTRACT_NUMBERS, TEST_TOPUP_NUMBERS } from '../../dev/fakes/testNumbers';
 import { setUpApp } from '../support/app';
-import { getVerifiedWallet, seedRate } from '../support/money';
-import { buildTopupRequest, seedServicePayer } from '../support/servicePayments';
+import { buildCardChoice, getVerifiedWallet, seedRate } from '../support/money';
+import { dropReplies } from '../support/phone/network';
+import { buildTopupRequest, seedServicePayer, TOPUP } from '../support/servicePayments';
 import { fillTopupForm, openTopupSheet } from '../support/topupForm';
 
 const { server, launchSignedInPhone } = setUpApp();
@@ -76,6 +78,40 @@ describe('the wallet', () => {
 });
 
 describe('a top-up', () => {
+  function sendCardTopup(amountVesCents, cardBehaviour) {
+    const paymentChoice = buildCardChoice(amountVesCents, cardBehaviour);
+    return server.call('sendTopup', citizen, buildTopupRequest({ amountVesCents, paymentChoice }));
+  }
+
+  test('whose card charge is pending is listed under the form', async () => {
+    await sendCardTopup(TOPUP.vesCents, 'slow');
+    await phone.press('Recargas');
+    await phone.press(/Por confirmar/);
+    expect(await phone.findText('Estamos confirmando tu pago')).toBeOnTheScreen();
+  });
+
+  test('that was declined is filled in again from its receipt', async () => {
+    await sendCardTopup(TOPUP.vesCents, 'declined');
+    await phone.press('Recargas');
+    await phone.press(/Rechazado/);
+    await phone.press('Intentar de nuevo');
+    await phone.findLabel('Recargar Bs. 2.000,00');
+    expect(await phone.findLabel('Número')).toHaveDisplayValue('0412-555 01 44');
+  });
+
+  test('keeps its suggested amount while the user confirms it', async () => {
+    await sendCardTopup(TOPUP.vesCents);
+    await phone.press('Recargas');
+    await phone.type('Número', TEST_TOPUP_NUMBERS.confirmed);
+    await phone.press('Recargar Bs. 2.000,00');
+    await phone.findText('Confirma tu recarga');
+
+    await sendCardTopup(500_000, 'declined');
+
+    await phone.findText('Rechazado');
+    expect(phone.screen.queryByLabelText('Recargar Bs. 2.000,00')).toBeOnTheScreen();
+  });
+
   test('to a saved number is repeated in four taps from Home', async () => {
     await openTopupSheet(phone);
     await phone.press('Confirmar pago');
@@ -150,6 +186,40 @@ describe('a bill', () => {
     await phone.press('Sí, quitar');
     await phone.findLabel('Guardar este contrato');
     expect(await server.listDocuments('savedRecipients')).toEqual([]);
+  });
+
+  test('of an inactive biller can have its saved contract deleted', async () => {
+    const contract = { userId: citizen.uid, providerId: 'gas', accountNumber: '1234' };
+    const biller = { name: 'Gas', category: 'gas', contractLabel: 'Cuenta', active: false };
+    await server.db.doc('billers/gas').set(biller);
+    await server.db
+      .doc(`savedRecipients/${getRecipientId(contract)}`)
+      .set({ ...contract, kind: 'bill', nickname: 'Casa' });
+
+    for (const name of ['Facturas', 'Casa', 'Editar «Casa»', 'Quitar de guardados', 'Sí, quitar']) {
+      await phone.press(name);
+    }
+
+    await waitFor(async () => expect(await server.listDocuments('savedRecipients')).toEqual([]));
+  });
+
+  test("that is refused on a resend is not shown as another contract's debt", async () => {
+    await lookUpBill('amountChanges');
+    await phone.press('Pagar Bs. 2.955,83');
+    phone.network.intercept(dropReplies('payBill'));
+    await phone.press('Confirmar pago');
+    await phone.findText(/Se cortó la conexión/);
+    await phone.press('Cerrar');
+    await phone.type('Número de contrato', TEST_CONTRACT_NUMBERS.nothingOwed);
+
+    phone.network.intercept(null);
+    await phone.goOffline();
+    await phone.goOnline();
+
+    await phone.findLabel('Pagar Bs. 3.368,33');
+    expect(await phone.findLabel('Número de contrato')).toHaveDisplayValue(
+      TEST_CONTRACT_NUMBERS.amountChanges,
+    );
   });
 
   test('whose amount has changed is paid only after a second confirmation', async () => {

@@ -60,6 +60,12 @@ export const scenarios = [
     expectedText: 'Deuda al día de hoy',
     prepare: ({ page }) => clickButton(page, 'Luz de la casa'),
   },
+  {
+    ...BILLS,
+    name: 'bill-paid',
+    expectedText: 'Estás al día',
+    prepare: ({ page }) => clickButton(page, 'Agua de mamá'),
+  },
   { ...lookUpBill('unknown'), name: 'bill-unknown', expectedText: 'No encontramos ese contrato' },
   { ...lookUpBill('nothingOwed'), name: 'bill-nothing-owed', expectedText: 'Estás al día' },
   { ...lookUpBill('unreachable'), name: 'bill-unreachable', expectedText: 'Corpoelec no responde' },

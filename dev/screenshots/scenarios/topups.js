@@ -43,7 +43,7 @@ export const scenarios = [
     expectedText: 'Recargar Bs. 2.000,00',
     prepare: ({ page }) => selectOption(page, 'Mamá'),
   },
-  { ...TOPUP, name: 'topup-blank', expectedText: 'Mamá' },
+  { ...TOPUP, name: 'topup-blank', expectedText: 'Tus últimas recargas' },
   {
     ...TOPUP,
     name: 'topup-invalid',
@@ -146,6 +146,17 @@ export const scenarios = [
     },
   },
   { ...payTopup('confirmed', 'declined'), name: 'payment-sheet-declined', expectedText: 'rechazó' },
+  {
+    ...CARD_TOPUP,
+    name: 'topup-declined',
+    expectedText: 'Intentar de nuevo',
+    async prepare({ page }) {
+      await payTopup('confirmed', 'insufficientFunds').prepare({ page });
+      await page.getByText('no tiene fondos').waitFor();
+      await clickButton(page, 'Cerrar');
+      await page.getByRole('button', { name: 'Rechazado' }).first().click();
+    },
+  },
   { ...payTopup('confirmed'), name: 'topup-receipt', isMain: true, expectedText: 'Recarga lista' },
   { ...payTopup('slow'), name: 'topup-confirming', expectedText: 'Consultar ahora' },
   {

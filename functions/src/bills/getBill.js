@@ -10,7 +10,7 @@ function abbreviateName(fullName) {
   return fullName.trim().replace(/\s+(\S)\S*/gu, ' $1.');
 }
 
-/** Asks the biller about `input.contractNumber`. Returns `{ billerName, holderName, amountVesCents }`. */
+/** Asks the biller about the contract of `input`, and returns its holder and amount due. */
 export async function fetchBill(context) {
   const { billerId, contractNumber } = context.input;
   const provider = requireProvider(context, 'billProvider');
@@ -28,6 +28,7 @@ export async function fetchBill(context) {
   }
   return {
     billerName: biller.name,
+    contractNumber,
     holderName: abbreviateName(bill.holderName),
     amountVesCents: bill.amountVesCents,
   };

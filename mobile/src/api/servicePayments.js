@@ -1,10 +1,11 @@
 import { getRecipientId } from '@mapire/domain/payments';
 import { OPERATOR_NAMES } from '@mapire/domain/topups';
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
 import { callFunction } from './backend';
 import { runDocumentTransaction } from './firestore';
 
 export const MAX_RECIPIENT_COUNT = 12;
+const RECENT_PAYMENT_COUNT = 3;
 
 export const TOPUP_OPERATORS_QUERY = {
   queryKey: ['topupOperators'],
@@ -13,17 +14,44 @@ export const TOPUP_OPERATORS_QUERY = {
 };
 
 export const BILLERS_QUERY = {
-  queryKey: ['billers'],
-  pageSize: 25,
+  queryKey: ['billers', 'list'],
+  pageSize: 15,
   buildSource: (db) =>
-    query(collection(db, 'billers'), where('active', '==', true), orderBy('name')),
-  getCursor: ({ name }) => [name],
+    query(
+      collection(db, 'billers'),
+      where('active', '==', true),
+      orderBy('name'),
+      orderBy(documentId()),
+    ),
+  getCursor: ({ name, id }) => [name, id],
 };
+
+export function defineBillerQuery(billerId) {
+  return {
+    queryKey: ['billers', 'detail', billerId],
+    buildSource: (db) => doc(db, 'billers', billerId),
+  };
+}
 
 export function definePaymentQuery(paymentId) {
   return {
     queryKey: ['payments', 'detail', paymentId],
     buildSource: (db) => doc(db, 'payments', paymentId),
+  };
+}
+
+export function defineRecentPaymentsQuery(userId, kind, providerIds) {
+  return {
+    queryKey: ['payments', 'recent', kind, providerIds],
+    buildSource: (db) =>
+      query(
+        collection(db, 'payments'),
+        where('userId', '==', userId),
+        where('kind', '==', kind),
+        where('details.providerId', 'in', providerIds),
+        orderBy('createdAt', 'desc'),
+        limit(RECENT_PAYMENT_COUNT),
+      ),
   };
 }
 

@@ -6,7 +6,7 @@ import { useDisclosure } from './useDisclosure';
 import { usePaymentRequest } from './usePaymentRequest';
 
 /** Returns the payment `sheet`'s state and the `request` of a top-up or a bill. It ends in a receipt. */
-export function useServicePayment(functionName, { onRefusal } = {}) {
+export function useServicePayment(functionName, { scope, onRefusal }) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const sheet = useDisclosure();
@@ -19,7 +19,7 @@ export function useServicePayment(functionName, { onRefusal } = {}) {
     if (navigation.isFocused()) navigation.replace('PaymentReceipt', { paymentId: payment.id });
   }
 
-  const request = usePaymentRequest({ functionName, onResult: showReceipt, onRefusal });
+  const request = usePaymentRequest({ functionName, scope, onResult: showReceipt, onRefusal });
 
   function openSheet() {
     Keyboard.dismiss();

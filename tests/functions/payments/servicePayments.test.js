@@ -106,7 +106,7 @@ describe.each(SERVICES)('$functionName', (service) => {
       expect(await getTotals()).toEqual({ deliveryCount: 1, ...getExpectedCost(payment) });
     });
 
-    test('is not refunded while the provider stays silent', async () => {
+    test('is not refunded while the provider does not reply', async () => {
       const payment = await payService('slow');
       await server.runJob('reconcilePayments');
       expect((await server.getDocument(`payments/${payment.id}`)).pendingStep).toBe('fulfil');
@@ -161,6 +161,7 @@ describe('getBill', () => {
   test("returns the amount due without the holder's surname", async () => {
     expect(await getBill(' 1000-0275 4821 ')).toEqual({
       billerName: 'Corpoelec',
+      contractNumber: '100002754821',
       holderName: 'María R.',
       amountVesCents: BILL_VES_CENTS,
     });

@@ -15,5 +15,7 @@ export const bills = {
   holder: 'Titular',
   guarantee: 'Si la empresa no recibe el pago, el dinero vuelve a tu billetera.',
   pay: 'Pagar {{amount}}',
+  payAnother: 'Pagar otro servicio',
+  recent: 'Tus últimos pagos',
   confirmTitle: 'Confirma tu pago',
 };

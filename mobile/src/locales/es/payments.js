@@ -7,6 +7,13 @@ export const payments = {
   atRate: 'A la tasa BCV de {{rate}} por dólar.',
   serviceUnavailable: 'Cuando activemos este servicio podrás usarlo desde aquí.',
   understood: 'Entendido',
+  stages: {
+    confirming: 'Por confirmar',
+    completed: 'Pagado',
+    declined: 'Rechazado',
+    refunded: 'Reembolsado',
+  },
+  tryAgain: 'Intentar de nuevo',
   recipient: {
     save: { topup: 'Guardar este número', bill: 'Guardar este contrato' },
     edit: 'Editar «{{nickname}}»',

@@ -1,7 +1,7 @@
 import { BILLER_CATEGORIES } from '@mapire/domain/bills';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BILLERS_QUERY } from '../../api/servicePayments';
+import { BILLERS_QUERY, defineBillerQuery } from '../../api/servicePayments';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -13,6 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { SkeletonRowGroup } from '../../components/Skeleton';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSavedRecipients } from '../../hooks/useSavedRecipients';
 
@@ -27,26 +28,36 @@ function BillerRow({ biller, contract }) {
       title={contract?.nickname ?? biller.name}
       subtitle={contract ? `${biller.name} · ${contract.accountNumber}` : label}
       onPress={() =>
-        navigation.navigate('Bill', { biller, contractNumber: contract?.accountNumber })
+        navigation.navigate('Bill', {
+          billerId: biller.id,
+          contractNumber: contract?.accountNumber,
+        })
       }
     />
   );
 }
 
+/** Reads the contract's biller when it is inactive, or on a page after `listedBillers`. */
+function SavedContractRow({ contract, listedBillers }) {
+  const listedBiller = listedBillers.find(({ id }) => id === contract.providerId);
+  const query = useLiveQuery(defineBillerQuery(contract.providerId), { isEnabled: !listedBiller });
+  const biller = listedBiller ?? query.data;
+  if (biller) return <BillerRow biller={biller} contract={contract} />;
+  return <ListRow icon="receipt" title={contract.nickname} subtitle={contract.accountNumber} />;
+}
+
 function BillerSections({ billersQuery }) {
   const { t } = useTranslation();
   const billers = billersQuery.data;
-  const savedRows = (useSavedRecipients('bill').data ?? [])
-    .map((contract) => ({ contract, biller: billers.find(({ id }) => id === contract.providerId) }))
-    .filter(({ biller }) => biller);
+  const savedContracts = useSavedRecipients('bill').data ?? [];
 
   return (
     <>
-      {savedRows.length > 0 && (
+      {savedContracts.length > 0 && (
         <Section title={t('bills.savedContracts')}>
           <RowGroup>
-            {savedRows.map((row) => (
-              <BillerRow key={row.contract.id} {...row} />
+            {savedContracts.map((contract) => (
+              <SavedContractRow key={contract.id} contract={contract} listedBillers={billers} />
             ))}
           </RowGroup>
         </Section>

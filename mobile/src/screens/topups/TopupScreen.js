@@ -2,16 +2,18 @@ import { formatPhoneNumber } from '@mapire/domain/accounts';
 import { formatVes } from '@mapire/domain/money';
 import { OPERATOR_NAMES } from '@mapire/domain/topups';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { TOPUP_OPERATORS_QUERY } from '../../api/servicePayments';
 import { Banner } from '../../components/Banner';
 import { PaymentUnavailableBanner } from '../../components/payment/PaymentUnavailableBanner';
+import { RecentPayments } from '../../components/payment/RecentPayments';
 import { ServicePaymentAction } from '../../components/payment/ServicePaymentAction';
 import { ServiceUnavailable } from '../../components/payment/ServiceUnavailable';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { SIZES } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { useIsProviderAvailable } from '../../hooks/useCapabilities';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useRate } from '../../hooks/useRate';
@@ -29,11 +31,11 @@ const FORM_SKELETON = (
   </Skeleton>
 );
 
-export function TopupScreen() {
+export function TopupScreen({ route }) {
   const { t } = useTranslation();
   const operatorsQuery = useLiveQuery(TOPUP_OPERATORS_QUERY);
   const { usdToVes } = useRate();
-  const form = useTopupForm(operatorsQuery.data ?? []);
+  const form = useTopupForm(operatorsQuery.data ?? [], route.params?.recipient);
   const payment = useServicePayment('sendTopup', {
     onRefusal: ({ reason }) => reason === 'topup_amount_unavailable' && payment.sheet.close(),
   });
@@ -49,6 +51,13 @@ export function TopupScreen() {
   }
 
   const { phoneNumber, operatorId, amountVesCents } = form.values;
+
+  // A suggested amount follows a listener, and must not change while the user confirms it.
+  function openSheet() {
+    form.pickAmount(amountVesCents);
+    payment.openSheet();
+  }
+
   const footer = (
     <ServicePaymentAction
       payment={payment}
@@ -57,7 +66,7 @@ export function TopupScreen() {
           ? t('topups.submitAmount', { amount: formatVes(amountVesCents) })
           : t('topups.submit')
       }
-      onPress={form.handleSubmit(payment.openSheet)}
+      onPress={form.handleSubmit(openSheet)}
       title={t('topups.confirmTitle')}
       summary={{
         icon: 'phone-portrait',
@@ -77,7 +86,7 @@ export function TopupScreen() {
       offlineMessage={t('payments.offline')}
     >
       {operatorsQuery.data && <RecipientChips {...form.values} onSelect={form.selectRecipient} />}
-      <ScrollContent>
+      <ScrollContent contentStyle={styles.content}>
         <QueryContent query={operatorsQuery} skeleton={FORM_SKELETON}>
           {() => (
             <>
@@ -88,6 +97,11 @@ export function TopupScreen() {
                 icon="shield-checkmark-outline"
                 message={t('topups.guarantee')}
               />
+              <RecentPayments
+                title={t('topups.recent')}
+                kind="topup"
+                providerIds={Object.keys(OPERATOR_NAMES)}
+              />
             </>
           )}
         </QueryContent>
@@ -95,3 +109,7 @@ export function TopupScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.md },
+});

@@ -21,17 +21,30 @@ function useServicePaymentQuery(paymentId) {
   return isNotFound ? { ...query, data: null } : query;
 }
 
+/** Returns the route name and the params of the form, filled with the payment's recipient. */
+function getFormRoute({ kind, details: { providerId, accountNumber } }) {
+  return kind === 'topup'
+    ? ['Topup', { recipient: { providerId, accountNumber } }]
+    : ['Bill', { billerId: providerId, contractNumber: accountNumber }];
+}
+
 export function PaymentReceiptScreen({ navigation, route }) {
   const { t } = useTranslation();
   const paymentQuery = useServicePaymentQuery(route.params.paymentId);
   const payment = paymentQuery.data;
-  const isCompleted = payment && getServicePaymentStage(payment) === 'completed';
+  const stage = payment && getServicePaymentStage(payment);
 
   const footer = (
     <>
-      {isCompleted && <ShareReceiptButton payment={payment} />}
+      {stage === 'completed' && <ShareReceiptButton payment={payment} />}
+      {(stage === 'declined' || stage === 'refunded') && (
+        <Button
+          label={t('payments.tryAgain')}
+          onPress={() => navigation.replace(...getFormRoute(payment))}
+        />
+      )}
       <Button
-        variant={isCompleted ? 'plain' : 'secondary'}
+        variant={stage === 'confirming' ? 'secondary' : 'plain'}
         label={t('wallet.receipt.done')}
         onPress={navigation.goBack}
       />

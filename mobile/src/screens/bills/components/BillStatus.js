@@ -28,6 +28,11 @@ function LookupError({ error, billerName }) {
   );
 }
 
+function RefundGuarantee() {
+  const { t } = useTranslation();
+  return <Banner tone="neutral" icon="shield-checkmark-outline" message={t('bills.guarantee')} />;
+}
+
 function AmountDue({ bill: { amountVesCents, holderName }, usdToVes }) {
   const { t } = useTranslation();
   return (
@@ -45,7 +50,7 @@ function AmountDue({ bill: { amountVesCents, holderName }, usdToVes }) {
         <Divider />
         <SummaryRow label={t('bills.holder')} value={holderName} />
       </Card>
-      <Banner tone="neutral" icon="shield-checkmark-outline" message={t('bills.guarantee')} />
+      <RefundGuarantee />
     </>
   );
 }
@@ -64,7 +69,8 @@ export function BillStatus({ lookup: { bill, error, isFetching }, billerName, us
       </Skeleton>
     );
   }
-  if (!bill) return error && <LookupError error={error} billerName={billerName} />;
+  if (error) return <LookupError error={error} billerName={billerName} />;
+  if (!bill) return <RefundGuarantee />;
   if (bill.amountVesCents > 0) return <AmountDue bill={bill} usdToVes={usdToVes} />;
   return (
     <EmptyState

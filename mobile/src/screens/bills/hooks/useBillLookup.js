@@ -21,6 +21,11 @@ export function useBillLookup(billerId, initialContractNumber = null) {
     meta: { isPersisted: false },
   });
 
+  function replaceBill(bill) {
+    if (bill.contractNumber === contractNumber) queryClient.setQueryData(queryKey, bill);
+    else setContractNumber(bill.contractNumber);
+  }
+
   return {
     contractNumber,
     bill: data,
@@ -28,6 +33,6 @@ export function useBillLookup(billerId, initialContractNumber = null) {
     isFetching,
     lookUpContract: (number) => (number === contractNumber ? refetch() : setContractNumber(number)),
     clearBill: () => setContractNumber(null),
-    replaceBill: (bill) => queryClient.setQueryData(queryKey, bill),
+    replaceBill,
   };
 }

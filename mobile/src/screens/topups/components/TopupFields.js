@@ -54,6 +54,7 @@ export function TopupFields({ form, usdToVes }) {
         label={t('topups.number')}
         placeholder={t('topups.numberPlaceholder')}
         onChangeText={form.changePhoneText}
+        onBlur={form.formatPhoneText}
         inputMode="tel"
         autoComplete="tel"
         enterKeyHint="done"

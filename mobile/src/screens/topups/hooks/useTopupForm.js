@@ -7,8 +7,6 @@ import { useUserId } from '../../../context/UserContext';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
-const EMPTY_FORM = { phoneNumber: '', operatorId: null, amountVesCents: null };
-
 function useLastAmount(phoneNumber) {
   const { data } = useLiveQuery(defineLastPaymentQuery(useUserId(), phoneNumber), {
     isEnabled: phoneNumber !== null,
@@ -20,8 +18,12 @@ function useLastAmount(phoneNumber) {
  * The top-up form over the `operators` documents. The operator follows the number's prefix, and
  * the amount is that number's last one until the user picks another.
  */
-export function useTopupForm(operators) {
-  const form = useSchemaForm(topupFormSchema, EMPTY_FORM);
+export function useTopupForm(operators, initialRecipient) {
+  const form = useSchemaForm(topupFormSchema, {
+    phoneNumber: initialRecipient ? formatPhoneNumber(initialRecipient.accountNumber) : '',
+    operatorId: initialRecipient?.providerId ?? null,
+    amountVesCents: null,
+  });
   const { control, setValue, clearErrors } = form;
   const [phoneText, operatorId] = useWatch({ control, name: ['phoneNumber', 'operatorId'] });
   const [pickedAmount, pickAmount] = useState(null);
@@ -60,6 +62,7 @@ export function useTopupForm(operators) {
     offeredAmounts,
     pickAmount,
     changePhoneText,
+    formatPhoneText: () => phoneNumber && setValue('phoneNumber', formatPhoneNumber(phoneNumber)),
     selectRecipient,
   };
 }

@@ -4,20 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
-import { Card, Divider } from '../../../components/Card';
+import { BrandBackground } from '../../../components/BrandBackground';
+import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { ICONS_BY_STAGE } from '../../../components/payment/paymentStages';
 import { PendingPaymentBanner } from '../../../components/payment/PendingPaymentBanner';
 import { SaveRecipientButton } from '../../../components/payment/SaveRecipientButton';
 import { SummaryRow } from '../../../components/SummaryRow';
-import { SIZES, SPACING } from '../../../constants/theme';
+import { BRAND_COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
 import { listReceiptRows } from '../listReceiptRows';
 
-const ICONS_BY_STAGE = {
-  confirming: { icon: 'hourglass', tone: 'warning' },
-  completed: { icon: 'checkmark-circle', tone: 'success' },
-  declined: { icon: 'close-circle', tone: 'error' },
-  refunded: { icon: 'alert-circle', tone: 'warning' },
-};
+function ReceiptHeader({ payment, stage }) {
+  const { t } = useTranslation();
+  // A card's refund rounds down, so the reference amount could differ from it by a cent.
+  const facts = [payment.title, stage !== 'refunded' && formatUsdReference(payment.amountUsdCents)];
+  return (
+    <BrandBackground style={styles.header}>
+      <IconTile {...ICONS_BY_STAGE[stage]} size={SIZES.control} />
+      <AppText
+        variant="heading"
+        color={BRAND_COLORS.white}
+        role="heading"
+        aria-live="polite"
+        isCentered
+      >
+        {t(`wallet.receipt.stages.${stage}`, { context: payment.kind })}
+      </AppText>
+      <View accessible>
+        <AppText variant="display" color={BRAND_COLORS.white} isCentered>
+          {formatVes(payment.amountVesCents)}
+        </AppText>
+        <AppText color={BRAND_COLORS.textOnBrand} isCentered>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </BrandBackground>
+  );
+}
 
 function StageNotice({ payment, stage }) {
   const { t } = useTranslation();
@@ -45,36 +68,20 @@ export function Receipt({ payment }) {
 
   return (
     <>
-      <View style={[styles.centered, styles.status]}>
-        <IconTile {...ICONS_BY_STAGE[stage]} size={SIZES.control + SPACING.xl} />
-        <AppText variant="heading" role="heading" aria-live="polite" isCentered>
-          {t(`wallet.receipt.stages.${stage}`, { context: kind })}
-        </AppText>
-      </View>
-      <StageNotice payment={payment} stage={stage} />
-      <Card>
-        <View style={styles.centered}>
-          <AppText color="textSecondary" isCentered>
-            {payment.title}
-          </AppText>
-          <AppText variant="display" isCentered>
-            {formatVes(payment.amountVesCents)}
-          </AppText>
-          {stage !== 'refunded' && (
-            <AppText color="textSecondary">{formatUsdReference(payment.amountUsdCents)}</AppText>
-          )}
+      <Card style={styles.card}>
+        <ReceiptHeader payment={payment} stage={stage} />
+        <View style={styles.rows}>
+          <StageNotice payment={payment} stage={stage} />
+          {listReceiptRows(t, payment).map((row) => (
+            <SummaryRow key={row.label} {...row} />
+          ))}
         </View>
-        <Divider />
-        {listReceiptRows(t, payment).map((row) => (
-          <SummaryRow key={row.label} {...row} />
-        ))}
       </Card>
       {stage === 'completed' && (
         <SaveRecipientButton
           kind={kind}
           providerId={details.providerId}
           accountNumber={details.accountNumber}
-          style={styles.centered}
         />
       )}
     </>
@@ -82,6 +89,12 @@ export function Receipt({ payment }) {
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
-  status: { gap: SPACING.md, paddingTop: SPACING.sm },
+  card: { gap: 0, padding: 0, borderRadius: RADII.sheet, overflow: 'hidden' },
+  header: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+  },
+  rows: { gap: SPACING.md, padding: SPACING.lg },
 });
