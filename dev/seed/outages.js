@@ -96,5 +96,5 @@ export async function seedOutages(server, { operator }) {
       text: 'Mientras reparamos, una cisterna pasará por tu sector.',
     }),
   ]);
-  await server.runJob('recountOutages');
+  await server.runJob('recountReports');
 }

@@ -1,1 +1,2 @@
+export * from './aggregationLimit.js';
 export * from './readSnapshot.js';

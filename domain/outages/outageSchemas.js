@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { idSchema, multilineTextSchema } from '../schemas/index.js';
+import { idSchema, makeOptional, multilineTextSchema } from '../schemas/index.js';
 
 export const NOTICE_MAX_LENGTH = 280;
 
 export const outageReferenceSchema = z.object({ outageId: idSchema });
+
+export const listOutageReportsSchema = outageReferenceSchema.extend({
+  afterReportId: makeOptional(idSchema),
+});
 
 /** The operator's form. */
 export const outageNoticeSchema = z.object({

@@ -50,7 +50,7 @@ test('axe finds no serious violation on any page or in its first record', async 
     seedAbuseReport(server, citizen, peer),
     seedDiscountCode(server),
     server.db.collection('feedback').add(buildFeedback(citizen.uid)),
-    server.runJob('recountOutages'),
+    server.runJob('recountReports'),
   ]);
   // An admin's menu links to every page.
   const page = await openBackOffice(admin, '/');

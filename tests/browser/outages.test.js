@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function openCountedPage(path) {
-  await server.runJob('recountOutages');
+  await server.runJob('recountReports');
   return openBackOffice(fixture.operator, path);
 }
 

@@ -1,7 +1,7 @@
-import { readSnapshot } from '@mapire/domain/documents';
+import { MAX_AGGREGATED_COUNT, readSnapshot } from '@mapire/domain/documents';
 import {
+  count,
   getAggregateFromServer,
-  getCountFromServer,
   limit,
   onSnapshot,
   query,
@@ -18,12 +18,13 @@ export function subscribeToSource(source, onData, onError) {
   );
 }
 
-export async function fetchCount(source) {
-  return (await getCountFromServer(source)).data().count;
+export async function fetchAggregates(source, aggregateFields) {
+  const limitedSource = query(source, limit(MAX_AGGREGATED_COUNT));
+  return (await getAggregateFromServer(limitedSource, aggregateFields)).data();
 }
 
-export async function fetchAggregates(source, aggregateFields) {
-  return (await getAggregateFromServer(source, aggregateFields)).data();
+export function defineCount({ queryKey, buildSource }) {
+  return { queryKey: [...queryKey, 'count'], buildSource, aggregateFields: { count: count() } };
 }
 
 export function buildPageQuery(baseQuery, pageSize, cursor) {

@@ -1,5 +1,6 @@
 import { describeQueueQuery, MAX_NOTE_TEMPLATE_COUNT } from '@mapire/domain/reports';
-import { average, collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { callFunction } from './backend.js';
 
 const MAX_EVENT_COUNT = 200;
 
@@ -36,19 +37,6 @@ export function defineResolvedReportsQuery(sinceMs) {
   };
 }
 
-export function defineFirstResponseAverage(sinceMs) {
-  return {
-    queryKey: ['reports', 'firstResponse', sinceMs],
-    buildSource: (db) =>
-      query(
-        collection(db, 'reports'),
-        where('isOpen', 'in', [true, false]),
-        where('createdAt', '>=', new Date(sinceMs)),
-      ),
-    aggregateFields: { averageMs: average('firstResponseMs') },
-  };
-}
-
 export function defineReportQuery(reportId) {
   return {
     queryKey: ['reports', 'detail', reportId],
@@ -78,4 +66,16 @@ export function defineNoteTemplatesQuery() {
         limit(MAX_NOTE_TEMPLATE_COUNT),
       ),
   };
+}
+
+/** Calls the paged Cloud Function `name` until its last page. Returns every page. */
+export async function fetchReportPages(backend, name, input) {
+  const pages = [];
+  let afterReportId = null;
+  do {
+    const page = await callFunction(backend, name, { ...input, afterReportId });
+    pages.push(page);
+    afterReportId = page.afterReportId;
+  } while (afterReportId);
+  return pages;
 }

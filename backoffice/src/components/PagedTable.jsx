@@ -2,6 +2,7 @@ import { Button, Divider, Group, Paper, Text } from '@mantine/core';
 import { formatInteger } from '@mapire/domain/formats';
 import { DataTable } from 'mantine-datatable';
 import { useTranslation } from 'react-i18next';
+import { formatCount } from '../utils/formatCount.js';
 import { QueryContent } from './QueryContent.jsx';
 
 export function Pagination({ query }) {
@@ -12,7 +13,7 @@ export function Pagination({ query }) {
   const range = {
     first: formatInteger(offset + 1),
     last: formatInteger(lastPosition),
-    total: formatInteger(Math.max(totalCount, lastPosition)),
+    total: formatCount(Math.max(totalCount, lastPosition)),
   };
 
   return (

@@ -3,7 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchAggregates } from '../api/firestore.js';
 import { useDependencies } from './useDependencies.js';
 
-/** Computes the `aggregateFields` of a query definition on the server. Undefined until known. */
+/**
+ * Computes the `aggregateFields` of a query definition on the server, over its first
+ * MAX_AGGREGATED_COUNT documents. Undefined until they are known.
+ */
 export function useAggregates({ queryKey, buildSource, aggregateFields }) {
   const { backend } = useDependencies();
   return useQuery({

@@ -1,14 +1,7 @@
-import { MINUTE_MS } from '@mapire/domain/time';
-import { useQuery } from '@tanstack/react-query';
-import { fetchCount } from '../api/firestore.js';
-import { useDependencies } from './useDependencies.js';
+import { defineCount } from '../api/firestore.js';
+import { useAggregates } from './useAggregates.js';
 
-/** Counts the documents of a query definition on the server. Undefined until it is known. */
-export function useCount({ queryKey, buildSource }) {
-  const { backend } = useDependencies();
-  return useQuery({
-    queryKey: [...queryKey, 'count'],
-    queryFn: () => fetchCount(buildSource(backend.db)),
-    refetchInterval: MINUTE_MS,
-  }).data;
+/** Counts the documents of a query definition, for `formatCount`. Undefined until it is known. */
+export function useCount(definition) {
+  return useAggregates(defineCount(definition))?.count;
 }

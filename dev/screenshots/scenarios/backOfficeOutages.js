@@ -32,7 +32,7 @@ async function createDisposableOutage(server) {
       address,
     });
   }
-  await server.runJob('recountOutages');
+  await server.runJob('recountReports');
 }
 
 export const scenarios = [

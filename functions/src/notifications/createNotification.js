@@ -1,5 +1,6 @@
 import { INBOX_GROUPS } from '@mapire/domain/inbox';
 import { DAY_MS } from '@mapire/domain/time';
+import { pickPushShard } from './pushShards.js';
 
 const INBOX_LIFETIME_MS = 90 * DAY_MS;
 // Longer than sendPush keeps retrying.
@@ -26,6 +27,7 @@ export function createNotification(
     isRead: false,
     createdAt: now,
     expiresAt: new Date(now.getTime() + lifetimeMs),
+    pushShard: pickPushShard(),
     pushDueAt: providers.pushGateway ? now : null,
   });
 }

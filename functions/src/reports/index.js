@@ -1,3 +1,4 @@
+export { recountReports } from './counts/recountReports.js';
 export { exportReports } from './export/exportReports.js';
 export { addReportNote } from './operator/addReportNote.js';
 export { deleteNoteTemplate } from './operator/deleteNoteTemplate.js';
@@ -8,7 +9,6 @@ export { updateReportStatuses } from './operator/updateReportStatuses.js';
 export { getOutageSummary } from './outages/getOutageSummary.js';
 export { listOutageReports } from './outages/listOutageReports.js';
 export { publishOutageNotice } from './outages/publishOutageNotice.js';
-export { recountOutages } from './outages/recountOutages.js';
 export { removeOutageNotice } from './outages/removeOutageNotice.js';
 export { addReportComment } from './owner/addReportComment.js';
 export { answerReportResolution } from './owner/answerReportResolution.js';

@@ -1,5 +1,5 @@
 import { isReportOpen } from '@mapire/domain/reports';
-import { requestOutageRecount } from './outages/outageCounts.js';
+import { requestRecount } from './counts/requestRecount.js';
 import { getReportRef } from './reportDocuments.js';
 
 /**
@@ -22,6 +22,7 @@ export function appendReportEvents(transaction, context, report, events, changes
     eventCount: report.eventCount + events.length,
     updatedAt: context.now,
   });
+  requestRecount(transaction, context, report);
 }
 
 /** Returns how long `report` waited for its first response, given that an operator responds now. */
@@ -58,7 +59,4 @@ export function recordStatusChange(
       resolutionMs: now.getTime() - report.createdAt,
     }),
   });
-  if (report.outageId && isOpen !== report.isOpen) {
-    requestOutageRecount(transaction, context, report.outageId);
-  }
 }

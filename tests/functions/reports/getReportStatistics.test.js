@@ -10,7 +10,13 @@ const { fixture, callAsCitizen, callAsOperator, createReport, resolveReport } =
 // 21:00 on 8 January in Caracas.
 const NOW = Date.parse('2027-01-09T01:00:00Z');
 
-const getStatistics = () => callAsOperator('getReportStatistics', { dayCount: 7 }, { now: NOW });
+const recountReports = () => server.runJob('recountReports');
+
+async function getStatistics() {
+  await recountReports();
+  return callAsOperator('getReportStatistics', { dayCount: 7 }, { now: NOW });
+}
+
 const createReportAt = (now, overrides) => createReport(overrides, { now });
 const omitEmptyGroups = (groups) => groups.filter(({ reportCount }) => reportCount > 0);
 
@@ -57,6 +63,18 @@ test('averages the response and resolution times of the reports that have them',
   });
 });
 
+test("weights each day's average by its number of reports", async () => {
+  for (const [ageDays, resolutionHours] of [
+    [1, 1],
+    [1, 1],
+    [2, 4],
+  ]) {
+    const filedAt = NOW - ageDays * DAY_MS;
+    await resolveReport(await createReportAt(filedAt), filedAt + resolutionHours * HOUR_MS);
+  }
+  expect(await getStatistics()).toMatchObject({ averageResolutionMs: 2 * HOUR_MS });
+});
+
 test('counts the answers to "¿Se resolvió?"', async () => {
   for (const isFixed of [true, true, false]) {
     const report = await createReportAt(NOW);
@@ -75,4 +93,39 @@ test('counts the answers to "¿Se resolvió?"', async () => {
 test('has no count and no average when there are only drafts', async () => {
   await server.db.doc('reports/draft').set(buildDraft(fixture.citizen.uid));
   expect(await getStatistics()).toMatchObject({ reportCount: 0, averageFirstResponseMs: null });
+});
+
+test('counts a report once when recounts overlap', async () => {
+  await createReportAt(NOW);
+  await Promise.all([recountReports(), recountReports()]);
+  expect(await getStatistics()).toMatchObject({ reportCount: 1 });
+});
+
+describe('a day that was already counted', () => {
+  const FILED_AT = NOW - 2 * DAY_MS;
+
+  let report;
+  beforeEach(async () => {
+    report = await createReportAt(FILED_AT);
+  });
+
+  test('gains a later first response', async () => {
+    await recountReports();
+    await callAsOperator('addReportNote', { reportId: report.id, note: 'Vamos.' }, { now: NOW });
+    expect(await getStatistics()).toMatchObject({ averageFirstResponseMs: NOW - FILED_AT });
+  });
+
+  test('gains a later answer to "¿Se resolvió?"', async () => {
+    await resolveReport(report, NOW);
+    await recountReports();
+    await callAsCitizen('answerReportResolution', { reportId: report.id, isFixed: true });
+    expect(await getStatistics()).toMatchObject({ fixedCount: 1 });
+  });
+
+  test('counts a report as not fixed once it has a follow-up', async () => {
+    await resolveReport(report, NOW);
+    await recountReports();
+    await createReport({}, { originalReportId: report.id, now: NOW });
+    expect(await getStatistics()).toMatchObject({ notFixedCount: 1 });
+  });
 });

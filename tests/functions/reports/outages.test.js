@@ -1,3 +1,5 @@
+import { MAX_AGGREGATED_COUNT } from '@mapire/domain/documents';
+import { recountOutage } from '@mapire/functions/src/reports/counts/outageCounts.js';
 import { setUpReportFixture } from '../../support/reportFixture.js';
 import { COLLECTIVE_MODE, copyReport, GAS_LEAK, WATER_OUTAGE_ID } from '../../support/reports.js';
 import { setUpServer } from '../../support/server.js';
@@ -41,7 +43,7 @@ describe('the stored totals', () => {
 
   test('count a collective report as its affected people', async () => {
     await createReport(COLLECTIVE_MODE);
-    await server.runJob('recountOutages');
+    await server.runJob('recountReports');
     expect(await getStoredOutage()).toMatchObject({
       reportCount: 2,
       peopleCount: 61,
@@ -51,14 +53,14 @@ describe('the stored totals', () => {
 
   test('leave out urgent reports', async () => {
     await createReport(GAS_LEAK);
-    await server.runJob('recountOutages');
+    await server.runJob('recountReports');
     expect(await server.listDocuments('outages')).toMatchObject([{ id: WATER_OUTAGE_ID }]);
   });
 
   test('drop a withdrawn report at the next recount', async () => {
-    await server.runJob('recountOutages');
+    await server.runJob('recountReports');
     await callAsCitizen('withdrawReport', { reportId: report.id });
-    await server.runJob('recountOutages');
+    await server.runJob('recountReports');
     expect(await getStoredOutage()).toMatchObject({ reportCount: 0, peopleCount: 0 });
   });
 
@@ -72,14 +74,44 @@ describe('the stored totals', () => {
     await server.db
       .doc(`outages/${WATER_OUTAGE_ID}`)
       .set({ reportCount: 9, countedAt: new Date('2100-01-01') });
-    await server.runJob('recountOutages');
+    await server.runJob('recountReports');
     expect(await getStoredOutage()).toMatchObject({ reportCount: 9 });
   });
 
   test('leave no recount request behind', async () => {
-    await server.runJob('recountOutages');
-    expect(await server.listDocuments('outageRecountRequests')).toEqual([]);
+    await server.runJob('recountReports');
+    expect(await server.listDocuments('recountRequests')).toEqual([]);
   });
+});
+
+describe('an outage too large to count within a call', () => {
+  const REPORT_COUNT = MAX_AGGREGATED_COUNT + 2;
+
+  beforeEach(async () => {
+    await copyReport(server, report, REPORT_COUNT - 1);
+    await recountOutage(server.buildContext(), WATER_OUTAGE_ID);
+  });
+
+  test('is summarised with its stored count', async () => {
+    expect(await getSummary()).toMatchObject({ reportCount: REPORT_COUNT });
+  });
+
+  test('is not recounted by a status change', async () => {
+    await resolveReport(report);
+    expect(await getStoredOutage()).toMatchObject({ reportCount: REPORT_COUNT });
+  });
+});
+
+test('listOutageReports lists each report once across its pages', async () => {
+  await copyReport(server, report, 250);
+
+  const firstPage = await callAsOperator('listOutageReports', OUTAGE);
+  const { afterReportId } = firstPage;
+  const lastPage = await callAsOperator('listOutageReports', { ...OUTAGE, afterReportId });
+
+  expect(firstPage.reports).toHaveLength(250);
+  expect(lastPage).toEqual({ reports: [expect.anything()], afterReportId: null });
+  expect(firstPage.reports).not.toContainEqual(lastPage.reports[0]);
 });
 
 describe('a notice', () => {

@@ -147,7 +147,6 @@ export const reports = {
       '{{total}} reportes pasarán a «{{status}}» y cada persona recibirá una notificación. No se puede deshacer.',
     skipped_one: 'Otro ya llegó a ese estatus: no cambia ni recibe la nota.',
     skipped_other: 'Otros {{total}} ya llegaron a ese estatus: no cambian ni reciben la nota.',
-    truncated: 'Son los más antiguos de la zona; quedan más.',
     confirm_one: 'Cambiar 1 reporte',
     confirm_other: 'Cambiar {{total}} reportes',
     progress_one: '{{processedCount}} de 1 reporte',

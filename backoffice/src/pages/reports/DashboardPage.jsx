@@ -1,6 +1,5 @@
 import { Button, Paper, SegmentedControl, SimpleGrid } from '@mantine/core';
 import { STATISTICS_DAY_COUNTS } from '@mapire/domain/reports';
-import { MINUTE_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IoStatsChartOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
@@ -9,13 +8,11 @@ import { EmptyState } from '../../components/EmptyState.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryContent } from '../../components/QueryContent.jsx';
 import { StatCard } from '../../components/StatCard.jsx';
-import { useCallableQuery } from '../../hooks/useCallableQuery.js';
 import { useUrlState } from '../../hooks/useUrlState.js';
 import { DashboardCharts } from './components/dashboard/DashboardCharts.jsx';
 import { DashboardSkeleton } from './components/dashboard/DashboardSkeleton.jsx';
+import { useReportStatistics } from './hooks/useReportStatistics.js';
 import { buildCountValues, formatAverageDuration, formatShare } from './statisticFormats.js';
-
-const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 const urlSchema = z.object({
   dayCount: z.coerce.number().pipe(z.literal(STATISTICS_DAY_COUNTS)).catch(14),
@@ -74,11 +71,7 @@ function Statistics({ statistics }) {
 export default function DashboardPage() {
   const { t } = useTranslation();
   const [{ dayCount }, updateUrl] = useUrlState(urlSchema);
-  const statisticsQuery = useCallableQuery(
-    'getReportStatistics',
-    { dayCount },
-    { staleTime: REFRESH_INTERVAL_MS, refetchInterval: REFRESH_INTERVAL_MS },
-  );
+  const statisticsQuery = useReportStatistics(dayCount);
 
   return (
     <Page

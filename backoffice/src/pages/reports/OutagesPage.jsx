@@ -10,6 +10,7 @@ import { Page } from '../../components/Page.jsx';
 import { StatCard } from '../../components/StatCard.jsx';
 import { useAggregates } from '../../hooks/useAggregates.js';
 import { useUrlState } from '../../hooks/useUrlState.js';
+import { formatAggregate } from '../../utils/formatCount.js';
 import { buildFilterOptions } from './buildFilterOptions.js';
 import { OutagePanel } from './components/outages/OutagePanel.jsx';
 import { OutageTable } from './components/outages/OutageTable.jsx';
@@ -26,6 +27,7 @@ export default function OutagesPage() {
   const { t } = useTranslation();
   const [{ outageId, ...filters }, updateUrl] = useUrlState(urlSchema);
   const totals = useAggregates(defineOutageTotals(filters));
+  const formatTotal = (field) => totals && formatAggregate(totals[field], totals.outageCount);
 
   return (
     <Page
@@ -41,9 +43,9 @@ export default function OutagesPage() {
       }
     >
       <SimpleGrid cols={{ base: 1, xs: 3 }} spacing="sm">
-        <StatCard label={t('outages.outageCount')} value={totals?.outageCount} />
-        <StatCard label={t('outages.peopleCount')} value={totals?.peopleCount} />
-        <StatCard label={t('outages.reportCount')} value={totals?.reportCount} />
+        <StatCard label={t('outages.outageCount')} value={formatTotal('outageCount')} />
+        <StatCard label={t('outages.peopleCount')} value={formatTotal('peopleCount')} />
+        <StatCard label={t('outages.reportCount')} value={formatTotal('reportCount')} />
       </SimpleGrid>
       <Group gap={8}>
         <FilterSelect

@@ -1,7 +1,7 @@
 import { formatInteger } from '@mapire/domain/formats';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mapire/domain/time';
 
-const NO_VALUE = '—';
+export const NO_VALUE = '—';
 
 const formatTenths = (value) => String(Math.round(value * 10) / 10).replace('.', ',');
 

@@ -1,66 +1,55 @@
 import { STATES } from '@mapire/domain/areas';
+import { readDocument } from '@mapire/domain/documents';
 import { REPORT_CATEGORIES, reportStatisticsSchema } from '@mapire/domain/reports';
-import { DAY_MS, getCaracasDate, getCaracasDayStart } from '@mapire/domain/time';
-import { AggregateField } from 'firebase-admin/firestore';
+import { DAY_MS, getCaracasDate } from '@mapire/domain/time';
+import { getDailyCountsRef } from '../counts/dailyCounts.js';
 
-// A draft has no createdAt, so no period holds one.
-function buildPeriodQuery({ db }, startMs, dayCount) {
-  return db
-    .collection('reports')
-    .where('createdAt', '>=', new Date(startMs))
-    .where('createdAt', '<', new Date(startMs + dayCount * DAY_MS));
+function sumDays(days, getValue) {
+  return days.reduce((total, day) => total + getValue(day), 0);
 }
 
-// An average skips the reports whose value is still null, and is null when all are.
-async function fetchTotals(query) {
-  const snapshot = await query
-    .aggregate({
-      reportCount: AggregateField.count(),
-      averageFirstResponseMs: AggregateField.average('firstResponseMs'),
-      averageResolutionMs: AggregateField.average('resolutionMs'),
-    })
-    .get();
-  return snapshot.data();
+/** Returns null when no report of `days` has the duration `field` yet. */
+function averageDurations(days, field) {
+  const count = sumDays(days, (day) => day[field].count);
+  return count === 0 ? null : sumDays(days, (day) => day[field].totalMs) / count;
 }
 
-async function countReports(query, field, value) {
-  return (await query.where(field, '==', value).count().get()).data().count;
+function summarizeDays(days) {
+  return {
+    reportCount: sumDays(days, (day) => day.reportCount),
+    averageFirstResponseMs: averageDurations(days, 'firstResponses'),
+    averageResolutionMs: averageDurations(days, 'resolutions'),
+  };
 }
 
-function countReportsPerGroup(query, field, groups) {
-  return Promise.all(
-    groups.map(async ({ id }) => ({ id, reportCount: await countReports(query, field, id) })),
-  );
+// A day counted before a category was added has no entry for it.
+function sumGroups(days, field, groups) {
+  return groups.map(({ id }) => ({ id, reportCount: sumDays(days, (day) => day[field][id] ?? 0) }));
 }
 
 /**
  * Returns the dashboard's figures for the reports filed in the last `dayCount` Caracas days, today
- * included. Every figure is an aggregation query: no report is downloaded.
+ * included. It reads one document per day, which `recountReports` keeps.
  */
 export const getReportStatistics = {
   access: 'operator',
   schema: reportStatisticsSchema,
   async handler(context) {
-    const { dayCount } = context.input;
-    const startMs = getCaracasDayStart(getCaracasDate(context.now)) - (dayCount - 1) * DAY_MS;
-    const periodQuery = buildPeriodQuery(context, startMs, dayCount);
+    const { db, input, now } = context;
+    const dates = Array.from({ length: input.dayCount }, (_, ageDays) =>
+      getCaracasDate(now.getTime() - ageDays * DAY_MS),
+    ).reverse();
+    const snapshots = await db.getAll(...dates.map((date) => getDailyCountsRef(context, date)));
+    const days = snapshots.map(readDocument).filter(Boolean);
 
-    async function fetchDay(dayIndex) {
-      const dayStartMs = startMs + dayIndex * DAY_MS;
-      const dayTotals = await fetchTotals(buildPeriodQuery(context, dayStartMs, 1));
-      return { date: getCaracasDate(dayStartMs), ...dayTotals };
-    }
-
-    const [totals, days, categories, states, resolvedCount, fixedCount, notFixedCount] =
-      await Promise.all([
-        fetchTotals(periodQuery),
-        Promise.all(Array.from({ length: dayCount }, (_, dayIndex) => fetchDay(dayIndex))),
-        countReportsPerGroup(periodQuery, 'category', REPORT_CATEGORIES),
-        countReportsPerGroup(periodQuery, 'stateId', STATES),
-        countReports(periodQuery, 'status', 'resolved'),
-        countReports(periodQuery, 'isFixed', true),
-        countReports(periodQuery, 'isFixed', false),
-      ]);
-    return { ...totals, days, categories, states, resolvedCount, fixedCount, notFixedCount };
+    return {
+      ...summarizeDays(days),
+      days: dates.map((date) => ({ date, ...summarizeDays(days.filter(({ id }) => id === date)) })),
+      categories: sumGroups(days, 'countsByCategory', REPORT_CATEGORIES),
+      states: sumGroups(days, 'countsByStateId', STATES),
+      resolvedCount: sumDays(days, (day) => day.resolutions.count),
+      fixedCount: sumDays(days, (day) => day.fixedCount),
+      notFixedCount: sumDays(days, (day) => day.notFixedCount),
+    };
   },
 };

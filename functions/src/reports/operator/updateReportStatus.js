@@ -2,7 +2,7 @@ import { RefusalError } from '@mapire/domain/errors';
 import { getStatusPath, isReportOpen, updateReportStatusSchema } from '@mapire/domain/reports';
 import { writeAuditRecord } from '../../core/auditLog.js';
 import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
-import { recountOutagesById } from '../outages/outageCounts.js';
+import { recountSmallOutages } from '../counts/outageCounts.js';
 import { getReportForOperator } from '../reportDocuments.js';
 import { recordStatusChange } from '../reportEvents.js';
 import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
@@ -42,7 +42,7 @@ export const updateReportStatus = {
 
     await Promise.all([
       sendStatusPush(context, reportId, status),
-      !isReportOpen(status) && recountOutagesById(context, [outageId]),
+      !isReportOpen(status) && recountSmallOutages(context, [outageId]),
     ]);
   },
 };

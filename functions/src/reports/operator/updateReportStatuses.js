@@ -8,7 +8,7 @@ import {
 } from '@mapire/domain/reports';
 import { writeAuditRecord } from '../../core/auditLog.js';
 import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
-import { recountOutagesById } from '../outages/outageCounts.js';
+import { recountSmallOutages } from '../counts/outageCounts.js';
 import { getReportRef } from '../reportDocuments.js';
 import { recordStatusChange } from '../reportEvents.js';
 import { createStatusNotification, sendStatusPush } from '../reportNotifications.js';
@@ -58,7 +58,7 @@ export const updateReportStatuses = {
 
     await Promise.all([
       ...notifiedReportIds.map((reportId) => sendStatusPush(context, reportId, status)),
-      !isReportOpen(status) && recountOutagesById(context, outageIds),
+      !isReportOpen(status) && recountSmallOutages(context, outageIds),
     ]);
     return { changedCount };
   },

@@ -1,17 +1,21 @@
 import { readDocument } from '@mapire/domain/documents';
 import { getPublicReportCount, outageReferenceSchema } from '@mapire/domain/outages';
-import { buildOutageReportsQuery, getOutageNoticeRef } from './outageDocuments.js';
+import { countOutageReports, getOutageNoticeRef, getOutageRef } from './outageDocuments.js';
 
-/** Returns what any citizen may know of an outage: `{ reportCount, notice }`, each nullable. */
+/**
+ * Returns what any citizen may know of an outage: `{ reportCount, notice }`, each nullable. The
+ * count of a large outage is the one that `recountReports` last stored.
+ */
 export const getOutageSummary = {
   access: 'citizen',
   schema: outageReferenceSchema,
   async handler(context) {
     const { outageId } = context.input;
-    const [totals, notice] = await Promise.all([
-      buildOutageReportsQuery(context, outageId).count().get(),
-      getOutageNoticeRef(context, outageId).get(),
+    const [{ count, isCapped }, [outage, notice]] = await Promise.all([
+      countOutageReports(context, outageId),
+      context.db.getAll(getOutageRef(context, outageId), getOutageNoticeRef(context, outageId)),
     ]);
-    return { reportCount: getPublicReportCount(totals.data().count), notice: readDocument(notice) };
+    const reportCount = isCapped ? Math.max(count, outage.get('reportCount') ?? 0) : count;
+    return { reportCount: getPublicReportCount(reportCount), notice: readDocument(notice) };
   },
 };

@@ -1,22 +1,21 @@
-import { readDocuments } from '@mapire/domain/documents';
-import { outageReferenceSchema } from '@mapire/domain/outages';
-import { buildOldestReportsQuery } from './outageDocuments.js';
+import { listOutageReportsSchema } from '@mapire/domain/outages';
+import { fetchReportPage } from '../operator/fetchReportPage.js';
+import { buildOutageReportsQuery } from './outageDocuments.js';
 
-const MAX_REPORT_COUNT = 5000;
+const PAGE_SIZE = 250;
 
 /**
- * Lists `{ id, userId, status }` of an outage's open reports, oldest first. A bulk change applies
- * to this list, so a report filed after the operator confirmed is never closed unseen.
+ * Returns one page of an outage's open reports as `{ id, userId, status }`, oldest first. A bulk
+ * change applies to the listed reports, so one filed after the operator confirmed is never closed
+ * unseen.
  */
 export const listOutageReports = {
   access: 'operator',
-  schema: outageReferenceSchema,
-  async handler(context) {
-    const query = buildOldestReportsQuery(context, context.input.outageId, MAX_REPORT_COUNT + 1);
-    const reports = readDocuments(await query.select('userId', 'status').get());
-    return {
-      reports: reports.slice(0, MAX_REPORT_COUNT),
-      isTruncated: reports.length > MAX_REPORT_COUNT,
-    };
+  schema: listOutageReportsSchema,
+  handler(context) {
+    const query = buildOutageReportsQuery(context, context.input.outageId)
+      .orderBy('createdAt')
+      .select('userId', 'status');
+    return fetchReportPage(context, query, PAGE_SIZE);
   },
 };

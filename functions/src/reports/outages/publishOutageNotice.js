@@ -3,7 +3,7 @@ import { RefusalError } from '@mapire/domain/errors';
 import { publishOutageNoticeSchema } from '@mapire/domain/outages';
 import { writeAuditRecord } from '../../core/auditLog.js';
 import { runIdempotentTransaction } from '../../core/runIdempotentTransaction.js';
-import { buildOldestReportsQuery, getOutageNoticeRef } from './outageDocuments.js';
+import { buildOldestReportQuery, getOutageNoticeRef } from './outageDocuments.js';
 
 /** Replaces the public notice of an outage that has open reports. */
 export const publishOutageNotice = {
@@ -15,7 +15,7 @@ export const publishOutageNotice = {
 
     return runIdempotentTransaction(context, async (transaction) => {
       const [report] = readDocuments(
-        await transaction.get(buildOldestReportsQuery(context, outageId, 1)),
+        await transaction.get(buildOldestReportQuery(context, outageId)),
       );
       if (!report)
         throw new RefusalError('outage_ended', `outageId ${outageId} has no open report`);

@@ -10,6 +10,7 @@ import {
 } from '@mapire/domain/reports';
 import { HOUR_MS } from '@mapire/domain/time';
 import { parseInput } from '../../core/parseInput.js';
+import { requestRecount } from '../counts/requestRecount.js';
 import {
   getAffectedPersonRef,
   getOwnReportOrDraft,
@@ -113,6 +114,7 @@ export const submitReport = {
           followUp: { id: report.id, number },
           updatedAt: context.now,
         });
+        requestRecount(transaction, context, original);
       }
       recordStatusChange(transaction, context, report, {
         statusPath: ['submitted'],

@@ -1,21 +1,27 @@
 import { Modal, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { fetchOutageReports } from '../../../../api/outages.js';
 import { QueryContent } from '../../../../components/QueryContent.jsx';
-import { useCallableQuery } from '../../../../hooks/useCallableQuery.js';
+import { useDependencies } from '../../../../hooks/useDependencies.js';
 import { useBulkStatusChange } from '../../hooks/useBulkStatusChange.js';
 import { BulkProgress } from './BulkProgress.jsx';
 import { BulkStatusForm } from './BulkStatusForm.jsx';
 
 function OutageStatusForm({ outageId, ...formProps }) {
+  const { backend } = useDependencies();
   // Fetched once per dialog: the list must not change while the operator confirms it.
-  const reportsQuery = useCallableQuery(
-    'listOutageReports',
-    { outageId },
-    { staleTime: 'static', gcTime: 0 },
-  );
+  const reportsQuery = useQuery({
+    queryKey: ['outages', 'reports', outageId],
+    queryFn: () => fetchOutageReports(backend, outageId),
+    networkMode: 'always',
+    retry: false,
+    staleTime: 'static',
+    gcTime: 0,
+  });
   return (
     <QueryContent query={reportsQuery}>
-      {(outageReports) => <BulkStatusForm {...outageReports} {...formProps} />}
+      {(reports) => <BulkStatusForm reports={reports} {...formProps} />}
     </QueryContent>
   );
 }

@@ -13,7 +13,7 @@ import { buildCountValues } from '../../statisticFormats.js';
 import { NoteField } from '../notes/NoteField.jsx';
 
 /** Asks for the status and the note, and calls `onSubmit(movableReports, { status, note })`. */
-export function BulkStatusForm({ reports, isTruncated, defaultValues, onSubmit, onCancel }) {
+export function BulkStatusForm({ reports, defaultValues, onSubmit, onCancel }) {
   const { t } = useTranslation();
   const listMovableReports = (status) => reports.filter((report) => canMoveReport(report, status));
   const statuses = listLaterStatuses('submitted').filter(
@@ -34,7 +34,6 @@ export function BulkStatusForm({ reports, isTruncated, defaultValues, onSubmit, 
       status: REPORT_STATUSES[statusField.value].label,
     }),
     skippedCount > 0 && t('reports.bulk.skipped', buildCountValues(skippedCount)),
-    isTruncated && t('reports.bulk.truncated'),
   ];
 
   return (

@@ -4,22 +4,16 @@ import { RefusalError, translateError } from '@mapire/domain/errors';
 import { getCaracasDate } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IoDownloadOutline } from 'react-icons/io5';
-import { callFunction } from '../../../../api/backend.js';
+import { fetchReportPages } from '../../../../api/reports.js';
 import { useDependencies } from '../../../../hooks/useDependencies.js';
 import { buildCountValues } from '../../statisticFormats.js';
 
 async function fetchCsvFile(backend, filters, fileName) {
-  const csvPages = [];
-  let rowCount = 0;
-  let afterReportId = null;
-  do {
-    const page = await callFunction(backend, 'exportReports', { filters, afterReportId });
-    csvPages.push(page.csv);
-    rowCount += page.rowCount;
-    afterReportId = page.afterReportId;
-  } while (afterReportId);
-
+  const pages = await fetchReportPages(backend, 'exportReports', { filters });
+  const rowCount = pages.reduce((total, page) => total + page.rowCount, 0);
   if (rowCount === 0) throw new RefusalError('export_empty', 'no report matches the filters');
+
+  const csvPages = pages.map(({ csv }) => csv);
   return { file: new File(csvPages, fileName, { type: 'text/csv' }), rowCount };
 }
 

@@ -1,7 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import { DatePickerInput } from '@mantine/dates';
 import { getParish, listMunicipalities, STATES } from '@mapire/domain/areas';
-import { formatInteger } from '@mapire/domain/formats';
 import {
   getProblem,
   QUEUE_STATUS_FILTERS,
@@ -16,6 +15,7 @@ import { FilterPill } from '../../../../components/FilterPill.jsx';
 import { FilterSelect } from '../../../../components/FilterSelect.jsx';
 import { useCount } from '../../../../hooks/useCount.js';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
+import { formatCount } from '../../../../utils/formatCount.js';
 import { buildFilterOptions } from '../../buildFilterOptions.js';
 
 function OwnerReplyFilter({ filters, onChange }) {
@@ -32,7 +32,7 @@ function OwnerReplyFilter({ filters, onChange }) {
       onClick={() => onChange({ hasOwnerReply: !isActive })}
     >
       {t('reports.filters.ownerReply')}
-      {replyCount > 0 && ` · ${formatInteger(replyCount)}`}
+      {replyCount > 0 && ` · ${formatCount(replyCount)}`}
     </Button>
   );
 }
