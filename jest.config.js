@@ -28,7 +28,7 @@ function buildPhoneOptions(platform, preset) {
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
-          caller: { name: 'metro', bundler: 'metro', platform },
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
         },
       ],
       '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }],
