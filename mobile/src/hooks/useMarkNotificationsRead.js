@@ -5,22 +5,17 @@ import { INBOX_LISTS_QUERY_KEY, UNREAD_COUNT_QUERY_KEY } from '../api/inbox';
 import { useDependencies } from '../context/DependenciesContext';
 import { useWriteQueue } from '../context/UserContext';
 import { buildInboxReadWrite } from '../offline/writes/inboxWrites';
+import { updateCachedItems } from './usePagedQuery';
 
 function markCachedNotificationsRead(queryClient, readMarker) {
   const markedIds = new Set();
 
-  function markPage(notifications) {
-    return notifications?.map((notification) => {
-      if (notification.isRead || !isCoveredByReadMarker(notification, readMarker))
-        return notification;
-      markedIds.add(notification.id);
-      return { ...notification, isRead: true };
-    });
-  }
-
-  queryClient.setQueriesData({ queryKey: INBOX_LISTS_QUERY_KEY }, (data) =>
-    data?.pages ? { ...data, pages: data.pages.map(markPage) } : markPage(data),
-  );
+  updateCachedItems(queryClient, INBOX_LISTS_QUERY_KEY, (notification) => {
+    if (notification.isRead || !isCoveredByReadMarker(notification, readMarker))
+      return notification;
+    markedIds.add(notification.id);
+    return { ...notification, isRead: true };
+  });
   queryClient.setQueryData(UNREAD_COUNT_QUERY_KEY, (count = 0) =>
     readMarker.deepLink ? Math.max(0, count - markedIds.size) : 0,
   );

@@ -1,16 +1,29 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { buildPageQuery, fetchSource } from '../api/firestore';
 import { useDependencies } from '../context/DependenciesContext';
+import { replaceFirstPage } from '../offline/replaceFirstPage';
 import { useLiveQuery } from './useLiveQuery';
 
 const DEFAULT_PAGE_SIZE = 20;
 
-/** Returns the cached items of every paged query whose key starts with `queryKey`. */
+// A paged query has two cache entries: its first page, and its loaded list once a later page has
+// been fetched. A loaded list is `{ loadedItems, hasNextPage }`, and starts with the first page.
+
+/** Returns the cached items of every paged query whose key starts with `queryKey`, with repeats. */
 export function listCachedItems(queryClient, queryKey) {
   return queryClient
     .getQueriesData({ queryKey })
-    .flatMap(([, data]) => data?.pages?.flat() ?? data ?? []);
+    .flatMap(([, data]) => data?.loadedItems ?? data ?? []);
+}
+
+/** Replaces each item of `listCachedItems` with `updateItem(item)`. */
+export function updateCachedItems(queryClient, queryKey, updateItem) {
+  queryClient.setQueriesData({ queryKey }, (data) =>
+    data?.loadedItems
+      ? { ...data, loadedItems: data.loadedItems.map(updateItem) }
+      : data?.map(updateItem),
+  );
 }
 
 /**
@@ -27,58 +40,61 @@ export function usePagedQuery(definition, options) {
   } = definition;
   const { backend } = useDependencies();
   const queryClient = useQueryClient();
-  const [mountedAt] = useState(Date.now);
-  const getLastOfFullPage = (page) => (page?.length >= pageSize ? page.at(-1) : undefined);
+  const [refreshedAt, setRefreshedAt] = useState(Date.now);
+  const loadedListKey = [...queryKey, 'loaded'];
+  const paging = { pageSize, getCursor };
 
-  // Later pages have no listener. Those of an earlier visit serve offline, until the server answers.
-  const discardSavedLaterPages = () =>
-    queryClient.setQueriesData(
-      {
-        queryKey: [...queryKey, 'after'],
-        predicate: ({ state }) => state.data !== undefined && state.dataUpdatedAt < mountedAt,
-      },
-      { pages: [], pageParams: [] },
+  // Later pages have no listener. Those from before `refreshedAt` serve until the server answers.
+  function updateLoadedList(serverPage) {
+    const { data, dataUpdatedAt } = queryClient.getQueryState(loadedListKey);
+    if (!data) return;
+    const isStale = dataUpdatedAt < refreshedAt;
+    queryClient.setQueryData(
+      loadedListKey,
+      isStale ? null : replaceFirstPage(data, serverPage, paging),
     );
+  }
 
   const firstPage = useLiveQuery(
     { ...definition, buildSource: (db) => buildPageQuery(buildSource(db), pageSize) },
-    { ...options, onServerData: discardSavedLaterPages },
+    { ...options, onServerData: updateLoadedList },
   );
-  const boundaryItem = getLastOfFullPage(firstPage.data);
 
-  // A new item pushes another off the first page. Keying on the boundary restarts the later pages,
-  // so that no item falls between them.
-  const laterPages = useInfiniteQuery({
-    queryKey: [...queryKey, 'after', boundaryItem?.id],
-    queryFn: ({ pageParam }) =>
-      fetchSource(buildPageQuery(buildSource(backend.db), pageSize, getCursor(pageParam))),
-    initialPageParam: boundaryItem,
-    getNextPageParam: getLastOfFullPage,
+  const loadedList = useQuery({
+    queryKey: loadedListKey,
+    queryFn: fetchExtendedList,
     enabled: false,
+    // It would copy each item whose index has changed, and so render its row again.
+    structuralSharing: false,
     meta: { isPersisted },
   });
 
-  const data = useMemo(() => {
-    if (!firstPage.data || !laterPages.data) return firstPage.data;
-    const firstPageIds = new Set(firstPage.data.map(({ id }) => id));
-    return [
-      ...firstPage.data,
-      ...laterPages.data.pages.flat().filter(({ id }) => !firstPageIds.has(id)),
-    ];
-  }, [firstPage.data, laterPages.data]);
+  const currentList = useMemo(
+    () => replaceFirstPage(loadedList.data, firstPage.data, paging),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `paging` changes only with the data's key
+    [loadedList.data, firstPage.data],
+  );
+  const items = currentList?.loadedItems ?? firstPage.data;
+  const hasNextPage = currentList?.hasNextPage ?? items?.length >= pageSize;
 
-  const hasNextPage =
-    laterPages.data?.pages.length > 0 ? laterPages.hasNextPage : Boolean(boundaryItem);
+  async function fetchExtendedList() {
+    const cursor = getCursor(items.at(-1));
+    const page = await fetchSource(buildPageQuery(buildSource(backend.db), pageSize, cursor));
+    return { loadedItems: [...items, ...page], hasNextPage: page.length === pageSize };
+  }
 
   return {
-    data,
+    data: items,
     error: firstPage.error,
     hasNextPage,
-    isFetchingNextPage: laterPages.isFetching,
-    nextPageError: laterPages.error,
+    isFetchingNextPage: loadedList.isFetching,
+    nextPageError: loadedList.error,
     fetchNextPage() {
-      if (hasNextPage && !laterPages.isFetching) laterPages.fetchNextPage();
+      if (hasNextPage && !loadedList.isFetching) loadedList.refetch();
     },
-    refetch: firstPage.refetch,
+    refetch() {
+      setRefreshedAt(Date.now());
+      return firstPage.refetch();
+    },
   };
 }

@@ -1,14 +1,13 @@
 // Android's AsyncStorage reads at most 2 MB per value and holds 6 MB in total, which the write
 // queue shares. A UTF-16 code unit takes at most 3 bytes, so this stays under 2 MB.
 const MAX_CACHE_LENGTH = 600_000;
-const MAX_SAVED_PAGE_COUNT = 5;
+const MAX_SAVED_LIST_LENGTH = 120;
 
-function dropLaterPages(query) {
-  const { data } = query.state;
-  if (!data?.pages) return query;
-  const pages = data.pages.slice(0, MAX_SAVED_PAGE_COUNT);
-  const pageParams = data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT);
-  return { ...query, state: { ...query.state, data: { pages, pageParams } } };
+function truncateLoadedList(query) {
+  const loadedItems = query.state.data?.loadedItems ?? [];
+  if (loadedItems.length <= MAX_SAVED_LIST_LENGTH) return query;
+  const data = { loadedItems: loadedItems.slice(0, MAX_SAVED_LIST_LENGTH), hasNextPage: true };
+  return { ...query, state: { ...query.state, data } };
 }
 
 function compareByPriority(first, second) {
@@ -19,7 +18,7 @@ function compareByPriority(first, second) {
 /** Serialises the queries that fit under the size cap: essential ones first, then the newest. */
 export function serializeQueryCache(persistedClient) {
   const candidates = persistedClient.clientState.queries
-    .map(dropLaterPages)
+    .map(truncateLoadedList)
     .sort(compareByPriority);
   const queries = [];
   let totalLength = 0;
