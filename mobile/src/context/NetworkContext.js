@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, use, useEffect, useReducer, useState } from 'react';
 import { restartConnection } from '../api/backend';
+import { fetchCapabilities } from '../api/capabilities';
+import { subscribeToReachability } from '../offline/reachability';
 import { useDependencies } from './DependenciesContext';
 
 const IsOfflineContext = createContext(false);
@@ -13,13 +15,14 @@ export function NetworkProvider({ children }) {
 
   useEffect(() => {
     let wasOnline = true;
-    return device.network.subscribeToConnectivity(({ isOnline }) => {
+    const pingServer = () => fetchCapabilities(backend);
+    return subscribeToReachability({ network: device.network, pingServer }, (isOnline) => {
       if (isOnline && !wasOnline) countReconnect();
       wasOnline = isOnline;
       setIsOffline(!isOnline);
       onlineManager.setOnline(isOnline);
     });
-  }, [device]);
+  }, [backend, device]);
 
   useEffect(
     () =>

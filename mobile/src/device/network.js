@@ -1,10 +1,13 @@
 import * as Network from 'expo-network';
 import { AppState } from 'react-native';
 
-/** Reports the current and each later connectivity. It is a hint: "online" can pass no traffic. */
+/**
+ * Reports the current and each later `{ isConnected, isOnline }`. `isOnline` is the system's own
+ * estimate, which can be wrong either way.
+ */
 export function subscribeToConnectivity(onChange) {
   const handleState = ({ isConnected, isInternetReachable }) =>
-    onChange({ isOnline: isConnected !== false && isInternetReachable !== false });
+    onChange({ isConnected, isOnline: isConnected !== false && isInternetReachable !== false });
 
   Network.getNetworkStateAsync().then(handleState);
   const subscription = Network.addNetworkStateListener(handleState);
