@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { derivePorts } from '../../environment';
 import { putWithFetch } from '../../fakes/mediaStore';
 import { createDevDependencies } from '../createDevDependencies';
+import * as appearance from './appearance';
 import { loadBrowserFiles } from './files';
 import * as notifications from './notifications';
 import * as printing from './printing';
@@ -13,13 +14,20 @@ async function putFile(url, { uri }, options) {
   return putWithFetch(url, await (await fetch(uri)).blob(), options);
 }
 
-/** The browser preview has no files, notifications, printing or sharing, so it gets its own. */
+/** The browser preview gets its own version of each device module that needs a phone. */
 export async function createBrowserDependencies() {
   return createDevDependencies({
     environment: { host: location.hostname, ports: derivePorts('app', location.port) },
     authPersistence: browserLocalPersistence,
     storage: AsyncStorage,
-    device: { ...device, files: await loadBrowserFiles(), notifications, printing, sharing },
+    device: {
+      ...device,
+      appearance,
+      files: await loadBrowserFiles(),
+      notifications,
+      printing,
+      sharing,
+    },
     putFile,
   });
 }

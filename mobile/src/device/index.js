@@ -1,3 +1,4 @@
+import * as appearance from './appearance';
 import * as audio from './audio';
 import * as clipboard from './clipboard';
 import * as files from './files';
@@ -13,6 +14,7 @@ import * as videos from './videos';
 
 /** The phone's capabilities. Screens reach them through `useDependencies().device`. */
 export const device = {
+  appearance,
   audio,
   clipboard,
   files,

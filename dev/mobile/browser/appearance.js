@@ -1,0 +1,4 @@
+export function applyThemePreference(themePreference) {
+  document.documentElement.style.colorScheme =
+    themePreference === 'system' ? 'light dark' : themePreference;
+}
