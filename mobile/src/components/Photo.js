@@ -2,25 +2,36 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ANIMATION_DURATION_MS } from '../constants/theme';
+import { useReconnectCount } from '../context/NetworkContext';
 import { useColors } from '../context/ThemeContext';
 import { Icon } from './Icon';
 
-/** An image that fades in over a placeholder and is cached on disk. `style` gives its size. */
-export function Photo({ uri, contentFit = 'cover', style }) {
+/**
+ * An image that fades in over a placeholder and is cached on disk. After a failure it loads again
+ * on reconnect. `placeholderUri` is a smaller copy to show until then. `style` gives its size.
+ */
+export function Photo({ uri, placeholderUri, contentFit = 'cover', style }) {
   const colors = useColors();
-  const [failedUri, setFailedUri] = useState(null);
+  const attemptKey = `${useReconnectCount()}:${uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
+  const source = attemptKey === failedAttemptKey ? placeholderUri : uri;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted }, style]}>
-      {(!uri || uri === failedUri) && <Icon name="image-outline" size="lg" color="textSecondary" />}
-      <Image
-        source={uri}
-        recyclingKey={uri}
-        alt=""
-        contentFit={contentFit}
-        transition={ANIMATION_DURATION_MS}
-        onError={() => setFailedUri(uri)}
-        style={StyleSheet.absoluteFill}
-      />
+      {source ? (
+        <Image
+          source={source}
+          placeholder={placeholderUri}
+          placeholderContentFit={contentFit}
+          recyclingKey={uri}
+          alt=""
+          contentFit={contentFit}
+          transition={ANIMATION_DURATION_MS}
+          onError={() => setFailedAttemptKey(attemptKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" size="lg" color="textSecondary" />
+      )}
     </View>
   );
 }
