@@ -51,11 +51,28 @@ async function getSession(runContext, client, login) {
   return sessionsByLogin.get(key);
 }
 
+/** Waits out the animations that JavaScript drives, such as a tab's badge. Some never end. */
+function waitForStableStyles(page) {
+  return page.evaluate(
+    ({ idleMs, timeoutMs }) =>
+      new Promise((resolve) => {
+        let idleTimer = setTimeout(resolve, idleMs);
+        new MutationObserver(() => {
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(resolve, idleMs);
+        }).observe(document.body, { subtree: true, attributeFilter: ['style'] });
+        setTimeout(resolve, timeoutMs);
+      }),
+    { idleMs: 200, timeoutMs: 1500 },
+  );
+}
+
 async function waitUntilSettled(page, { expectedText, isLoading }) {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
   if (!isLoading)
     await page.getByRole('progressbar', { name: 'Cargando' }).first().waitFor({ state: 'hidden' });
   await waitForImages(page);
+  await waitForStableStyles(page);
   await page.waitForFunction(() =>
     document
       .getAnimations()
