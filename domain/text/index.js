@@ -1,2 +1,3 @@
+export * from './noBreakSpaces.js';
 export * from './normalizeText.js';
 export * from './searchEntries.js';

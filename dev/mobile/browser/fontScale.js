@@ -22,6 +22,12 @@ function scaleStyle(style, multiplier) {
   ];
 }
 
+function shrinkToFit({ nativeEvent: { target } }) {
+  if (target.scrollWidth <= target.clientWidth) return;
+  const fontSize = parseFloat(getComputedStyle(target).fontSize);
+  target.style.fontSize = `${Math.floor((fontSize * target.clientWidth) / target.scrollWidth)}px`;
+}
+
 /** Wraps the render function of `Component`, which is a `forwardRef` component. */
 function scaleTextOf(Component, fontScale) {
   const renderUnscaled = Component.render;
@@ -34,9 +40,11 @@ function scaleTextOf(Component, fontScale) {
     const multiplier = allowFontScaling
       ? Math.min(fontScale, maxFontSizeMultiplier || Infinity)
       : 1;
+    const style = scaleStyle(props.style, multiplier);
+    const onLayout = props.adjustsFontSizeToFit ? shrinkToFit : props.onLayout;
     return (
       <ScalingPropsContext value={{ allowFontScaling, maxFontSizeMultiplier }}>
-        {renderUnscaled({ ...props, style: scaleStyle(props.style, multiplier) }, ref)}
+        {renderUnscaled({ ...props, style, onLayout }, ref)}
       </ScalingPropsContext>
     );
   };
@@ -44,12 +52,12 @@ function scaleTextOf(Component, fontScale) {
 
 /**
  * Makes the preview follow the browser's font size setting as the app follows a phone's.
- * react-native-web has no font scaling. At the default font size this changes nothing.
+ * react-native-web has neither font scaling nor `adjustsFontSizeToFit`.
  */
 export function emulateFontScale() {
   const rootFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
   const fontScale = rootFontSize / DEFAULT_BROWSER_FONT_SIZE;
-  if (fontScale === 1) return;
+
   reportFontScale(fontScale);
   scaleTextOf(Text, fontScale);
   scaleTextOf(TextInput, fontScale);

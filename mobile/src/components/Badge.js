@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size="xs" color={tone} />}
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.3}>
+      <AppText variant="badge" color={tone}>
         {label}
       </AppText>
     </View>

@@ -1,25 +1,37 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../constants/theme';
 import { useColor } from '../context/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 
 /** A tinted notice. `actions` is an array of `{ label, onPress }`. */
-export function Banner({ tone = 'primary', icon, title, message, actions = [], style }) {
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  actions = [],
+  maxFontSizeMultiplier = MAX_FONT_SCALES.label,
+  style,
+}) {
   const backgroundColor = useColor(`${tone}Tint`);
+  const hasLargeText = useHasLargeText();
+  const textProps = { variant: 'label', color: tone, maxFontSizeMultiplier };
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor }, style]}>
-      <Icon name={icon} color={tone} />
+      {!hasLargeText && <Icon name={icon} color={tone} />}
       <View style={styles.content}>
         <AppText
-          variant="label"
+          {...textProps}
           weight="regular"
-          color={tone}
           role={tone === 'error' ? 'alert' : undefined}
           aria-live="polite"
         >
-          {title && <AppText variant="label" weight="bold" color={tone}>{`${title} `}</AppText>}
+          {title && <AppText {...textProps} weight="bold">{`${title} `}</AppText>}
           {message}
         </AppText>
         {actions.length > 0 && (

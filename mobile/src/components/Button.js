@@ -1,12 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { RADII, SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-// Keeps the label on one line, so a footer leaves room for the content above it.
-const MAX_FONT_SCALE = 1.5;
 
 const VARIANTS = {
   primary: { content: 'onPrimary', fill: 'primary', border: 'primary' },
@@ -26,6 +24,7 @@ export function Button({
   style,
 }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { content, fill, border } = VARIANTS[variant];
   const variantStyle = {
     backgroundColor: colors[fill],
@@ -41,13 +40,13 @@ export function Button({
       style={[styles.button, variantStyle, isDisabled && styles.disabled, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon name={icon} color={content} />}
+      {!isBusy && !hasLargeText && icon && <Icon name={icon} color={content} />}
       <AppText
         variant="rowTitle"
         weight="bold"
         color={content}
         isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { IconTile } from './IconTile';
@@ -14,9 +15,10 @@ export function CardHeader({
   subtitle,
   badge,
 }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} size={iconSize} />
+      {!hasLargeText && <IconTile icon={icon} tone={tone} size={iconSize} />}
       <View style={styles.content}>
         <View style={styles.texts}>
           <AppText variant={titleVariant}>{title}</AppText>
@@ -31,11 +33,12 @@ export function CardHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  header: { flexDirection: 'row', gap: SPACING.md },
   content: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,

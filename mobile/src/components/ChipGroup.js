@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { RADII, SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../constants/theme';
 import { useDependencies } from '../context/DependenciesContext';
 import { useColors } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-function Chip({ label, isSelected, onPress }) {
+function Chip({ label, isSelected, isStretched, onPress }) {
   const colors = useColors();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -17,10 +17,14 @@ function Chip({ label, isSelected, onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isStretched && styles.stretchedTarget]}
     >
-      <View style={[styles.chip, colorStyle]}>
-        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+      <View style={[styles.chip, isStretched && styles.stretchedChip, colorStyle]}>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'text'}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        >
           {label}
         </AppText>
       </View>
@@ -29,10 +33,11 @@ function Chip({ label, isSelected, onPress }) {
 }
 
 /**
- * A single choice among `options` (`{ value, label }`). The chips wrap; with `isScrollable` they
- * form one line that brings its own gutter, so place it edge to edge.
+ * A single choice among `options` (`{ value, label }`). The chips wrap. With `isStretched`, short
+ * ones share the width. With `isScrollable` they form one line that brings its own gutter, so place
+ * it edge to edge.
  */
-export function ChipGroup({ label, options, value, onChange, isScrollable = false }) {
+export function ChipGroup({ label, options, value, onChange, isScrollable, isStretched }) {
   const { haptics } = useDependencies().device;
 
   function selectOption(option) {
@@ -51,6 +56,7 @@ export function ChipGroup({ label, options, value, onChange, isScrollable = fals
           key={option.value}
           label={option.label}
           isSelected={option.value === value}
+          isStretched={isStretched}
           onPress={() => selectOption(option)}
         />
       ))}
@@ -78,8 +84,11 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: SIZES.chip,
     justifyContent: 'center',
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.pill,
     borderWidth: 1,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedChip: { alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../constants/theme';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,7 +11,7 @@ const MIN_TEXT_WIDTH = 88;
 function RowAction({ label }) {
   if (!label) return <Icon name="chevron-forward" size="sm" color="textSecondary" />;
   return (
-    <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+    <AppText variant="label" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
       {label}
     </AppText>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
 import { PlainTextInput } from './TextField';
 
@@ -14,8 +14,8 @@ export function MessageInput({ label, trailing, ...inputProps }) {
         aria-label={label}
         placeholder={label}
         multiline
-        maxFontSizeMultiplier={1.4}
-        numberOfLines={inputProps.value === '' ? 1 : undefined}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+
         {...inputProps}
         style={styles.input}
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../constants/theme';
 import { useIsOffline } from '../context/NetworkContext';
 import { useColors } from '../context/ThemeContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
@@ -22,6 +22,7 @@ export function OfflineBanner({ message, style }) {
       icon="cloud-offline-outline"
       title={t('common.offlineTitle')}
       message={message ?? t('common.offlineMessage')}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       style={style}
     />
   );

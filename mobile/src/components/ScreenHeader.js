@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -14,7 +14,12 @@ export function ScreenHeader({ title, actions, children }) {
       <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       <View style={styles.title}>
         {title && (
-          <AppText variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          >
             {title}
           </AppText>
         )}
@@ -50,5 +55,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
   },
   tabHeader: { paddingLeft: SPACING.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: SPACING.sm },
 });

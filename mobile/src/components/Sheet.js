@@ -3,8 +3,15 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ANIMATION_DURATION_MS, BRAND_COLORS, RADII, SPACING } from '../constants/theme';
+import {
+  ANIMATION_DURATION_MS,
+  BRAND_COLORS,
+  MAX_FONT_SCALES,
+  RADII,
+  SPACING,
+} from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
+import { useFocusedFieldScroll } from '../hooks/useFocusedFieldScroll';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -33,6 +40,18 @@ export function SheetModal({ onClose, children }) {
   );
 }
 
+function SheetContent({ children }) {
+  return (
+    <ScrollView
+      {...useFocusedFieldScroll()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /**
  * Fits its children and scrolls them. With `isFullHeight` it fills the screen, and the children
  * bring their own scrolling and gutter.
@@ -51,18 +70,17 @@ export function SheetPanel({ onClose, title, isFullHeight = false, footer, child
       ]}
     >
       <View style={styles.header}>
-        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      {isFullHeight ? (
-        children
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {isFullHeight ? children : <SheetContent>{children}</SheetContent>}
       {footer && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
     </Animated.View>
   );

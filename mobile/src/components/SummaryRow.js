@@ -1,34 +1,45 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 
-/** A label, with an optional `caption` under it, and its value. `isTotal` emphasises both. */
+// Keeps a label and its amount on one line, so that a footer leaves room for the content.
+const SCALE_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.control };
+
+/** A label and its value, with an optional `caption` under them. `isTotal` emphasises both. */
 export function SummaryRow({ label, caption, value, valueColor, isTotal = false }) {
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.labels}>
-        <AppText weight={isTotal ? 'semibold' : 'regular'}>{label}</AppText>
-        {Boolean(caption) && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
+    <View accessible>
+      <View style={styles.line}>
+        <AppText
+          {...SCALE_PROPS}
+          weight={isTotal ? 'semibold' : 'regular'}
+          color={isTotal ? 'text' : 'textSecondary'}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        <AppText
+          {...SCALE_PROPS}
+          variant={isTotal ? 'heading' : 'body'}
+          weight={isTotal ? 'bold' : 'semibold'}
+          color={valueColor}
+          isNumeric
+          style={styles.value}
+        >
+          {value}
+        </AppText>
       </View>
-      <AppText
-        variant={isTotal ? 'heading' : 'body'}
-        weight={isTotal ? 'bold' : 'semibold'}
-        color={valueColor}
-        isNumeric
-        style={styles.value}
-      >
-        {value}
-      </AppText>
+      {Boolean(caption) && (
+        <AppText {...SCALE_PROPS} variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  labels: { flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -37,6 +37,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       {...rowProps}
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       aria-checked={value}
       onPress={toggleValue}
       trailing={<SwitchIndicator isOn={value} />}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -9,7 +9,7 @@ export function TextButton({
   onPress,
   color = 'primary',
   isUnderlined = false,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = MAX_FONT_SCALES.control,
   style,
   ...props
 }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING, TEXT_STYLES } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
 import { useFormField } from '../hooks/useSchemaForm';
 import { Field } from './Field';
@@ -14,6 +14,7 @@ export function PlainTextInput({ style, ...props }) {
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.input}
       {...props}
       style={[styles.input, { color: colors.text }, style]}
     />
@@ -30,6 +31,7 @@ export function TextField({
   trailing,
   onBlur,
   style,
+  inputStyle,
   ...inputProps
 }) {
   const colors = useColors();
@@ -58,7 +60,7 @@ export function TextField({
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={inputProps.multiline && styles.multiline}
+          style={[inputProps.multiline && styles.multiline, inputStyle]}
         />
         {trailing}
       </View>

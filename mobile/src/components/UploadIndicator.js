@@ -6,7 +6,8 @@ import { SPACING } from '../constants/theme';
 import { useColors } from '../context/ThemeContext';
 import { useQueuedItems, useWriteQueue } from '../context/UserContext';
 import { needsUpload } from '../offline/queueScheduling';
-import { AppText } from './AppText';
+
+const MIN_BAR_PERCENT = 8;
 
 function selectUploadPercent({ uploadProgressById }) {
   const fractions = Object.values(uploadProgressById);
@@ -23,38 +24,23 @@ export function UploadIndicator() {
   const uploadCount = useQueuedItems((item) => needsUpload(item) && !item.refusal).length;
   if (percent === null || uploadCount === 0) return null;
 
-  const label = t('common.uploading', { count: uploadCount });
+  const width = `${Math.max(percent, MIN_BAR_PERCENT)}%`;
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={label}
+      aria-label={t('common.uploading', { count: uploadCount })}
       aria-valuenow={percent}
       aria-valuemin={0}
       aria-valuemax={100}
-      style={[styles.indicator, { top: insets.top }]}
+      style={[styles.track, { top: insets.top, backgroundColor: colors.border }]}
     >
-      <View style={{ backgroundColor: colors.primaryTint }}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-      </View>
-      <View style={[styles.label, { backgroundColor: colors.primaryTint }]}>
-        <AppText variant="badge" color="primary" allowFontScaling={false}>
-          {label}
-        </AppText>
-      </View>
+      <View style={[styles.bar, { width, backgroundColor: colors.primary }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
-  bar: { height: 3 },
-  // Above the header's icons, where it covers no title.
-  label: {
-    alignSelf: 'flex-end',
-    marginRight: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
-    borderBottomLeftRadius: SPACING.sm,
-    borderBottomRightRadius: SPACING.sm,
-  },
+  track: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  bar: { height: SPACING.xs },
 });

@@ -20,8 +20,24 @@ export const TEXT_STYLES = {
   badge: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
 };
 
-/** Text styles that are large already grow less with the system's font size. */
-export const MAX_FONT_SCALES = { wordmark: 1.2, display: 1.2, title: 1.4 };
+/**
+ * How far each text style grows with the system's font size. Styles that are large already grow
+ * less, and so does the text of a `control` and of a `bar` that never scrolls out of view.
+ */
+export const MAX_FONT_SCALES = {
+  wordmark: 1.2,
+  display: 1.2,
+  title: 1.4,
+  heading: 1.7,
+  rowTitle: 1.8,
+  input: 1.6,
+  body: 2,
+  label: 2,
+  caption: 2,
+  badge: 1.4,
+  control: 1.5,
+  bar: 1.4,
+};
 
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 

@@ -10,8 +10,11 @@ export function useRefreshControl(onRefresh) {
 
   async function handleRefresh() {
     setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
   }
 
   return (

@@ -23,6 +23,7 @@ export const common = {
     action: 'Volver a empezar',
   },
   retry: 'Reintentar',
+  search: 'Buscar',
   uploading_one: 'Subiendo 1 archivo',
   uploading_other: 'Subiendo {{count}} archivos',
   tabs: { Home: 'Inicio', Reports: 'Reportes', Market: 'Mercado', Chat: 'Chat', Profile: 'Perfil' },

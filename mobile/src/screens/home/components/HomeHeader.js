@@ -7,7 +7,7 @@ import { Avatar } from '../../../components/Avatar';
 import { HelpButton } from '../../../components/HelpButton';
 import { InboxButton } from '../../../components/InboxButton';
 import { TabHeader } from '../../../components/ScreenHeader';
-import { SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { useProfile } from '../../../hooks/useProfile';
 
@@ -34,10 +34,19 @@ export function HomeHeader() {
       <View style={styles.greeting}>
         <Avatar fullName={fullName} />
         <View style={styles.texts}>
-          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          >
             {t(`home.greeting.${dayPeriod}`)}
           </AppText>
-          <AppText variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+          >
             {getFirstName(fullName)}
           </AppText>
         </View>

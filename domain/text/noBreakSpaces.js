@@ -1,0 +1,10 @@
+const NO_BREAK_SPACE = '\u00a0';
+
+// A prefix and the start of its value ("Bs. 1", "•••• 4"), or a digit and its unit ("5 a. m.").
+const VALUE_WITH_UNIT =
+  /(Bs\.|Ref\.|••••) [$\d]|\d ([ap]\. m\.|([KMG]B|min|[dhms])(?![\wáéíóúü]))/g;
+
+/** For display only: keeps each number on the line of its currency or unit. */
+export function insertNoBreakSpaces(text) {
+  return text.replace(VALUE_WITH_UNIT, (match) => match.replaceAll(' ', NO_BREAK_SPACE));
+}
