@@ -5,6 +5,7 @@ export * from './operatorSchemas.js';
 export * from './ownerSchemas.js';
 export * from './queue.js';
 export * from './reportLabels.js';
+export * from './reportLink.js';
 export * from './reportNumber.js';
 export * from './reportSchema.js';
 export * from './statuses.js';

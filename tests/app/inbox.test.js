@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
-import { seedNotification } from '../support/notifications';
+import { listUnreadIds, seedNotification } from '../support/notifications';
 import { seedReport, WATER_REPORT } from '../support/reports';
 import { createCitizen } from '../support/users';
 
@@ -11,7 +11,7 @@ let phone;
 beforeEach(async () => {
   citizen = await createCitizen(server);
   await seedReport(server, citizen);
-  await seedNotification(server, citizen, { group: 'payments', title: 'Pago aprobado' });
+  await seedNotification(server, citizen, { id: 'payment', title: 'Pago aprobado' });
   await seedNotification(server, citizen, { id: 'chat', group: 'chat', title: 'Mensaje nuevo' });
   phone = await launchSignedInPhone(citizen);
 });
@@ -34,6 +34,11 @@ test('a notification opens its screen and becomes read', async () => {
   expect(await phone.findLabel('Avisos, 1 sin leer')).toBeOnTheScreen();
 });
 
+test('opening a report from Home marks only its notification as read', async () => {
+  await phone.press(/^Sin agua, L58/);
+  await waitFor(async () => expect(await listUnreadIds(server)).toEqual(['chat', 'payment']));
+});
+
 test('a filter lists only its group', async () => {
   await openInbox();
   await phone.press('Pagos');
@@ -50,11 +55,7 @@ test('marking all read offline is sent later, and spares what arrived meanwhile'
   await seedNotification(server, citizen, { id: 'later' });
   await phone.goOnline();
 
-  await waitFor(async () => {
-    const notifications = await server.listDocuments('notifications');
-    const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
-    expect(unreadIds).toEqual(['chat', 'later']);
-  });
+  await waitFor(async () => expect(await listUnreadIds(server)).toEqual(['chat', 'later']));
 });
 
 test('a link to a screen that this version lacks asks for an update', async () => {

@@ -15,3 +15,8 @@ export function seedNotification(server, user, { now, ...overrides } = {}) {
   });
   return batch.commit();
 }
+
+export async function listUnreadIds(server) {
+  const notifications = await server.listDocuments('notifications');
+  return notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+}

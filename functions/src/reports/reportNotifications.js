@@ -1,5 +1,5 @@
 import { DELETED_USER_ID } from '@mapire/domain/accounts';
-import { REPORT_STATUSES } from '@mapire/domain/reports';
+import { buildReportLink, REPORT_STATUSES } from '@mapire/domain/reports';
 import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
 
@@ -18,7 +18,7 @@ export function createReportNotification(transaction, context, reports, { id, bo
     group: 'reports',
     title: `Reporte ${report.number}${titleSuffix}`,
     body,
-    deepLink: `/reports/${report.id}`,
+    deepLink: buildReportLink(report.id),
   });
 }
 

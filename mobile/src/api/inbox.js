@@ -44,10 +44,13 @@ export function defineInboxQuery(userId, filter) {
   };
 }
 
-export function defineNewestUnreadQuery(userId) {
+/** With `deepLink`, only the notifications that open it are considered. */
+export function defineNewestUnreadQuery(userId, deepLink = null) {
+  const filters = deepLink ? [where('deepLink', '==', deepLink)] : [];
   return {
-    queryKey: ['inbox', 'newestUnread'],
-    buildSource: (db) => buildUnreadQuery(db, userId, 1),
+    queryKey: ['inbox', 'newestUnread', deepLink],
+    isPersisted: !deepLink,
+    buildSource: (db) => query(buildUnreadQuery(db, userId, 1), ...filters),
   };
 }
 

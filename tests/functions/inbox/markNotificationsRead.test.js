@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@mapire/domain/time';
-import { seedNotification } from '../../support/notifications.js';
+import { listUnreadIds, seedNotification } from '../../support/notifications.js';
 import { buildDraft } from '../../support/reports.js';
 import { repeatInParallel, setUpServer } from '../../support/server.js';
 import { createCitizen } from '../../support/users.js';
@@ -13,11 +13,6 @@ beforeEach(async () => {
 
 const markRead = (readMarker) => server.call('markNotificationsRead', citizen, readMarker);
 
-async function listUnreadIds() {
-  const notifications = await server.listDocuments('notifications');
-  return notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
-}
-
 test('an event reaches the inbox with no push vendor', async () => {
   await server.db.doc('reports/report').set(buildDraft(citizen.uid));
   await server.call(
@@ -26,7 +21,7 @@ test('an event reaches the inbox with no push vendor', async () => {
     { reportId: 'report' },
     { providers: { pushGateway: undefined } },
   );
-  expect(await listUnreadIds()).toEqual(['report_submitted']);
+  expect(await listUnreadIds(server)).toEqual(['report_submitted']);
 });
 
 test.each([
@@ -42,7 +37,7 @@ test('with deepLink, marks only the notifications that open it', async () => {
   await seedNotification(server, citizen, { id: 'opened', deepLink: '/orders/first' });
   await seedNotification(server, citizen, { id: 'other', deepLink: '/orders/second' });
   await markRead({ deepLink: '/orders/first' });
-  expect(await listUnreadIds()).toEqual(['other']);
+  expect(await listUnreadIds(server)).toEqual(['other']);
 });
 
 test('leaves unread a notification created after createdUntil', async () => {
@@ -50,17 +45,17 @@ test('leaves unread a notification created after createdUntil', async () => {
   await seedNotification(server, citizen, { id: 'earlier', now: createdUntil });
   await seedNotification(server, citizen, { id: 'later', now: createdUntil + 1 });
   await markRead({ createdUntil });
-  expect(await listUnreadIds()).toEqual(['later']);
+  expect(await listUnreadIds(server)).toEqual(['later']);
 });
 
 test("leaves another user's notifications unread", async () => {
   await seedNotification(server, await createCitizen(server), { id: 'foreign' });
   await markRead({});
-  expect(await listUnreadIds()).toEqual(['foreign']);
+  expect(await listUnreadIds(server)).toEqual(['foreign']);
 });
 
 test('marks more notifications than one batch holds', async () => {
   await Promise.all(repeatInParallel(201, () => seedNotification(server, citizen)));
   await markRead({});
-  expect(await listUnreadIds()).toEqual([]);
+  expect(await listUnreadIds(server)).toEqual([]);
 });

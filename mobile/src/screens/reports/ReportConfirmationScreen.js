@@ -1,4 +1,5 @@
 import { translateRefusal } from '@mapire/domain/errors';
+import { buildReportLink } from '@mapire/domain/reports';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACING } from '../../constants/theme';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useColors } from '../../context/ThemeContext';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { useDeliveryStatus } from './hooks/useDeliveryStatus';
 
 const STAGE_ILLUSTRATIONS = {
@@ -28,6 +30,7 @@ export function ReportConfirmationScreen({ navigation, route }) {
   const { haptics } = useDependencies().device;
   const { stage, number, refusal } = useDeliveryStatus(reportId);
   const openTab = (screen) => navigation.popTo('Tabs', { screen });
+  useMarkReadWhileFocused(buildReportLink(reportId));
 
   useEffect(() => {
     if (stage === 'sent') haptics.playSuccessFeedback();

@@ -1,4 +1,5 @@
 import {
+  buildReportLink,
   canWithdrawReport,
   formatShortReportArea,
   getCategory,
@@ -15,6 +16,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { SIZES } from '../../constants/theme';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { CommentBar } from './components/detail/CommentBar';
 import { LinkedReportRow } from './components/detail/LinkedReportRow';
 import { ReportSummary } from './components/detail/ReportSummary';
@@ -55,8 +57,10 @@ function ReportContent({ report, eventsQuery }) {
 
 export function ReportDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { reportQuery, eventsQuery, refreshDetail } = useReportDetail(route.params.reportId);
+  const { reportId } = route.params;
+  const { reportQuery, eventsQuery, refreshDetail } = useReportDetail(reportId);
   const report = reportQuery.data;
+  useMarkReadWhileFocused(buildReportLink(reportId));
 
   const notFoundState = (
     <EmptyState

@@ -1,5 +1,5 @@
 import { formatDateTime } from '@mapire/domain/formats';
-import { getProblem, REPORT_STATUSES } from '@mapire/domain/reports';
+import { buildReportLink, getProblem, REPORT_STATUSES } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { CardHeader } from '../../../components/CardHeader';
@@ -35,7 +35,7 @@ export function ReportAnswer({ report, reportNumber }) {
           dateTime: formatDateTime(report.updatedAt, now).toLowerCase(),
         })}
       </IconText>
-      <AnswerLink label={t('help.report.open')} deepLink={`/reports/${report.id}`} />
+      <AnswerLink label={t('help.report.open')} deepLink={buildReportLink(report.id)} />
     </>
   );
 }
