@@ -12,7 +12,7 @@ export function getState(stateId) {
   return STATES.find(({ id }) => id === stateId) ?? null;
 }
 
-const STATE_ALIASES = {
+export const STATE_ALIASES = {
   'VE-A': 'Caracas',
   'VE-O': 'Margarita',
   'VE-W': 'Los Roques',
@@ -52,8 +52,13 @@ export function getParish(parishId) {
   return listParishes(municipality).find(({ id }) => id === parishId) ?? null;
 }
 
-/** "Petare, Sucre, Miranda". Many areas share a name, so the parents are always shown. */
+/** "Petare, Sucre", or "Chacao" for a parish that has the name of its municipality. */
+export function formatShortParish(parishId) {
+  const { name, municipalityName } = getParish(parishId);
+  return name === municipalityName ? name : `${name}, ${municipalityName}`;
+}
+
+/** "Petare, Sucre, Miranda". Many areas share a name, so the parents are shown. */
 export function formatParish(parishId) {
-  const { name, municipalityName, stateName } = getParish(parishId);
-  return `${name}, ${municipalityName}, ${stateName}`;
+  return `${formatShortParish(parishId)}, ${getParish(parishId).stateName}`;
 }

@@ -1,5 +1,6 @@
 import {
   CARACAS_MUNICIPALITY_IDS,
+  formatParish,
   getParish,
   listMunicipalities,
   listParishes,
@@ -9,6 +10,7 @@ import {
   searchParishes,
   STATES,
 } from './index.js';
+import { CITIES_BY_MUNICIPALITY_ID, TOWNS_BY_PARISH_ID } from './townData.js';
 
 const municipalities = STATES.flatMap(({ id }) => listMunicipalities(id));
 const parishes = municipalities.flatMap(listParishes);
@@ -27,8 +29,22 @@ test('Caracas has 32 parishes', () => {
   ).toHaveLength(32);
 });
 
-test('every neighbourhood belongs to a known parish', () => {
-  expect(Object.keys(NEIGHBOURHOODS_BY_PARISH_ID).filter((id) => !getParish(id))).toEqual([]);
+test('every neighbourhood and town belongs to a known parish', () => {
+  const parishIds = Object.keys({ ...NEIGHBOURHOODS_BY_PARISH_ID, ...TOWNS_BY_PARISH_ID });
+  expect(parishIds.filter((id) => !getParish(id))).toEqual([]);
+});
+
+test('every city belongs to a known municipality', () => {
+  expect(municipalities.map(({ id }) => id)).toEqual(
+    expect.arrayContaining(Object.keys(CITIES_BY_MUNICIPALITY_ID)),
+  );
+});
+
+test.each([
+  ['VE-M_sucre_petare', 'Petare, Sucre, Miranda'],
+  ['VE-M_el-hatillo_el-hatillo', 'El Hatillo, Miranda'],
+])('formats %s as %p', (parishId, expectedText) => {
+  expect(formatParish(parishId)).toBe(expectedText);
 });
 
 test.each([
@@ -38,6 +54,10 @@ test.each([
   ['sucre, libertador caracas', 'VE-A_libertador_sucre'],
   ['catedral barquisimeto', 'VE-K_iribarren_catedral'],
   ['parroquia petare', 'VE-M_sucre_petare'],
+  ['sector catia', 'VE-A_libertador_sucre'],
+  ['Sta. Rosalía', 'VE-A_libertador_santa-rosalia'],
+  ['San Fernando de Apure', 'VE-C_san-fernando_san-fernando'],
+  ['paraguaipoa', 'VE-V_paez_guajira'],
 ])('the parish search for %p finds %s first', (query, expectedId) => {
   expect(searchParishes(query)[0].id).toBe(expectedId);
 });

@@ -1,38 +1,45 @@
-import { createPrefixSearch } from '../text/index.js';
-import { listMunicipalities, listParishes, STATES } from './administrativeAreas.js';
+import { createPrefixSearch, tokenizeText } from '../text/index.js';
+import { listMunicipalities, listParishes, STATE_ALIASES, STATES } from './administrativeAreas.js';
 import { CARACAS_MUNICIPALITY_IDS, NEIGHBOURHOODS_BY_PARISH_ID } from './neighbourhoods.js';
+import { CITIES_BY_MUNICIPALITY_ID, TOWNS_BY_PARISH_ID } from './townData.js';
 
-// Cities whose name is neither a municipality nor a parish.
-const CITIES_BY_MUNICIPALITY_ID = {
-  ...Object.fromEntries(CARACAS_MUNICIPALITY_IDS.map((id) => [id, 'Caracas'])),
-  'VE-B_bolivar': 'Barcelona',
-  'VE-B_simon-rodriguez': 'El Tigre',
-  'VE-D_girardot': 'Maracay',
-  'VE-D_jose-felix-ribas': 'La Victoria',
-  'VE-F_caroni': 'Ciudad Guayana, Puerto Ordaz, San Félix',
-  'VE-F_gran-sabana': 'Santa Elena de Uairén',
-  'VE-F_heres': 'Ciudad Bolívar',
-  'VE-F_piar': 'Upata',
-  'VE-I_carirubana': 'Punto Fijo',
-  'VE-I_miranda': 'Coro',
-  'VE-K_iribarren': 'Barquisimeto',
-  'VE-K_torres': 'Carora',
-  'VE-L_alberto-adriani': 'El Vigía',
-  'VE-R_bermudez': 'Carúpano',
-  'VE-R_sucre': 'Cumaná',
-  'VE-V_lagunillas': 'Ciudad Ojeda',
-  'VE-W_dependencias-federales': 'Los Roques',
-  'VE-Z_atures': 'Puerto Ayacucho',
-};
+// Every entry accepts these, so that "sector Catia" and "San Fernando de Apure" still match.
+const FILLER_WORDS =
+  'parroquia municipio estado edo sector barrio urbanización de del el la los las';
+
+const ABBREVIATIONS = new Map([
+  ['cd', 'ciudad'],
+  ['pto', 'puerto'],
+  ['sta', 'santa'],
+  ['sto', 'santo'],
+]);
+
+function getCityName(municipalityId) {
+  return CARACAS_MUNICIPALITY_IDS.includes(municipalityId)
+    ? 'Caracas'
+    : CITIES_BY_MUNICIPALITY_ID[municipalityId];
+}
 
 function listSearchEntries(parish) {
-  const city = CITIES_BY_MUNICIPALITY_ID[parish.municipalityId] ?? '';
-  const context = `parroquia ${parish.name} municipio ${parish.municipalityName} estado ${parish.stateName} ${city}`;
-  return [null, ...(NEIGHBOURHOODS_BY_PARISH_ID[parish.id] ?? [])].map((neighbourhood) => ({
-    name: neighbourhood ?? parish.name,
+  const context = [
+    FILLER_WORDS,
+    parish.name,
+    parish.municipalityName,
+    parish.stateName,
+    STATE_ALIASES[parish.stateId],
+    getCityName(parish.municipalityId),
+  ].join(' ');
+  const town = TOWNS_BY_PARISH_ID[parish.id] ?? null;
+  const neighbourhoods = NEIGHBOURHOODS_BY_PARISH_ID[parish.id] ?? [];
+  const buildEntry = (name, neighbourhood) => ({
+    name,
     context,
-    value: { ...parish, neighbourhood },
-  }));
+    value: { ...parish, town, neighbourhood },
+  });
+  return [
+    ...[parish.name, town].filter(Boolean).map((name) => buildEntry(name, null)),
+    ...neighbourhoods.map((name) => buildEntry(name, name)),
+  ];
 }
 
 const searchParishEntries = createPrefixSearch(() =>
@@ -41,14 +48,20 @@ const searchParishEntries = createPrefixSearch(() =>
     .flatMap(listSearchEntries),
 );
 
+function expandAbbreviations(query) {
+  return tokenizeText(query)
+    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .join(' ');
+}
+
 /**
- * Finds parishes by parish, neighbourhood, city, municipality or state name. Each parish appears
+ * Finds parishes by parish, neighbourhood, town, municipality or state name. Each parish appears
  * once; its `neighbourhood` is set when that name was the best match. Parishes of
  * `preferredStateId` come first.
  */
 export function searchParishes(query, preferredStateId) {
   const parishesById = new Map();
-  for (const parish of searchParishEntries(query)) {
+  for (const parish of searchParishEntries(expandAbbreviations(query))) {
     if (!parishesById.has(parish.id)) parishesById.set(parish.id, parish);
   }
   const getRank = ({ stateId }) => (stateId === preferredStateId ? 0 : 1);

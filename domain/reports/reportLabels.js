@@ -1,10 +1,8 @@
-import { formatParish, getParish } from '../areas/index.js';
+import { formatParish, formatShortParish } from '../areas/index.js';
 
 /** "Petare, Sucre" or "Estación Chacaíto". */
 export function formatShortReportArea({ metroStation, parishId }) {
-  if (metroStation) return `Estación ${metroStation}`;
-  const { name, municipalityName } = getParish(parishId);
-  return `${name}, ${municipalityName}`;
+  return metroStation ? `Estación ${metroStation}` : formatShortParish(parishId);
 }
 
 /** "Petare, Sucre, Miranda" or "Estación Chacaíto". */

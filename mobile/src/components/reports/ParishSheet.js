@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
 import { SearchSheet } from '../SearchSheet';
 
-export function buildParishOption({ id, name, municipalityName, stateName, neighbourhood }) {
+export function buildParishOption({ id, name, municipalityName, stateName, town, neighbourhood }) {
+  const locality = neighbourhood ?? town;
   return {
     value: id,
-    title: neighbourhood ? `${name} (${neighbourhood})` : name,
+    title: locality ? `${name} (${locality})` : name,
     subtitle: `${municipalityName}, ${stateName}`,
   };
 }
