@@ -72,77 +72,119 @@ export const CATEGORY_DATA = [
   {
     id: 'social',
     label: 'Social',
-    summary: 'Salud, escuela, vivienda y adultos mayores',
+    summary: 'Salud, escuela, vivienda y ayudas',
     icon: 'heart',
     tone: 'primary',
     subcategories: [
-      defineProblem('medicines', 'Medicamentos', 'Necesito un medicamento que no consigo.'),
-      defineProblem('health_centre', 'Centro de salud', 'El centro de salud necesita atención.'),
-      defineProblem('assistive_device', 'Ayuda técnica', 'Necesito una ayuda técnica.'),
-      defineProblem('school', 'Escuela', 'La escuela necesita atención.'),
-      defineProblem('housing', 'Vivienda', 'La vivienda necesita reparaciones.'),
-      defineProblem('elderly_care', 'Adulto mayor', 'Un adulto mayor necesita atención.'),
+      defineProblem('medicines', 'Medicamentos', 'Necesito un medicamento que no consigo.', {
+        icon: 'medkit',
+      }),
+      defineProblem('health_centre', 'Centro de salud', 'El centro de salud necesita atención.', {
+        icon: 'business',
+      }),
+      defineProblem('assistive_device', 'Ayuda técnica', 'Necesito una ayuda técnica.', {
+        icon: 'body',
+      }),
+      defineProblem('school', 'Escuela', 'La escuela necesita atención.', { icon: 'school' }),
+      defineProblem('housing', 'Vivienda', 'La vivienda necesita reparaciones.', { icon: 'home' }),
+      defineProblem('elderly_care', 'Adulto mayor', 'Un adulto mayor necesita atención.', {
+        icon: 'people',
+      }),
     ],
   },
   {
     id: 'metro',
     label: 'Metro',
-    summary: 'Trenes y estaciones del Metro de Caracas',
+    summary: 'Trenes y estaciones de Caracas',
     icon: 'subway',
     tone: 'pink',
     subcategories: [
       defineProblem('delay', 'Retraso', 'Los trenes tienen mucho retraso.'),
-      defineProblem('escalator', 'Escalera o ascensor', 'La escalera o el ascensor no funciona.'),
-      defineProblem('air_conditioning', 'Aire acondicionado', 'El aire acondicionado no funciona.'),
-      defineProblem('turnstile', 'Torniquete o tarjeta', 'El torniquete no lee la tarjeta.'),
-      defineProblem('lighting', 'Iluminación', 'Falta iluminación en la estación.'),
-      defineProblem('cleaning', 'Limpieza', 'La estación necesita limpieza.'),
+      defineProblem('escalator', 'Escalera o ascensor', 'La escalera o el ascensor no funciona.', {
+        icon: 'swap-vertical',
+      }),
+      defineProblem(
+        'air_conditioning',
+        'Aire acondicionado',
+        'El aire acondicionado no funciona.',
+        { icon: 'snow' },
+      ),
+      defineProblem('turnstile', 'Torniquete o tarjeta', 'El torniquete no lee la tarjeta.', {
+        icon: 'card',
+      }),
+      defineProblem('lighting', 'Iluminación', 'Falta iluminación en la estación.', {
+        icon: 'bulb',
+      }),
+      defineProblem('cleaning', 'Limpieza', 'La estación necesita limpieza.', { icon: 'trash' }),
     ],
   },
   {
     id: 'natural_disaster',
     label: 'Desastres naturales',
-    summary: 'Lluvias, deslizamientos, sismos e incendios',
+    summary: 'Lluvias, derrumbes, sismos y fuego',
     icon: 'rainy',
     tone: 'neutral',
     isUrgent: true,
     subcategories: [
       defineProblem('flood', 'Inundación', 'El sector se está inundando.'),
-      defineProblem('landslide', 'Deslizamiento', 'Hubo un deslizamiento de tierra.'),
-      defineProblem('earthquake_damage', 'Daño por sismo', 'El sismo dejó daños en el sector.'),
-      defineProblem('wildfire', 'Incendio forestal', 'Hay un incendio de vegetación.'),
-      defineProblem('fallen_tree', 'Árbol caído', 'Se cayó un árbol en el sector.'),
+      defineProblem('landslide', 'Deslizamiento', 'Hubo un deslizamiento de tierra.', {
+        icon: 'trending-down',
+      }),
+      defineProblem('earthquake_damage', 'Daño por sismo', 'El sismo dejó daños en el sector.', {
+        icon: 'pulse',
+      }),
+      defineProblem('wildfire', 'Incendio forestal', 'Hay un incendio de vegetación.', {
+        icon: 'flame',
+      }),
+      defineProblem('fallen_tree', 'Árbol caído', 'Se cayó un árbol en el sector.', {
+        icon: 'leaf',
+      }),
     ],
   },
   {
     id: 'indigenous',
     label: 'Pueblos indígenas',
-    summary: 'Salud, transporte, territorio y educación',
+    summary: 'Salud, transporte y territorio',
     icon: 'leaf',
     tone: 'success',
     subcategories: [
-      defineProblem('health', 'Salud', 'La comunidad necesita atención médica.'),
-      defineProblem(
-        'river_ambulance',
-        'Ambulancia fluvial',
-        'Necesitamos un traslado por río.',
-        URGENT,
-      ),
-      defineProblem('river_transport', 'Transporte fluvial', 'No tenemos transporte fluvial.'),
-      defineProblem('drinking_water', 'Agua potable', 'La comunidad no tiene agua potable.'),
+      defineProblem('health', 'Salud', 'La comunidad necesita atención médica.', {
+        icon: 'medkit',
+      }),
+      defineProblem('river_ambulance', 'Ambulancia fluvial', 'Necesitamos un traslado por río.', {
+        ...URGENT,
+        icon: 'help-buoy',
+      }),
+      defineProblem('river_transport', 'Transporte fluvial', 'No tenemos transporte fluvial.', {
+        icon: 'boat',
+      }),
+      defineProblem('drinking_water', 'Agua potable', 'La comunidad no tiene agua potable.', {
+        icon: 'water',
+      }),
       defineProblem(
         'land_demarcation',
         'Demarcación de tierras',
         'Pedimos demarcar el territorio.',
+        { icon: 'map' },
       ),
-      defineProblem('pollution', 'Contaminación y minería', 'Hay contaminación en el territorio.'),
-      defineProblem('education', 'Educación intercultural', 'Necesitamos educación intercultural.'),
+      defineProblem('pollution', 'Contaminación y minería', 'Hay contaminación en el territorio.', {
+        icon: 'warning',
+      }),
+      defineProblem(
+        'education',
+        'Educación intercultural',
+        'Necesitamos educación intercultural.',
+        { icon: 'school' },
+      ),
       defineProblem(
         'identity_documents',
         'Documentos de identidad',
         'Necesitamos sacar documentos.',
+        { icon: 'id-card' },
       ),
-      defineProblem('food', 'Alimentación', 'La comunidad necesita alimentos.'),
+      defineProblem('food', 'Alimentación', 'La comunidad necesita alimentos.', {
+        icon: 'restaurant',
+      }),
     ],
   },
 ];
