@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time/index.js';
-import { isReportOpen, REPORT_PROGRESS_STEPS } from './statuses.js';
+import { getStatusPath, isReportOpen, REPORT_PROGRESS_STEPS } from './statuses.js';
 
 const MARKERS_BY_CLOSED_STATUS = {
   resolved: { icon: 'checkmark-circle', color: 'success' },
@@ -17,6 +17,40 @@ export function getStepMarker({ status, progress }) {
 /** Returns whether the report waited on the phone long enough for `capturedAt` to matter. */
 export function wasSentLate({ capturedAt, createdAt }) {
   return createdAt - capturedAt > 10 * MINUTE_MS;
+}
+
+function listReachedStatuses({ status }) {
+  return ['submitted', ...(status === 'withdrawn' ? [status] : getStatusPath('submitted', status))];
+}
+
+/**
+ * Completes `savedEvents` (newest first) with the later steps and the last note that `report`
+ * implies. The report holds the time of its first step only, so the others have `createdAt` null.
+ */
+export function addMissingEvents(report, savedEvents) {
+  const [latestEvent] = savedEvents;
+  const nextIndex = latestEvent ? latestEvent.index + 1 : 0;
+  if (nextIndex >= report.eventCount) return savedEvents;
+
+  const statuses = listReachedStatuses(report);
+  const missingEvents = statuses
+    .slice(statuses.indexOf(latestEvent?.status) + 1)
+    .map((status) => ({ status, kind: 'status_change', note: null }));
+  if (report.lastNote && !savedEvents.some(({ note }) => note === report.lastNote)) {
+    missingEvents.push({
+      status: report.status,
+      kind: 'note',
+      actor: 'operator',
+      note: report.lastNote,
+    });
+  }
+  return [
+    ...savedEvents,
+    ...missingEvents.map((event, offset) => {
+      const index = nextIndex + offset;
+      return { ...event, index, createdAt: index === 0 ? report.createdAt : null };
+    }),
+  ];
 }
 
 /**

@@ -8,6 +8,9 @@ import { createCitizen, createStaff } from '../support/users';
 
 const { server, launchSignedInPhone } = setUpApp();
 
+// A queued comment has "Por enviar" instead of a time.
+const SENT_COMMENT_HEADING = /^Tú · .*\d:\d\d/;
+
 let citizen;
 let report;
 let phone;
@@ -28,11 +31,9 @@ test('a comment reaches the server and the timeline', async () => {
   await openReport();
   await sendComment('También afecta a la escuela.');
 
-  expect(await phone.findText('También afecta a la escuela.')).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await server.listDocuments(`reports/${report.id}/events`)).toContainEqual(
-      expect.objectContaining({ note: 'También afecta a la escuela.' }),
-    ),
+  await phone.findText(SENT_COMMENT_HEADING);
+  expect(await server.listDocuments(`reports/${report.id}/events`)).toContainEqual(
+    expect.objectContaining({ note: 'También afecta a la escuela.' }),
   );
 });
 
@@ -46,8 +47,25 @@ test('a sent comment stays on screen while the listener is cut off', async () =>
 
   await phone.goOnline();
 
-  await waitFor(() => expect(phone.screen.queryByText(/Por enviar/) === null).toBe(true));
-  expect(await phone.findText('También afecta a la escuela.')).toBeOnTheScreen();
+  await phone.findText(SENT_COMMENT_HEADING);
+  expect(phone.screen.getByText('También afecta a la escuela.')).toBeOnTheScreen();
+});
+
+test('a report that is first opened offline shows its current step', async () => {
+  await phone.findText(new RegExp(report.number));
+  await phone.goOffline();
+  await openReport();
+  expect(await phone.findLabel('Enviado, paso actual')).toBeOnTheScreen();
+});
+
+test('a rejected report opens a new form with its details', async () => {
+  await changeReportStatus(server, await createStaff(server, 'operator'), report.id, {
+    status: 'rejected',
+    note: 'Falta el número de la casa.',
+  });
+  await openReport();
+  await phone.press(/^Reportar de nuevo/);
+  expect(await phone.screen.findByDisplayValue(WATER_REPORT.description)).toBeOnTheScreen();
 });
 
 test('a long history shows its newest page, and the older events on request', async () => {

@@ -35,6 +35,12 @@ function waitForPhotoUrls(expectedCount) {
   });
 }
 
+function waitForEmptyQueue() {
+  return waitFor(async () =>
+    expect((await phone.storage.getAllKeys()).join()).not.toContain(':queue:'),
+  );
+}
+
 async function queueReportOffline() {
   await phone.goOffline();
   await fillWaterReport(phone);
@@ -60,9 +66,7 @@ test('a lost reply and three restarts give one report, one number and one push',
     await phone.restartApp();
   }
   phone.network.intercept(null);
-  await waitFor(async () =>
-    expect((await phone.storage.getAllKeys()).join()).not.toContain(':queue:'),
-  );
+  await waitForEmptyQueue();
 
   const reports = await server.listDocuments('reports');
   expect(reports).toHaveLength(1);
@@ -156,13 +160,17 @@ test('an edited draft is sent once, with the new text', async () => {
   ]);
 });
 
-test('a draft that is opened and left unchanged is still sent by itself', async () => {
+test('a draft that is opened and left unchanged is sent as it was queued', async () => {
   await queueReportOffline();
+  const openedAt = Date.now();
   await phone.press('Editar');
   await phone.press('Volver');
   await phone.goOnline();
   await phone.findText('Enviado');
-  expect(await server.listDocuments('reports')).toMatchObject([WATER_REPORT]);
+
+  const [report] = await server.listDocuments('reports');
+  expect(report).toMatchObject(WATER_REPORT);
+  expect(report.capturedAt).toBeLessThan(openedAt);
 });
 
 test('a discarded draft is not sent', async () => {
@@ -171,6 +179,6 @@ test('a discarded draft is not sent', async () => {
   await phone.press('Sí, descartar');
   await waitFor(() => expect(phone.screen.queryByText('Borrador')).toBeNull());
   await phone.goOnline();
-  expect(await phone.findText('Aún no tienes reportes')).toBeOnTheScreen();
+  await waitForEmptyQueue();
   expect(await server.listDocuments('reports')).toEqual([]);
 });

@@ -1,14 +1,15 @@
+import { act } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { system } from '../support/phone/mocks/system';
 import { chooseParish, fillWaterReport } from '../support/reportForm';
 import { WATER_REPORT } from '../support/reports';
-import { createCitizen } from '../support/users';
+import { createCitizen, INDIGENOUS_PROFILE } from '../support/users';
 
 const { server, launchSignedInPhone } = setUpApp();
 
 let phone;
 beforeEach(async () => {
-  phone = await launchSignedInPhone(await createCitizen(server));
+  phone = await launchSignedInPhone(await createCitizen(server, INDIGENOUS_PROFILE));
 });
 
 async function sendReport() {
@@ -83,11 +84,36 @@ test('a denied camera permission links to Settings', async () => {
   expect(system.openedUrls).toEqual(['app-settings:']);
 });
 
+test('changing the mode stops counting the errors of the fields that it hides', async () => {
+  await fillWaterReport(phone, 'Corto');
+  await phone.press('Para otra persona');
+  await phone.press('Enviar reporte');
+  await phone.findText(/Revisa los 2 datos/);
+  await phone.press('Para mí');
+  expect(await phone.findText(/Revisa el dato/)).toBeOnTheScreen();
+});
+
 test('a form left with Back can be continued', async () => {
   await fillWaterReport(phone);
   await phone.press('Volver');
   await phone.press('Continuar');
   expect(await sendReport()).toMatchObject(WATER_REPORT);
+});
+
+test('leaving while Send waits for the GPS keeps the form as a draft', async () => {
+  const position = await system.getPosition();
+  let resolvePosition;
+  const pendingPosition = new Promise((resolve) => (resolvePosition = resolve));
+  system.getPosition = () => pendingPosition;
+  await fillWaterReport(phone);
+  await phone.press('Usar mi ubicación');
+  await phone.press('Enviar reporte');
+  await phone.press('Volver');
+
+  await act(async () => resolvePosition(position));
+
+  await phone.press('Continuar');
+  expect(await phone.screen.findByDisplayValue(WATER_REPORT.description)).toBeOnTheScreen();
 });
 
 test('with the storage full, the form stays open and says so', async () => {

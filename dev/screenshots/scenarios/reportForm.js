@@ -47,6 +47,34 @@ export const scenarios = [
   },
   {
     ...FORM,
+    name: 'new-report-indigenous-subcategories',
+    login: 'indigenous',
+    expectedText: 'Alimentación',
+    async prepare({ page }) {
+      await clickButton(page, 'Pueblos indígenas');
+      await page.getByText('Alimentación').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    ...FORM,
+    name: 'new-report-metro-stations',
+    expectedText: 'Gato Negro',
+    async prepare({ page }) {
+      await chooseSubject(page, 'Metro', 'Retraso');
+      await clickButton(page, 'Estación:');
+    },
+  },
+  {
+    ...FORM,
+    name: 'new-report-change-subject',
+    expectedText: 'Incendio forestal',
+    async prepare({ page }) {
+      await chooseSubject(page, 'Desastres naturales', 'Inundación');
+      await clickButton(page, 'Cambiar categoría');
+    },
+  },
+  {
+    ...FORM,
     name: 'new-report-urgent',
     expectedText: 'Llamar al 911',
     prepare: ({ page }) => chooseSubject(page, 'Desastres naturales', 'Inundación'),

@@ -1,4 +1,4 @@
-import { clickButton } from '../../browser/pageActions.js';
+import { clickButton, goOffline } from '../../browser/pageActions.js';
 import { fillWaterReport } from '../reportSteps.js';
 
 async function fillNoWaterReport({ page }) {
@@ -35,6 +35,20 @@ export const scenarios = [
       await fillNoWaterReport({ page });
       await page.getByText('Ya reportaste este problema').waitFor();
       await clickButton(page, 'Enviar reporte');
+    },
+  },
+  {
+    name: 'area-outage-duplicate-queued',
+    login: 'newcomer',
+    hasFailedRequests: true,
+    expectedText: 'Tu reporte está guardado y sale',
+    async prepare({ page }) {
+      await fillWaterReport(page);
+      await goOffline(page);
+      await clickButton(page, 'Enviar reporte');
+      await clickButton(page, 'Ir al inicio');
+      await clickButton(page, 'Reportar falla de agua');
+      await page.getByRole('radio', { name: 'Tubería rota' }).click();
     },
   },
   {

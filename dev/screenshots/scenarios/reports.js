@@ -20,6 +20,12 @@ async function sendRefusedReport({ page, server, users }) {
   await profileRef.update({ isIndigenous: true });
 }
 
+async function leaveUnfinishedReport({ page }) {
+  await fillWaterReport(page);
+  await clickButton(page, 'Volver');
+  await clickButton(page, 'Ver todos');
+}
+
 async function openLongHistory({ page, server, users }) {
   const values = {
     category: 'metro',
@@ -80,10 +86,15 @@ export const scenarios = [
     name: 'report-list-unfinished',
     login: 'citizen',
     expectedText: 'Sin terminar',
+    prepare: leaveUnfinishedReport,
+  },
+  {
+    name: 'report-list-discard',
+    login: 'citizen',
+    expectedText: 'Sí, descartar',
     async prepare({ page }) {
-      await fillWaterReport(page);
-      await clickButton(page, 'Volver');
-      await clickButton(page, 'Ver todos');
+      await leaveUnfinishedReport({ page });
+      await clickButton(page, 'Descartar borrador');
     },
   },
   {
@@ -119,6 +130,17 @@ export const scenarios = [
     name: 'report-detail-withdraw',
     expectedText: 'Sí, retirar',
     prepare: ({ page }) => clickButton(page, 'Retirar reporte'),
+  },
+  {
+    ...LIST,
+    name: 'report-detail-offline',
+    hasFailedRequests: true,
+    expectedText: 'Verás el historial completo',
+    async prepare({ page }) {
+      await page.getByText('Escalera o ascensor').waitFor();
+      await goOffline(page);
+      await clickButton(page, /^Sin agua, L58/);
+    },
   },
   { ...openDetail('escalator'), name: 'report-detail-in-review', expectedText: 'Podrás escribir' },
   {

@@ -8,7 +8,7 @@ import { buildDraftDeletionWrite } from '../offline/writes/reportWrites';
 import { removeReportForm, reportFormsStore, upsertReportForm } from '../stores/reportFormsStore';
 
 /** Returns the actions for one entry of `useUnsentReports`. */
-export function useUnsentReportActions({ id: reportId, stage, values }) {
+export function useUnsentReportActions({ id: reportId, stage, values, savedAt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { files } = useDependencies().device;
@@ -29,7 +29,10 @@ export function useUnsentReportActions({ id: reportId, stage, values }) {
     // The form is saved before the item leaves the queue, so a crash in between loses nothing.
     if (!(await saveForms((state) => upsertReportForm(state, reportId, values)))) return;
     if (await dequeueReport()) {
-      navigation.navigate('NewReport', { reportId, wasQueued: stage === 'queued' });
+      navigation.navigate('NewReport', {
+        reportId,
+        queuedAt: stage === 'queued' ? savedAt : undefined,
+      });
     } else {
       await removeForm();
     }

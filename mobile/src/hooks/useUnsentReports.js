@@ -10,12 +10,12 @@ function getQueuedStage({ refusal, isDispatched }) {
 }
 
 function describeQueuedReport(item) {
-  const { content, photoNames, followUpOf } = item.payload;
+  const { content, photoNames, followUpOf, capturedAt } = item.payload;
   return {
     id: item.id,
     stage: getQueuedStage(item),
     values: { ...content, photoNames, followUpOf },
-    savedAt: item.createdAt,
+    savedAt: capturedAt,
     refusal: item.refusal,
   };
 }

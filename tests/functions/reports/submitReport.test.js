@@ -1,11 +1,14 @@
 import { HOUR_MS } from '@mapire/domain/time';
-import { buildDraft, seedReport } from '../../support/reports.js';
+import {
+  buildDraft,
+  COLLECTIVE_MODE,
+  seedReport,
+  THIRD_PARTY_MODE,
+} from '../../support/reports.js';
 import { repeatInParallel, setUpServer } from '../../support/server.js';
 import { createCitizen, createStaff, INDIGENOUS_PROFILE } from '../../support/users.js';
 
 const server = setUpServer();
-
-const THIRD_PARTY = { mode: 'third_party', affectedName: 'Eusebio Rivero', affectedId: 'V4555666' };
 
 let citizen;
 beforeEach(async () => {
@@ -67,25 +70,24 @@ test("moves a third party's cédula out of the report document", async () => {
   const report = await seedReport(
     server,
     await createCitizen(server, INDIGENOUS_PROFILE),
-    THIRD_PARTY,
+    THIRD_PARTY_MODE,
   );
   expect(report).not.toHaveProperty('affectedId');
   expect(await server.getDocument(`reports/${report.id}/private/affectedPerson`)).toMatchObject({
-    affectedId: 'V4555666',
+    affectedId: THIRD_PARTY_MODE.affectedId,
   });
 });
 
-test.each([
-  { category: 'indigenous', subcategory: 'health' },
-  THIRD_PARTY,
-  { mode: 'collective', communityName: 'Nabasanuka', affectedCount: 15 },
-])('refuses %j without an indigenous profile', async (overrides) => {
-  await writeDraft(overrides);
-  await expect(submitDraft()).toBeRefusedWith('indigenous_profile_required');
-});
+test.each([{ category: 'indigenous', subcategory: 'health' }, THIRD_PARTY_MODE, COLLECTIVE_MODE])(
+  'refuses %j without an indigenous profile',
+  async (overrides) => {
+    await writeDraft(overrides);
+    await expect(submitDraft()).toBeRefusedWith('indigenous_profile_required');
+  },
+);
 
 test('refuses a stale isIndigenous claim', async () => {
-  await writeDraft(THIRD_PARTY);
+  await writeDraft(THIRD_PARTY_MODE);
   await expect(
     submitDraft({ ...citizen, claims: { ...citizen.claims, isIndigenous: true } }),
   ).toBeRefusedWith('indigenous_profile_required');

@@ -51,6 +51,11 @@ export const ReportCard = memo(function ReportCard({ report }) {
           {t('reports.quotedNote', { note: report.lastNote })}
         </AppText>
       )}
+      {report.status === 'resolved' && report.isFixed === null && (
+        <IconText icon="help-circle" color="primary" weight="semibold">
+          {t('reports.resolution.reminder')}
+        </IconText>
+      )}
       {refusedItems.length > 0 && (
         <IconText icon="alert-circle" color="error">
           {t('reports.hasRefusedItems')}

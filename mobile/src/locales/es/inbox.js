@@ -39,7 +39,7 @@ export const inbox = {
       action: 'Ver mis pedidos',
     },
   },
-  pushPrompt: 'Recibe estos avisos aunque tengas la app cerrada.',
+  pushPrompt: 'Recíbelos aunque tengas la app cerrada.',
   enablePush: 'Activar avisos',
   unknownLink: 'No pudimos abrir esa pantalla. Actualiza Mapire e intenta de nuevo.',
 };

@@ -51,7 +51,10 @@ export const reports = {
       title: 'Guardamos tu reporte',
       message: 'Lo enviaremos apenas haya señal y tengas la app abierta. No tienes que repetirlo.',
     },
-    refused: { title: 'No pudimos enviarlo' },
+    refused: {
+      title: 'No pudimos enviarlo',
+      message: '{{reason}} Lo guardamos en Reportes para que lo corrijas.',
+    },
     sent: {
       title: 'Reporte enviado',
       message: 'Ya lo tiene el equipo de atención. Puedes seguir cada avance en Reportes.',
@@ -61,7 +64,7 @@ export const reports = {
     viewReport: 'Ver mi reporte',
     viewReports: 'Ver mis reportes',
     goHome: 'Ir al inicio',
-    pushPrompt: 'Te avisamos cuando tu reporte cambie de estatus.',
+    pushPrompt: 'Entérate de cada avance de tu reporte.',
   },
   detail: {
     fallbackTitle: 'Reporte',
@@ -76,10 +79,16 @@ export const reports = {
       current: '{{label}}, paso actual',
       upcoming: '{{label}}, paso pendiente',
     },
+    stepExplanations: {
+      submitted: 'Lo recibimos y espera su turno.',
+      in_review: 'El equipo lo está evaluando.',
+      in_progress: 'Ya se está atendiendo.',
+    },
+    incompleteHistory: 'Verás el historial completo cuando haya señal.',
     summaryTitle: 'Lo que reportaste',
     thirdParty: 'A nombre de {{affectedName}}',
     collective: '{{communityName}} · {{affectedCount}} personas afectadas',
-    gpsLocation: 'Ubicación por GPS: {{coordinates}}',
+    gpsLocation: 'Incluye la ubicación exacta por GPS',
     capturedAt: 'Escrito: {{dateTime}}',
     pendingPhotos_one: 'Falta subir 1 foto. Se sube sola, con señal y la app abierta.',
     pendingPhotos_other: 'Falta subir {{count}} fotos. Se suben solas, con señal y la app abierta.',
@@ -94,6 +103,7 @@ export const reports = {
   resolution: {
     question: '¿Se resolvió?',
     hint: 'Si la falla sigue, preparamos un seguimiento con los mismos datos.',
+    reminder: 'Confírmanos si se resolvió',
     yes: 'Sí',
     no: 'No',
     thanks: '¡Gracias!',
@@ -105,6 +115,10 @@ export const reports = {
   links: {
     followUp: { title: 'Sigue en el {{number}}', subtitle: 'Nos dijiste que no se resolvió' },
     followUpOf: { title: 'Seguimiento del {{number}}', subtitle: 'Se cerró, pero la falla seguía' },
+  },
+  reportAgain: {
+    title: 'Reportar de nuevo',
+    subtitle: 'Copiamos los datos y tú los completas',
   },
   withdraw: {
     action: 'Retirar reporte',

@@ -12,7 +12,7 @@ import {
 } from '../../api/reports';
 
 /** The text goes first: each photo waits until the report has its number. */
-export function buildReportWrites(reportId, content, { photoNames, followUpOf }) {
+export function buildReportWrites(reportId, content, { photoNames, followUpOf, capturedAt }) {
   const photoWrites = photoNames.map((name) => ({
     id: name,
     kind: 'reportPhoto',
@@ -21,7 +21,7 @@ export function buildReportWrites(reportId, content, { photoNames, followUpOf })
     payload: { reportId },
     file: { name, contentType: 'image/jpeg', area: 'reports' },
   }));
-  const payload = { reportId, content, photoNames, followUpOf, capturedAt: Date.now() };
+  const payload = { reportId, content, photoNames, followUpOf, capturedAt };
   return [{ id: reportId, kind: 'report', groupId: reportId, payload }, ...photoWrites];
 }
 

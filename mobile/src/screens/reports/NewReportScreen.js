@@ -53,7 +53,7 @@ export function NewReportScreen({ route }) {
     form,
     reportId,
     gps,
-    wasQueued: route.params?.wasQueued,
+    queuedAt: route.params?.queuedAt,
     hasDuplicate: Boolean(duplicate),
   });
 

@@ -2,18 +2,14 @@ import { translateRefusal } from '@mapire/domain/errors';
 import { buildReportLink } from '@mapire/domain/reports';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { PushPrompt } from '../../components/PushPrompt';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SPACING } from '../../constants/theme';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useColors } from '../../context/ThemeContext';
 import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
+import { ReportTicket } from './components/ReportTicket';
 import { useDeliveryStatus } from './hooks/useDeliveryStatus';
 
 const STAGE_ILLUSTRATIONS = {
@@ -26,9 +22,8 @@ const STAGE_ILLUSTRATIONS = {
 export function ReportConfirmationScreen({ navigation, route }) {
   const { reportId } = route.params;
   const { t } = useTranslation();
-  const colors = useColors();
   const { haptics } = useDependencies().device;
-  const { stage, number, refusal } = useDeliveryStatus(reportId);
+  const { stage, report, refusal } = useDeliveryStatus(reportId);
   const openTab = (screen) => navigation.popTo('Tabs', { screen });
   useMarkReadWhileFocused(buildReportLink(reportId));
 
@@ -64,35 +59,14 @@ export function ReportConfirmationScreen({ navigation, route }) {
         <EmptyState
           {...STAGE_ILLUSTRATIONS[stage]}
           title={t(`reports.confirmation.${stage}.title`)}
-          message={
-            refusal ? translateRefusal(t, refusal) : t(`reports.confirmation.${stage}.message`)
-          }
+          message={t(`reports.confirmation.${stage}.message`, {
+            reason: refusal && translateRefusal(t, refusal),
+          })}
         >
-          {stage === 'sending' && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          )}
-          {stage === 'sent' && (
-            <Card style={styles.numberCard}>
-              <AppText variant="caption" color="textSecondary">
-                {t('reports.confirmation.numberLabel')}
-              </AppText>
-              <AppText variant="display" isNumeric selectable>
-                {number}
-              </AppText>
-            </Card>
-          )}
+          {report && <ReportTicket report={report} isSending={stage === 'sending'} />}
         </EmptyState>
         {stage !== 'refused' && <PushPrompt message={t('reports.confirmation.pushPrompt')} />}
       </ScrollContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  numberCard: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginTop: SPACING.lg,
-  },
-});

@@ -14,11 +14,12 @@ import { IconText } from '../../components/IconText';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SkeletonCards } from '../../components/Skeleton';
 import { SIZES } from '../../constants/theme';
 import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { CommentBar } from './components/detail/CommentBar';
 import { LinkedReportRow } from './components/detail/LinkedReportRow';
+import { ReportAgainRow } from './components/detail/ReportAgainRow';
+import { ReportSkeleton } from './components/detail/ReportSkeleton';
 import { ReportSummary } from './components/detail/ReportSummary';
 import { ReportTimeline } from './components/detail/ReportTimeline';
 import { Resolution } from './components/detail/Resolution';
@@ -26,8 +27,9 @@ import { ShareReportButton } from './components/detail/ShareReportButton';
 import { WithdrawButton } from './components/detail/WithdrawButton';
 import { OutageSummary } from './components/OutageSummary';
 import { useReportDetail } from './hooks/useReportDetail';
+import { useTimelineScroll } from './hooks/useTimelineScroll';
 
-function ReportContent({ report, eventsQuery }) {
+function ReportContent({ report, eventsQuery, onTimelineLayout }) {
   const { t } = useTranslation();
   const { icon, tone, label } = getProblem(report);
 
@@ -45,7 +47,8 @@ function ReportContent({ report, eventsQuery }) {
       {report.followUpOf && <LinkedReportRow report={report} linkField="followUpOf" />}
       {report.isOpen && <OutageSummary report={report} />}
       {report.status === 'resolved' && <Resolution report={report} />}
-      <ReportTimeline reportId={report.id} eventsQuery={eventsQuery} />
+      <ReportTimeline report={report} eventsQuery={eventsQuery} onLayout={onTimelineLayout} />
+      {report.status === 'rejected' && <ReportAgainRow report={report} />}
       <ReportSummary report={report} />
       {getCommentRefusalReason(report) === 'report_awaiting_note' && (
         <IconText icon="chatbubble-outline">{t('errors.report_awaiting_note')}</IconText>
@@ -60,6 +63,8 @@ export function ReportDetailScreen({ navigation, route }) {
   const { reportId } = route.params;
   const { reportQuery, eventsQuery, refreshDetail } = useReportDetail(reportId);
   const report = reportQuery.data;
+  const { scrollRef, measureTimeline, scrollToTimelineEnd } = useTimelineScroll();
+  const canComment = report && !getCommentRefusalReason(report);
   useMarkReadWhileFocused(buildReportLink(reportId));
 
   const notFoundState = (
@@ -82,12 +87,20 @@ export function ReportDetailScreen({ navigation, route }) {
           actions={report && <ShareReportButton report={report} />}
         />
       }
-      footer={report && !getCommentRefusalReason(report) && <CommentBar report={report} />}
+      footer={canComment && <CommentBar report={report} onSent={scrollToTimelineEnd} />}
     >
-      <ScrollContent onRefresh={refreshDetail}>
-        <QueryContent query={reportQuery} skeleton={<SkeletonCards count={3} />}>
+      <ScrollContent ref={scrollRef} onRefresh={refreshDetail}>
+        <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
           {() =>
-            report ? <ReportContent report={report} eventsQuery={eventsQuery} /> : notFoundState
+            report ? (
+              <ReportContent
+                report={report}
+                eventsQuery={eventsQuery}
+                onTimelineLayout={measureTimeline}
+              />
+            ) : (
+              notFoundState
+            )
           }
         </QueryContent>
       </ScrollContent>

@@ -38,11 +38,26 @@ export function buildNewValues(
   };
 }
 
-/** Copies what the user wrote in `report`. Its photos stay with it, since they predate the repair. */
-export function buildFollowUpValues(report) {
+/** `savedValues` can come from a queued report, which keeps only the fields of its own mode. */
+export function buildResumedValues(savedValues, { isIndigenous, community }) {
+  return {
+    ...savedValues,
+    // The mode cannot be changed on screen once the indigenous profile has been removed.
+    mode: isIndigenous ? savedValues.mode : 'own',
+    affectedName: savedValues.affectedName ?? '',
+    communityName: savedValues.communityName || (community ?? ''),
+  };
+}
+
+/** Copies what the user wrote in `report`. Its photos stay with it. */
+export function copyReportValues(report) {
   const entries = Object.entries(EMPTY_VALUES).map(([name, emptyValue]) => [
     name,
     report[name] ?? emptyValue,
   ]);
-  return { ...Object.fromEntries(entries), followUpOf: { id: report.id, number: report.number } };
+  return { ...Object.fromEntries(entries), followUpOf: null };
+}
+
+export function buildFollowUpValues(report) {
+  return { ...copyReportValues(report), followUpOf: { id: report.id, number: report.number } };
 }

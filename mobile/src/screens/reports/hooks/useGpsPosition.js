@@ -6,10 +6,12 @@ const NO_POSITION = { lat: null, lng: null, accuracyMeters: null };
 /**
  * Fills the form's GPS fields. With `shouldLocateOnOpen` it starts by itself, but only when the
  * permission is already granted, so that opening the form never shows a system prompt.
+ * `isPositionCurrent` is false for a position that came with a saved or copied form.
  */
 export function useGpsPosition(form, shouldLocateOnOpen) {
   const { location } = useDependencies().device;
   const [status, setStatus] = useState({ isLocating: false, error: null });
+  const [isPositionCurrent, setIsPositionCurrent] = useState(false);
   const activeRequest = useRef(null);
 
   function finishRequest({ position = NO_POSITION, error = null }) {
@@ -17,6 +19,7 @@ export function useGpsPosition(form, shouldLocateOnOpen) {
     Object.entries(position).forEach(([name, value]) => form.setValue(name, value));
     form.clearErrors('address');
     setStatus({ isLocating: false, error });
+    setIsPositionCurrent(true);
   }
 
   function requestPosition() {
@@ -46,6 +49,7 @@ export function useGpsPosition(form, shouldLocateOnOpen) {
 
   return {
     ...status,
+    isPositionCurrent,
     requestPosition,
     clearPosition: () => finishRequest({}),
     waitForPosition: () => activeRequest.current,

@@ -9,7 +9,7 @@ import {
   reportFormsStore,
   upsertReportForm,
 } from '../../../stores/reportFormsStore';
-import { buildNewValues } from '../reportFormValues';
+import { buildNewValues, buildResumedValues } from '../reportFormValues';
 
 // Choosing a category or receiving a GPS position does not yet make a form worth keeping.
 const TYPED_FIELD_NAMES = ['description', 'address', 'affectedName', 'affectedId', 'affectedCount'];
@@ -17,9 +17,8 @@ const TYPED_FIELD_NAMES = ['description', 'address', 'affectedName', 'affectedId
 function buildInitialState(params, profile, storeState) {
   const savedForm = findReportForm(storeState, params.reportId);
   if (savedForm) {
-    // The mode cannot be changed on screen once the indigenous profile has been removed.
-    const mode = profile.isIndigenous ? savedForm.values.mode : 'own';
-    return { reportId: savedForm.reportId, values: { ...savedForm.values, mode }, isResumed: true };
+    const values = buildResumedValues(savedForm.values, profile);
+    return { reportId: savedForm.reportId, values, isResumed: true };
   }
   return {
     reportId: randomUUID(),

@@ -22,8 +22,9 @@ function selectLastLocation({ lastLocation }, { mode, parishId, address, lat }) 
 /**
  * An action that validates the form, moves it to the write queue and opens the confirmation. With
  * `hasDuplicate` it opens `duplicateSheet` instead, unless it runs with `isDuplicateAccepted`.
+ * `queuedAt` is set for a report that was taken out of the queue to be edited.
  */
-export function useReportSubmission({ form, reportId, gps, wasQueued, hasDuplicate }) {
+export function useReportSubmission({ form, reportId, gps, queuedAt, hasDuplicate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writeQueue = useWriteQueue();
@@ -33,8 +34,11 @@ export function useReportSubmission({ form, reportId, gps, wasQueued, hasDuplica
   const duplicateSheet = useDisclosure();
   const [formAtOpening] = useState(() => findReportForm(store.getState(), reportId));
 
-  async function enqueueReport(content) {
-    await writeQueue.enqueueWrites(buildReportWrites(reportId, content, form.getValues()));
+  async function enqueueReport(content, capturedAt) {
+    const { photoNames, followUpOf } = form.getValues();
+    await writeQueue.enqueueWrites(
+      buildReportWrites(reportId, content, { photoNames, followUpOf, capturedAt }),
+    );
     await saveForms((state) => ({
       ...removeReportForm(state, reportId),
       openReportId: null,
@@ -48,8 +52,8 @@ export function useReportSubmission({ form, reportId, gps, wasQueued, hasDuplica
     const announceDraft = () => showToast({ message: t('reportForm.keptAsDraft') });
     const isUnchanged = JSON.stringify(savedForm.values) === JSON.stringify(formAtOpening?.values);
     // Opening a queued report without changing it must not stop it from being sent.
-    if (wasQueued && isUnchanged)
-      enqueueReport(reportSchema.parse(savedForm.values)).catch(announceDraft);
+    if (queuedAt && isUnchanged)
+      enqueueReport(reportSchema.parse(savedForm.values), queuedAt).catch(announceDraft);
     else announceDraft();
   });
 
@@ -58,12 +62,14 @@ export function useReportSubmission({ form, reportId, gps, wasQueued, hasDuplica
   const submission = useAction(async ({ isDuplicateAccepted = false } = {}) => {
     if (form.getValues('category') === 'metro') gps.clearPosition();
     await gps.waitForPosition();
+    // The user can leave during that wait, and has then been told that the form is a draft.
+    if (!navigation.isFocused()) return;
     await form.handleSubmit(async (content) => {
       if (hasDuplicate && !isDuplicateAccepted) {
         duplicateSheet.open();
         return;
       }
-      await enqueueReport(content);
+      await enqueueReport(content, Date.now());
       navigation.replace('ReportConfirmation', { reportId });
     })();
   });

@@ -1,7 +1,7 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { noteSchema } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { FieldError } from '../../../../components/Field';
 import { IconButton } from '../../../../components/IconButton';
 import { MessageInput } from '../../../../components/MessageInput';
@@ -13,7 +13,7 @@ import { useAction } from '../../../../hooks/useAction';
 import { buildCommentWrite } from '../../../../offline/writes/reportWrites';
 import { reportFormsStore } from '../../../../stores/reportFormsStore';
 
-export function CommentBar({ report }) {
+export function CommentBar({ report, onSent }) {
   const { t } = useTranslation();
   const { haptics } = useDependencies().device;
   const writeQueue = useWriteQueue();
@@ -31,6 +31,8 @@ export function CommentBar({ report }) {
     if (error) throw new RefusalError(error.issues[0].message, 'note does not match noteSchema');
     await writeQueue.enqueueWrites([buildCommentWrite(report.id, note)]);
     haptics.playSendFeedback();
+    Keyboard.dismiss();
+    onSent();
     await saveText('');
   });
 

@@ -1,5 +1,5 @@
 import { formatDateTime, formatInteger } from '@mapire/domain/formats';
-import { formatCoordinates, formatReportArea, wasSentLate } from '@mapire/domain/reports';
+import { formatReportArea, wasSentLate } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
@@ -68,9 +68,7 @@ export function ReportSummary({ report }) {
         {[report.address, formatReportArea(report)].filter(Boolean).join(' · ')}
       </IconText>
       {report.lat !== null && (
-        <IconText icon="locate-outline">
-          {t('reports.detail.gpsLocation', { coordinates: formatCoordinates(report) })}
-        </IconText>
+        <IconText icon="locate-outline">{t('reports.detail.gpsLocation')}</IconText>
       )}
       {wasSentLate(report) && (
         <IconText icon="time-outline">

@@ -1,16 +1,18 @@
 import { formatDateTime } from '@mapire/domain/formats';
-import { buildReportTimeline } from '@mapire/domain/reports';
+import { addMissingEvents, buildReportTimeline } from '@mapire/domain/reports';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
-import { LoadError, QueryContent } from '../../../../components/QueryContent';
+import { IconText } from '../../../../components/IconText';
+import { LoadError } from '../../../../components/QueryContent';
 import { RefusedItemBanner } from '../../../../components/RefusedItemBanner';
 import { ReportNote } from '../../../../components/reports/ReportNote';
-import { Skeleton, SkeletonRow } from '../../../../components/Skeleton';
+import { Skeleton } from '../../../../components/Skeleton';
 import { useQueuedItems } from '../../../../context/UserContext';
 import { useNow } from '../../../../hooks/useNow';
+import { SkeletonSteps } from './ReportSkeleton';
 import { TimelineStep } from './TimelineStep';
 
 function Note({ actor, detail, text }) {
@@ -19,7 +21,7 @@ function Note({ actor, detail, text }) {
   return <ReportNote heading={heading} text={text} isOwn={actor === 'user'} />;
 }
 
-function QueuedComments({ reportId, events = [] }) {
+function QueuedComments({ reportId, events }) {
   const { t } = useTranslation();
   const comments = useQueuedItems(
     ({ id, kind, groupId }) =>
@@ -49,11 +51,11 @@ function Steps({ reportId, events }) {
     <View>
       {steps.map((step) => (
         <TimelineStep key={step.status} step={step} isLast={step === steps.at(-1)} now={now}>
-          {step.notes.map(({ id, kind, actor, note, createdAt }) => (
+          {step.notes.map(({ index, kind, actor, note, createdAt }) => (
             <Note
-              key={id}
+              key={index}
               actor={actor}
-              detail={kind !== 'status_change' && formatDateTime(createdAt, now)}
+              detail={kind !== 'status_change' && createdAt && formatDateTime(createdAt, now)}
               text={note}
             />
           ))}
@@ -79,21 +81,30 @@ function OlderEventsButton({ eventsQuery }) {
   );
 }
 
-export function ReportTimeline({ reportId, eventsQuery }) {
-  const hasOlderEvents = eventsQuery.data?.at(-1)?.index > 0;
-  const skeleton = (
-    <Skeleton>
-      <SkeletonRow />
-      <SkeletonRow />
-    </Skeleton>
-  );
+export function ReportTimeline({ report, eventsQuery, onLayout }) {
+  const { t } = useTranslation();
+  const { data: savedEvents = [], error } = eventsQuery;
+  // Offline, the report can come from a saved list while its events were never loaded.
+  const events = error ? addMissingEvents(report, savedEvents) : savedEvents;
+  const hasOlderEvents = savedEvents.at(-1)?.index > 0;
+
+  if (events.length === 0) {
+    return (
+      <Card onLayout={onLayout}>
+        <Skeleton>
+          <SkeletonSteps />
+        </Skeleton>
+        <QueuedComments reportId={report.id} events={events} />
+      </Card>
+    );
+  }
   return (
-    <Card>
+    <Card onLayout={onLayout}>
       {hasOlderEvents && <OlderEventsButton eventsQuery={eventsQuery} />}
-      <QueryContent query={eventsQuery} skeleton={skeleton} isCompact>
-        {(events) => <Steps reportId={reportId} events={events} />}
-      </QueryContent>
-      {eventsQuery.data === undefined && <QueuedComments reportId={reportId} />}
+      <Steps reportId={report.id} events={events} />
+      {events.length > savedEvents.length && (
+        <IconText icon="cloud-offline-outline">{t('reports.detail.incompleteHistory')}</IconText>
+      )}
     </Card>
   );
 }

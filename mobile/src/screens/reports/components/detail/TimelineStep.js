@@ -11,7 +11,7 @@ import { useColors } from '../../../../context/ThemeContext';
 export function TimelineStep({ step, isLast, now, children }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { status, progress, reachedAt } = step;
+  const { status, progress, reachedAt, notes } = step;
   const { icon, color } = getStepMarker(step);
   const { label } = REPORT_STATUSES[status];
 
@@ -43,6 +43,11 @@ export function TimelineStep({ step, isLast, now, children }) {
             </AppText>
           )}
         </View>
+        {progress === 'current' && notes.length === 0 && (
+          <AppText variant="caption" color="textSecondary" style={styles.explanation}>
+            {t(`reports.detail.stepExplanations.${status}`)}
+          </AppText>
+        )}
         {children}
       </View>
     </View>
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, borderRadius: 1 },
   body: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.xxs },
   bodyAboveNext: { paddingBottom: SPACING.lg },
+  explanation: { marginTop: -SPACING.xs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

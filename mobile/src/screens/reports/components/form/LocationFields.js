@@ -35,7 +35,9 @@ function GpsRow({ gps, mode, hasPosition, accuracyMeters }) {
       <ListRow
         icon="location"
         tone="success"
-        title={t('reportForm.location.located')}
+        title={t(
+          gps.isPositionCurrent ? 'reportForm.location.located' : 'reportForm.location.saved',
+        )}
         subtitle={accuracy}
         {...clearProps}
       />

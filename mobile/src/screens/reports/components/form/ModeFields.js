@@ -8,9 +8,11 @@ import { useStoreValue } from '../../../../context/StoreContext';
 import { useFormField } from '../../../../hooks/useSchemaForm';
 import { reportFormsStore } from '../../../../stores/reportFormsStore';
 
+const MODE_FIELD_NAMES = ['affectedName', 'affectedId', 'communityName', 'affectedCount'];
+
 export function ModeFields({ gps }) {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext();
+  const { control, getValues, setValue, clearErrors } = useFormContext();
   const { value: mode, onChange } = useFormField(control, 'mode');
   const rememberedAddress = useStoreValue(reportFormsStore, (state) => state.lastLocation?.address);
 
@@ -20,6 +22,7 @@ export function ModeFields({ gps }) {
       gps.clearPosition();
       if (getValues('address') === rememberedAddress) setValue('address', '');
     }
+    clearErrors(MODE_FIELD_NAMES);
     onChange(nextMode);
   }
 
