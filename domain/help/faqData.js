@@ -129,7 +129,7 @@ const TRACKING_FAQS = [
     id: 'rejected_report',
     question: '¿Por qué rechazaron mi reporte?',
     answer:
-      'Todo rechazo lleva una nota con el motivo: abre el reporte para leerla. Un reporte rechazado no se reabre, pero si la falla sigue puedes hacer otro con lo que haya faltado.',
+      'Todo rechazo lleva una nota con el motivo: abre el reporte para leerla. Un reporte rechazado no se reabre, pero si la falla sigue toca «Reportar de nuevo» y completa lo que haya faltado.',
     links: [REPORT_LIST_LINK, NEW_REPORT_LINK],
     relatedIds: ['report_description', 'report_categories', 'report_location'],
   },

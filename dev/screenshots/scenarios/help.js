@@ -1,4 +1,5 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { refuseCalls } from '../networkSteps.js';
 
 const HELP = { login: 'citizen', path: '/help' };
 
@@ -21,6 +22,9 @@ export const scenarios = [
   }),
   defineQuestionScenario('help-declined', 'cuánta agua lleva el arroz', {
     expectedText: 'Eso no lo sé responder',
+  }),
+  defineQuestionScenario('help-greeting', 'Hola, buenas tardes', {
+    expectedText: 'qué quieres saber',
   }),
   defineQuestionScenario('help-report-not-found', 'qué pasó con el L58-999999', {
     expectedText: 'No encontré el reporte',
@@ -55,6 +59,16 @@ export const scenarios = [
     expectedText: 'El asistente no respondió',
     async prepare({ page }) {
       await page.route('**/askChatbot', (route) => route.abort());
+      await askQuestion(page, '¿Cuánto tardan?');
+    },
+  },
+  {
+    ...HELP,
+    name: 'help-refused',
+    hasFailedRequests: true,
+    expectedText: 'El asistente no respondió',
+    async prepare({ page }) {
+      await refuseCalls(page, 'askChatbot', 'account_suspended');
       await askQuestion(page, '¿Cuánto tardan?');
     },
   },

@@ -11,7 +11,8 @@ let searchIndex;
 
 function buildTopic(id, texts) {
   const wordLists = texts.map(splitWords);
-  return { id, words: wordLists.flat(), phrasings: wordLists.map(extractTerms) };
+  const phrasings = wordLists.map((words) => ({ words, terms: extractTerms(words) }));
+  return { id, words: wordLists.flat(), phrasings };
 }
 
 function buildSearchIndex() {
@@ -40,11 +41,12 @@ export function analyzeQuestion(question) {
   searchIndex ??= buildSearchIndex();
   const { correctWord, knownStems, scoreTopics } = searchIndex;
 
-  const terms = extractTerms(splitWords(question).flatMap(correctWord)).map((term) => ({
+  const words = splitWords(question).flatMap(correctWord);
+  const terms = extractTerms(words).map((term) => ({
     ...term,
     isKnown: Boolean(term.concept) || knownStems.has(term.stem),
   }));
-  const topicScores = scoreTopics(terms);
+  const topicScores = scoreTopics({ words, terms });
   const otherScores = topicScores.filter(({ id }) => id in OUT_OF_SCOPE_PHRASINGS);
   return {
     terms,

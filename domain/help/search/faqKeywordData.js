@@ -1,7 +1,7 @@
 // A pattern lists concepts of synonymData.js. A space means "and" and "|" means "or", in any order.
 //
-// A question needs one of an FAQ's patterns to get that FAQ. A `likely` pattern raises its score,
-// and a `decisive` one raises it above a service that the question names in passing:
+// A matching pattern raises the FAQ's score: a `possible` one least, and a `decisive` one enough to
+// beat a service that the question names in passing:
 // "rechazaron mi reporte de agua" is about the rejection.
 export const FAQ_KEYWORDS = {
   create_report: {
@@ -33,6 +33,7 @@ export const FAQ_KEYWORDS = {
       'definition status|resolved|send|withdraw|closed',
       'meaning report',
       'status which|howMany',
+      'colour meaning|explain|definition report|status|appear|relative',
     ],
     possible: ['status|report', 'meaning say|appear'],
   },
@@ -41,7 +42,7 @@ export const FAQ_KEYWORDS = {
       'delay|dayCount report|respond|attend|repair|crew|visit|check',
       'when respond|attend|crew',
       'wait respond|attend|howMuch',
-      'delay waterSupply|blackout|powerLine|failure',
+      'delay|dayCount waterSupply|blackout|powerLine|failure',
     ],
     likely: [
       'when repair',
@@ -76,7 +77,7 @@ export const FAQ_KEYWORDS = {
       'comment|note report|operator',
       'add report|send|where',
       'operator respond|write|say|message',
-      'note respond',
+      'note|asked respond|comment',
     ],
     likely: [
       'comment add|put|can|write',
@@ -91,11 +92,13 @@ export const FAQ_KEYWORDS = {
       'withdraw|remove|duplicate report|ownReports',
       'noLonger report required|want',
       'withdraw openStatus',
+      'restored report|withdraw|remove|noLonger|visit|crew',
       'withdraw|remove mistake|duplicate send|created',
     ],
     likely: [
       'withdraw|remove mistake|send|created|repair|duplicate',
       'noLonger required|visit|want',
+      'restored',
       'closed report',
     ],
     possible: ['withdraw|remove|duplicate|noLonger', 'report repair|closed'],
@@ -109,8 +112,8 @@ export const FAQ_KEYWORDS = {
     decisive: [
       'reopen',
       'resolved|closed persists|nobody|untrue|again|without|negation|marked',
-      'repair untrue|again',
-      'marked persists|untrue',
+      'repair|visit untrue|again',
+      'marked persists|untrue|attend',
       'repair|visit persists say|crew',
     ],
     likely: [

@@ -5,19 +5,29 @@ import { OUT_OF_SCOPE_SYNONYMS } from './synonymData.js';
 
 const SUGGESTION_COUNT = 3;
 
-// In BM25 points, tuned on developmentData.js. Each penalty is multiplied by the share of the
-// question's terms that incur it.
-const KEYWORD_BONUSES = { decisive: 12, likely: 6, possible: 1 };
-const UNMATCHED_TERM_PENALTY = 15;
+// In BM25 points, fitted by cross-validation on the phrasings and on developmentData.js. Each
+// penalty is multiplied by the share of the question's terms that incur it.
+const KEYWORD_BONUSES = { decisive: 13, likely: 8, possible: 7 };
+const REQUIRED_MARGINS = { ordinary: 13, reporting: 3, singleTerm: 3 };
 const UNKNOWN_TERM_PENALTY = 20;
-const OUT_OF_SCOPE_TERM_PENALTY = 140;
+const OUT_OF_SCOPE_TERM_PENALTY = 60;
 
 // A question that names a report or an outage is seldom on another topic, whatever else it mentions.
 const REPORTING_PATTERNS = [
   'report|reportThat|ownReports|crew|operator|casualty',
   'without|outage water|light|power|gas',
 ];
-const REPORTING_PENALTY_FACTOR = 0.4;
+
+// Beside one of these actions, a service only says which report is meant: "retirar lo del gas".
+const REPORT_ACTION_PATTERNS = ['rejected|withdraw|edit|reopen', 'mistake report'];
+const SERVICE_FAQ_IDS = [
+  'water',
+  'electricity',
+  'gas',
+  'telecommunications',
+  'metro',
+  'natural_disaster',
+];
 
 function matchesAnyPattern(terms, patterns = []) {
   const hasAlternative = (alternatives) =>
@@ -25,18 +35,28 @@ function matchesAnyPattern(terms, patterns = []) {
   return patterns.some((pattern) => pattern.split(' ').every(hasAlternative));
 }
 
-/** Returns the FAQs whose keywords match `terms`, best first. */
+function getKeywordBonus(terms, faqId) {
+  const tier = Object.keys(KEYWORD_BONUSES).find((name) =>
+    matchesAnyPattern(terms, FAQ_KEYWORDS[faqId][name]),
+  );
+  return KEYWORD_BONUSES[tier] ?? 0;
+}
+
+/** Best first. */
 function rankFaqs({ terms, faqScores }) {
+  const hasReportAction = matchesAnyPattern(terms, REPORT_ACTION_PATTERNS);
   return faqScores
-    .flatMap(({ id, score, unmatchedCount }) => {
-      const tier = Object.keys(KEYWORD_BONUSES).find((name) =>
-        matchesAnyPattern(terms, FAQ_KEYWORDS[id][name]),
-      );
-      if (!tier) return [];
-      const penalty = (UNMATCHED_TERM_PENALTY * unmatchedCount) / terms.length;
-      return { id, score: score + KEYWORD_BONUSES[tier] - penalty };
-    })
+    .filter(({ id }) => !(hasReportAction && SERVICE_FAQ_IDS.includes(id)))
+    .map(({ id, score }) => ({ id, score: score + getKeywordBonus(terms, id) }))
     .sort((first, second) => second.score - first.score);
+}
+
+function getRequiredMargin(terms) {
+  // A question such as "agua" has too few tokens to lead by the ordinary margin.
+  if (terms.length === 1) return REQUIRED_MARGINS.singleTerm;
+  return matchesAnyPattern(terms, REPORTING_PATTERNS)
+    ? REQUIRED_MARGINS.reporting
+    : REQUIRED_MARGINS.ordinary;
 }
 
 /** An answer must beat every other topic, and by more when the question has foreign terms. */
@@ -46,12 +66,11 @@ function calculateMinScore({ terms, outOfScopeScore }) {
   const penalty =
     (OUT_OF_SCOPE_TERM_PENALTY * outOfScopeCount + UNKNOWN_TERM_PENALTY * unknownCount) /
     terms.length;
-  const penaltyFactor = matchesAnyPattern(terms, REPORTING_PATTERNS) ? REPORTING_PENALTY_FACTOR : 1;
-  return outOfScopeScore + penalty * penaltyFactor;
+  return outOfScopeScore + getRequiredMargin(terms) + penalty;
 }
 
 function selectSuggestions(candidates, fallbackIds) {
-  const candidateIds = candidates.filter(({ score }) => score > 0).map(({ id }) => id);
+  const candidateIds = candidates.map(({ id }) => id);
   return [...new Set([...candidateIds, ...fallbackIds])].slice(0, SUGGESTION_COUNT);
 }
 
@@ -64,8 +83,11 @@ export function findFaqAnswer(question) {
   const minScore = calculateMinScore(analysis);
   const rankedFaqs = rankFaqs(analysis);
   const [best, runnerUp] = rankedFaqs.filter(({ score }) => score > minScore);
-  // A long story can be declined by mistake, so the closest FAQs are offered first.
-  if (!best) return { faqId: null, suggestions: selectSuggestions(rankedFaqs, STARTER_FAQ_IDS) };
+  if (!best) {
+    // A question can be declined by mistake, so the FAQs whose keywords it has are offered first.
+    const closeFaqs = rankedFaqs.filter(({ id }) => getKeywordBonus(analysis.terms, id) > 0);
+    return { faqId: null, suggestions: selectSuggestions(closeFaqs, STARTER_FAQ_IDS) };
+  }
 
   const alternatives = runnerUp?.score > best.score / 2 ? [runnerUp] : [];
   return {

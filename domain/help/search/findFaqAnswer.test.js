@@ -1,5 +1,10 @@
 import { FAQ_SECTIONS } from '../faqs.js';
-import { IN_SCOPE_QUESTIONS, OUT_OF_SCOPE_QUESTIONS } from './developmentData.js';
+import {
+  IN_SCOPE_QUESTIONS,
+  INDIRECT_IN_SCOPE_QUESTIONS,
+  INDIRECT_OUT_OF_SCOPE_QUESTIONS,
+  OUT_OF_SCOPE_QUESTIONS,
+} from './developmentData.js';
 import { FAQ_KEYWORDS } from './faqKeywordData.js';
 import { findFaqAnswer } from './findFaqAnswer.js';
 import * as SYNONYM_TABLES from './synonymData.js';
@@ -22,6 +27,7 @@ test.each([
   ['spelling by ear', 'xq me rrechasaron la denunsia', 'rejected_report'],
   ['swapped letters', 'quiero retirar mi reprote', 'withdraw_report'],
   ['a missing letter', 'exploto el tranformador', 'electricity'],
+  ['a single word', 'agua', 'water'],
   ['joined words', 'estamos sinagua', 'water'],
   ['capitals and emoji', '¡¡SE FUE LA LUZ!! 😡', 'electricity'],
   ['a service named in passing', 'me rechazaron lo de la bombona de gas', 'rejected_report'],
@@ -36,16 +42,21 @@ test.each(['', '   ', '¿?', '🙂', 'hola', 'constructor __proto__', 'zzzz '.re
   },
 );
 
-test('answers at least 90% of the development questions correctly', () => {
-  const cases = Object.entries(IN_SCOPE_QUESTIONS).flatMap(([faqId, questions]) =>
-    questions.map((question) => [question, faqId]),
-  );
-  expect(calculateAccuracy(cases)).toBeGreaterThanOrEqual(0.9);
-});
+describe.each([
+  ['short', IN_SCOPE_QUESTIONS, OUT_OF_SCOPE_QUESTIONS],
+  ['indirect', INDIRECT_IN_SCOPE_QUESTIONS, INDIRECT_OUT_OF_SCOPE_QUESTIONS],
+])('of the %s development questions', (_description, questionsByFaqId, otherQuestions) => {
+  test('answers at least 90% correctly', () => {
+    const cases = Object.entries(questionsByFaqId).flatMap(([faqId, questions]) =>
+      questions.map((question) => [question, faqId]),
+    );
+    expect(calculateAccuracy(cases)).toBeGreaterThanOrEqual(0.9);
+  });
 
-test('declines at least 95% of the development questions on other topics', () => {
-  const cases = OUT_OF_SCOPE_QUESTIONS.map((question) => [question, null]);
-  expect(calculateAccuracy(cases)).toBeGreaterThanOrEqual(0.95);
+  test('declines at least 95% of those on other topics', () => {
+    const cases = otherQuestions.map((question) => [question, null]);
+    expect(calculateAccuracy(cases)).toBeGreaterThanOrEqual(0.95);
+  });
 });
 
 test.each([...FAQS.map(({ question }) => question), 'receta de arepas'])(

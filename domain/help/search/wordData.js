@@ -85,7 +85,7 @@ export const STOP_WORDS = `
   xfavor plis please disculpe disculpa perdon epa epale oye oiga mira mire chamo chama pana mano
   manito mijo mija chico compa broder senores estimados verga cono naguara guara vaina broma burda
   full tremendo tremenda carrizo caramba carajo dios bendito vergacion molleja pregunta duda ok
-  okey osea verdad realmente exactamente simplemente puro pura amable`;
+  okey osea verdad realmente exactamente simplemente puro pura puros puras amable`;
 
 /**
  * General vocabulary that can occur in a question on any topic. A word that is neither here nor in
@@ -93,36 +93,47 @@ export const STOP_WORDS = `
  */
 export const COMMON_WORDS = `
   abajo abierto abuso acabar acaso acceder acerca acercar actual actualmente acudir adelante
-  ademas adentro afectar afuera agarrar agradecer agradezco aguantar alcanzar algo algun alguno
-  alrededor altisimo alto amablemente amanecer amanecimos ambos andar anterior anteriormente antes
-  apagar aparato aparte apoyo apretar aprieto aproximadamente apuro arrechera arrecho arriba
-  asunto atras aun ayuda azul bajar bajito bajo basta bastante bebe beneficio blanco brava caber
-  cada caliente calor calvario cama caminar camino camion campo cansado cansancio cara carro cerca
-  cerre cierto claro clic click cocinar cola color comenzar comenzo comer comida completamente
-  comprobar comun comunicar comunicarme confirmacion confirmar conmigo consejo constante
-  constantemente contactar contar contigo convenir conviene copiar corotos correctamente correcto
-  correr cosa creer creo cualquier cualquiera cubrir cuidado cumplir dame dan dar das debajo
-  debido decidir decision dejar demas demasiado demostrar dentro depender desesperado desespero
-  detras devolver diario dieron diferente dificil diga digame digan dio directo dirigir dirigirme
-  distinto distribuir documento dormir doy duele durante duro echar efecto electrodomestico
-  empeorar empezar empezo emplear encender encima enfermo enfrente enorme entrar entregar
-  enviarles equipo escalon especial especifico estamos estoy estuve estuvo evitar exacto existir
-  facil faltar fastidio feo fijar fin final fondo francamente frecuente frente frio fuera fuerte
-  funcion funcionar ganar gastar general gran grande gris hablar hacen hacia hago harto hasta
-  hecho hicieran hicieron hombre hubo iba ido importa importante importar imposible infernal
-  ingreso insistir insoportable instalar intentar interesar ir justo ladilla lado lamentablemente
-  lavar lejos limpio lindo llamado lleno loco locura lograr madrugar mal manejar mantener mayor
-  mediante medio mejor mencionar microondas mientras mio mismo mitad mojado molestar molesto
-  momento monton mostrar mover muchacho mucho mueve mujer negro nevera nino nombre normal
-  normalmente obtener ocupar ocurre ocurrio ocurrir ofrecer oir ojala otro padecer papel parar
-  parecer parte pasar pasillo pedazo pedir pegar pelado pensar pequeno perjudicado pide pidio
-  pienso pinchar pleno poco podia poquita poquito porton practicamente preguntar prender preocupar
-  presente presionar prestar primer primero principal probar producir promedio propia propio
-  proximo puente puerta puesto pulsar quedamos quedar quedo quisieran quizas raro realidad recien
-  recoger regular respecto responsable resta resto resultado rojo ruido sabemos sacar seco seguido
-  segundo seleccion semanal senalar senor sentir serio servir siempre siguiente simple sirve
-  situacion sola soler solo solos sonar soportar soy suceder suelen suelo suena suficiente sufrir
-  suponer supongo tal televisor tenemos tener tengo tenia terminar terrible tiempo tiene tienen
-  tips tirar tocar tomar total totalmente trabajar traer trajeron trancar tratar traves tuve
-  tuvimos ultimamente ultimo usan usar usen uso util utilizar vacia vacio vale vamos van vaya
-  vayan veces vecinal ventaja ventilador verde verguenza vez viaje viejo vista vivir voy vuelta`;
+  ademas adentro afectar afuera agarrar agradecer agradezco aguantar alcanzar algo algun algunas
+  alguno algunos alrededor altisimo alto amablemente amanecer amanecimos ambos andar animales
+  ante anterior anteriormente antes apagar aparato aparte apenas apoyo apretar aprieto
+  aproximadamente apuro aquel aquella arrechera arrecho arriba asunto atras aun ayuda azul bajar
+  bajito bajo basta bastante bebe beneficio blanco brava caber cada caliente calor calvario cama
+  caminar camino camion campo cansado cansancio cara carro carros cerca cerre cierto claro
+  clasico clic click cocinar cola color comenzar comenzo comer comida completamente comprobar
+  comun comunicar comunicarme comunico condominio confirmacion confirmar conmigo consejo
+  constante constantemente contactar contar contigo continuar convenir conviene copiar corotos
+  correctamente correcto correr cosa cree creen creer creo cruz cualquier cualquiera cubrir
+  cuentas cuento cuestion cuidado cumplir cuya cuyo dame dan dar das debajo debido decidir
+  decision dejar demas demasiada demasiado demostrar dentro depender derecho desesperado
+  desespero detras devolver diario dieron diferente dificil diga digame digan dije dijiste dio
+  directo dirigir dirigirme diseno distinto distribuir documento dormir doy duele durante
+  durisimo duro echar efectiva efecto electrodomestico ello empeorar empezar empezo emplear
+  encender encima enfermo enfrente enorme enseguida entrar entregar enviarles equipo eran
+  escalon especial especifico estamos estando estoy estuve estuvo evitar exacto existir facil
+  faltar fastidio feo fijar fin final finalmente fondo forma formas francamente frecuente frente
+  frio fuera fuerte fui fuimos funcion funcionar ganar gastar general gran grande gris hablar
+  habra hacen hacia haciendo hago harto hasta hecha hecho hechos hicieran hicieron hombre hubo
+  iba idea ido igualmente importa importante importar imposible infernal ingreso insistir
+  insoportable instalar intentar interesa interesan interesar ir junto justo kit ladilla lado
+  lamentablemente lavar lejos les limpio lindo lista llamado lleno loco locura lograr madrugar
+  mal mandaron manejar mantener marcar marco maria marque mayor mediante medio mejor mencionar
+  mia microondas mientras mio mios misma mismas mismo mismos mitad mojado molestar molesto
+  momento monton mostrar mover muchacho mucho muestran mueve mujer negro nevera nino nombre
+  normal normalmente nuestras nuestros obtener ocupar ocurre ocurrio ocurrir ofrecer oir ojala
+  ojos otro padecer pais papel parar pararme pare parecer paren paro parte pasado pasando pasar
+  pasaron pase pasillo paso pedazo pedi pedimos pedir pegar pelado pena pensar pequeno
+  perjudicado pide pidio pienso pinchar planta plantear plantee platabanda platos pleno poco
+  podia poquita poquito porton practicamente preguntar prender preocupar presente presionar
+  prestar primer primero principal probar producir promedio propia propio proximo puente puerta
+  puesto pulsar puso queda quedamos quedan quedar quedaron quede quedo quemo quienquiera
+  quisieran quizas raro ratico realidad realmente recien recoger regular respecto responsable
+  resta resto resulta resultado rojo ruido sabemos sabido sacar salada seco seguido segundo
+  seleccion semanal senalar senalo senor sentir serio servir siempre siendo sierra siga sigan
+  siguiente simple sino sirve situacion sola soler solo solos sonar soportar soy suceder suelen
+  suelo suena sueno suficiente sufrir supe suponer supongo suya suyo tal tanta tantas tantos
+  tecnicas televisor tenemos tener tenga tengan tengo tenia teniendo terminar terrible test
+  tiempo tiene tienen tips tirado tirados tirar tocar tomar total totalmente trabajar traer
+  trajeron trancar tras tratar traves tuve tuviera tuvieron tuvimos tuyo ultimamente ultimo usan
+  usar usen uso util utilizar vacia vacio vale vamos van vaya vayan veces vecinal venda vengo
+  ventaja ventilador verde verguenza vez viaje viejo vine visita vista vivir volo voy vuelta
+  zinc`;

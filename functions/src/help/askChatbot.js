@@ -1,6 +1,6 @@
 import { readDocuments } from '@mapire/domain/documents';
 import { askChatbotSchema, findReportNumber, getFaq } from '@mapire/domain/help';
-import { findFaqAnswer } from '@mapire/domain/help/search';
+import { findCourtesy, findFaqAnswer } from '@mapire/domain/help/search';
 import { MINUTE_MS } from '@mapire/domain/time';
 
 const REPORT_FIELDS = [
@@ -29,8 +29,8 @@ async function findOwnReport({ db, caller }, reportNumber) {
 }
 
 /**
- * Returns `{ faq, suggestedQuestions, reportNumber, report }`. `faq` is null for another topic.
- * `report` is null when `reportNumber` belongs to someone else, exactly as when it does not exist.
+ * Returns `{ faq, courtesy, suggestedQuestions, reportNumber, report }`. `faq` is null for another
+ * topic. `report` is null when `reportNumber` is someone else's, exactly as when it does not exist.
  */
 export const askChatbot = {
   access: 'citizen',
@@ -44,6 +44,7 @@ export const askChatbot = {
 
     return {
       faq: getFaq(faqId),
+      courtesy: findCourtesy(question),
       suggestedQuestions: suggestions.map((id) => getFaq(id).question),
       reportNumber,
       report: isAboutOwnReport ? await findOwnReport(context, reportNumber) : null,

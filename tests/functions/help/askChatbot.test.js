@@ -26,6 +26,10 @@ test('declines another topic and suggests questions', async () => {
   });
 });
 
+test('recognises a greeting', async () => {
+  expect(await askChatbot('Hola, buenas')).toMatchObject({ faq: null, courtesy: 'greeting' });
+});
+
 test('gives the owner the status and the last note of a numbered report', async () => {
   const { id, number } = await seedReport(server, citizen, {}, { now: Date.now() - HOUR_MS });
   await seedReport(server, citizen);

@@ -10,6 +10,10 @@ export const help = {
   searching: 'Buscando la respuesta…',
   declined:
     'Eso no lo sé responder: solo sé de los reportes de Mapire. Elige una de estas preguntas o dímelo en pocas palabras. En una emergencia, llama al 911.',
+  courtesies: {
+    greeting: '¡Hola! Cuéntame qué falla o qué quieres saber de tus reportes.',
+    thanks: '¡A la orden! Aquí estoy si tienes otra duda.',
+  },
   faqTitle: 'Preguntas frecuentes',
   offlineMessage: 'El asistente necesita señal, pero las preguntas frecuentes no.',
   unreachable: 'El asistente no respondió.',

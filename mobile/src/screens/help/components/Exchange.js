@@ -12,7 +12,7 @@ function ReplyBubble({ style, ...props }) {
   return <Card {...props} style={[styles.reply, style]} />;
 }
 
-function Reply({ faq, report, reportNumber }) {
+function Reply({ faq, courtesy, report, reportNumber }) {
   const { t } = useTranslation();
   const isAboutReport = Boolean(report ?? reportNumber);
   // The report itself answers a status question better than the general text.
@@ -33,7 +33,7 @@ function Reply({ faq, report, reportNumber }) {
       )}
       {!faq && !isAboutReport && (
         <ReplyBubble>
-          <AppText>{t('help.declined')}</AppText>
+          <AppText>{t(courtesy ? `help.courtesies.${courtesy}` : 'help.declined')}</AppText>
         </ReplyBubble>
       )}
     </>
