@@ -6,6 +6,7 @@ import 'dayjs/locale/es';
 import { I18nextProvider } from 'react-i18next';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
+import { CrashPage } from './components/CrashPage.jsx';
 import { DependenciesContext } from './hooks/useDependencies.js';
 import { i18n } from './locales/i18n.js';
 import { SessionRouter } from './navigation/SessionRouter.jsx';
@@ -13,7 +14,9 @@ import './theme/global.css';
 import { resolveCssVariables, theme } from './theme/theme.js';
 
 // Only a data router can block a navigation, which UnsavedChangesGuard needs.
-const router = createBrowserRouter([{ path: '*', Component: SessionRouter }]);
+const router = createBrowserRouter([
+  { path: '*', Component: SessionRouter, ErrorBoundary: CrashPage },
+]);
 
 /** `dependencies` is `{ backend }` and the optional providers. */
 export function App({ dependencies }) {

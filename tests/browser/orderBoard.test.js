@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@mapire/domain/time';
 import { clickButton } from '../../dev/browser/pageActions.js';
 import { setUpBackOffice } from '../support/backOffice.js';
 import { seedStadiumMerchant } from '../support/catalogue.js';
@@ -36,6 +37,17 @@ test('moves an order from paid to delivered', async () => {
 
   await expect(getCards(page, 'Entregados')).toAppear();
   expect(await shop.getBalances()).toMatchObject({ balanceUsdCents: 50 });
+});
+
+test('settles a stalled payment by asking its provider', async () => {
+  const { pendingPaymentId } = await shop.placeOrder({ cardBehaviour: 'timeout' });
+  const updatedAt = new Date(Date.now() - HOUR_MS);
+  await server.db.doc(`payments/${pendingPaymentId}`).update({ updatedAt });
+  const page = await openBackOffice(shop.staff, '/stalled-payments');
+
+  await clickButton(page, 'Consultar');
+
+  await expect(page.getByText('Todos los pagos están al día')).toAppear();
 });
 
 test('refunds an order found by its number', async () => {

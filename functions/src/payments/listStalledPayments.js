@@ -1,4 +1,4 @@
-import { readDocument, readDocuments } from '@mapire/domain/documents';
+import { MAX_AGGREGATED_COUNT, readDocument, readDocuments } from '@mapire/domain/documents';
 import { MINUTE_MS } from '@mapire/domain/time';
 import { z } from 'zod';
 
@@ -24,7 +24,7 @@ async function describePayment({ db }, payment) {
   };
 }
 
-/** Lists the payments that have waited longest for a provider's answer, and counts them all. */
+/** Lists the payments that have waited longest for a provider's answer, with a total count. */
 export const listStalledPayments = {
   access: 'catalogue_admin',
   schema: z.object({}),
@@ -36,7 +36,7 @@ export const listStalledPayments = {
       .orderBy('updatedAt');
     const [oldestPayments, aggregate] = await Promise.all([
       stalledPayments.limit(MAX_PAYMENT_COUNT).get(),
-      stalledPayments.count().get(),
+      stalledPayments.limit(MAX_AGGREGATED_COUNT).count().get(),
     ]);
 
     const payments = await Promise.all(

@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import { IoReceiptOutline, IoTrendingUp } from 'react-icons/io5';
+import { IoHourglassOutline, IoReceiptOutline, IoTrendingUp } from 'react-icons/io5';
 
 export const PAYMENT_ROUTES = [
   {
@@ -15,5 +15,12 @@ export const PAYMENT_ROUTES = [
     icon: IoReceiptOutline,
     role: 'catalogue_admin',
     Component: lazy(() => import('../../pages/billers/ServicePaymentsPage.jsx')),
+  },
+  {
+    path: '/stalled-payments',
+    titleKey: 'payments.title',
+    icon: IoHourglassOutline,
+    role: 'catalogue_admin',
+    Component: lazy(() => import('../../pages/payments/StalledPaymentsPage.jsx')),
   },
 ];

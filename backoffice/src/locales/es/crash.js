@@ -1,0 +1,4 @@
+export const crash = {
+  title: 'No pudimos abrir esta página',
+  message: 'Revisa tu conexión e intenta de nuevo.',
+};

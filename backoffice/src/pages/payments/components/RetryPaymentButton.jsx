@@ -1,0 +1,32 @@
+import { Button } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { translateError } from '@mapire/domain/errors';
+import { useTranslation } from 'react-i18next';
+import { useCallable } from '../../../hooks/useCallable.js';
+
+export function RetryPaymentButton({ payment: { id, title } }) {
+  const { t } = useTranslation();
+  const retry = useCallable('retryPayment', {
+    onSuccess: ({ isSettled }) =>
+      notifications.show({
+        title,
+        message: t(isSettled ? 'payments.settled' : 'payments.stillPending'),
+      }),
+    onError: (error) =>
+      notifications.show({
+        color: 'var(--mapire-error)',
+        title,
+        message: translateError(t, error),
+      }),
+  });
+
+  return (
+    <Button
+      variant="light"
+      loading={retry.isPending}
+      onClick={() => retry.mutate({ paymentId: id })}
+    >
+      {t('payments.retry')}
+    </Button>
+  );
+}
