@@ -1,4 +1,4 @@
-import { clickButton } from '../../browser/pageActions.js';
+import { clickButton, goOffline, waitForImages } from '../../browser/pageActions.js';
 
 const BOARD = { client: 'backOffice', login: 'catalogueAdmin', path: '/orders' };
 
@@ -30,6 +30,19 @@ export const scenarios = [
     ...BOARD,
     name: 'backoffice-orders-empty',
     path: '/orders?number=2222-22',
-    expectedText: 'No hay pedidos',
+    expectedText: 'No existe el pedido',
+  },
+  {
+    ...BOARD,
+    name: 'backoffice-orders-offline',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos conectarnos',
+    async prepare({ page }) {
+      await page.getByRole('region', { name: 'Entregados' }).getByText('Laptop').waitFor();
+      await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      await waitForImages(page);
+      await goOffline(page);
+      await clickButton(page, 'Despachar');
+    },
   },
 ];

@@ -22,8 +22,22 @@ export const orders = {
     total: 'Total',
     status: 'Estatus',
   },
-  emptyTitle: 'No hay pedidos',
-  emptyMessage: 'Ningún pedido coincide con esta vista o con ese número.',
+  noMatchTitle: 'No existe el pedido {{number}}',
+  noMatchMessage: 'Revisa el número. El cliente lo tiene en el detalle de su pedido.',
+  empty: {
+    pending_payment: {
+      title: 'No hay pedidos por pagar',
+      message: 'Aquí espera un pedido mientras su pago se confirma o se intenta con otra tarjeta.',
+    },
+    cancelled: {
+      title: 'No hay pedidos cancelados',
+      message: 'Aquí quedan los que cancela el cliente y los que no se pagan en 30 minutos.',
+    },
+    refunded: {
+      title: 'No hay pedidos reembolsados',
+      message: 'Para reembolsar uno, ábrelo desde el tablero.',
+    },
+  },
   actions: {
     preparing: 'Preparar',
     dispatched: 'Despachar',
@@ -37,6 +51,7 @@ export const orders = {
     notFoundMessage: 'Revisa el enlace o búscalo por su número.',
     deletedAccount: 'Cuenta eliminada',
     items: 'Productos',
+    payment: 'Pago',
     history: 'Historial',
     created: 'Creado',
     owed: 'Por cobrar',

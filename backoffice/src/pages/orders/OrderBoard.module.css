@@ -1,12 +1,12 @@
 .board {
   display: grid;
-  grid-template-columns: repeat(4, minmax(240px, 1fr));
-  align-items: start;
-  gap: 12px;
+  grid-template-columns: repeat(4, minmax(184px, 1fr));
+  gap: 8px;
   overflow-x: auto;
 }
 
 .column {
+  container-type: inline-size;
   background: var(--mapire-surfaceMuted);
 }
 
@@ -17,4 +17,25 @@
 
 .card:hover {
   border-color: var(--mapire-borderStrong);
+}
+
+/* Beside an open panel, the four columns fit only without the cards' pictures. */
+@container (max-width: 230px) {
+  .card .cardImage {
+    display: none;
+  }
+}
+
+/* The offsets cancel the panel's padding, so the bar covers its foot while the facts scroll. */
+.panelActions {
+  position: sticky;
+  bottom: -24px;
+  margin: auto -24px -24px;
+  padding: 16px 24px;
+  background: var(--mapire-surface);
+  border-top: 1px solid var(--mapire-border);
+}
+
+.panelActions:empty {
+  display: none;
 }

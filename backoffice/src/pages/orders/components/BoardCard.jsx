@@ -21,7 +21,7 @@ export function BoardCard({ order, isOpen, onOpen }) {
       component="article"
       withBorder
       radius="md"
-      p="sm"
+      p="xs"
       mod={{ open: isOpen }}
       className={classes.card}
     >
@@ -30,12 +30,12 @@ export function BoardCard({ order, isOpen, onOpen }) {
           <Text size="sm" fw={700}>
             {order.number}
           </Text>
-          <Badge color={order.isSeatOrder ? 'error' : 'neutral'}>
+          <Badge px={8} color={order.isSeatOrder ? 'error' : 'neutral'}>
             {FULFILMENT_LABELS[order.fulfilment]}
           </Badge>
         </Group>
         <Group gap="sm" wrap="nowrap">
-          <ItemImage item={order.items[0]} />
+          <ItemImage item={order.items[0]} className={classes.cardImage} />
           <div>
             <Text size="sm" lh="xs" lineClamp={2}>
               {formatItemNames(order)}

@@ -1,11 +1,10 @@
 import { Badge, Group, Paper, Stack, Text, Title } from '@mantine/core';
-import { formatInteger } from '@mapire/domain/formats';
-import { ORDER_STATUSES } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { defineOrderListQuery } from '../../../api/orders.js';
 import { Pagination } from '../../../components/PagedTable.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
+import { formatCount } from '../../../utils/formatCount.js';
 import classes from '../OrderBoard.module.css';
 import { BoardCard } from './BoardCard.jsx';
 
@@ -42,12 +41,14 @@ export function BoardColumn({ status, openOrderId, onOpenOrder }) {
 
   return (
     <Paper component="section" aria-label={title} className={classes.column}>
-      <Group justify="space-between" px="md" pt="sm">
+      <Group justify="space-between" gap={4} px="md" pt="sm">
         <Title order={2} size="h3">
           {title}
         </Title>
         {orderCount !== undefined && (
-          <Badge color={ORDER_STATUSES[status].tone}>{formatInteger(orderCount)}</Badge>
+          <Badge variant="white" color="neutral">
+            {formatCount(orderCount)}
+          </Badge>
         )}
       </Group>
       <Stack gap={8} p={8}>

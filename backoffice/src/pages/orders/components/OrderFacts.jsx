@@ -117,6 +117,7 @@ export function OrderFacts({ order }) {
           value={formatUsd(item.lineTotalUsdCents)}
         />
       ))}
+      <Divider label={t('orders.detail.payment')} labelPosition="left" />
       <AmountRows rows={listAmountRows(t, order)} />
       {refundRows.length > 0 && (
         <>

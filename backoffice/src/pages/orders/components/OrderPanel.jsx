@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/EmptyState.jsx';
 import { SidePanel } from '../../../components/Page.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
+import classes from '../OrderBoard.module.css';
 import { OrderFacts } from './OrderFacts.jsx';
 import { RefundDialog } from './RefundDialog.jsx';
 import { StatusBadge } from './StatusBadge.jsx';
@@ -20,14 +21,14 @@ function OrderActions({ order }) {
 
   return (
     <>
-      <Group grow gap="sm" mt="auto">
+      <Group grow gap="sm" className={classes.panelActions}>
         {canRefundOrder(order) && (
           <Button variant="outline" color="error" size="md" onClick={dialog.open}>
             {t('orders.refund.action')}
           </Button>
         )}
         {nextStatus && (
-          <StatusButton key={nextStatus} order={order} status={nextStatus} size="md" px="xs" />
+          <StatusButton key={nextStatus} order={order} status={nextStatus} size="md" />
         )}
       </Group>
       {isDialogOpen && <RefundDialog order={order} onClose={dialog.close} />}

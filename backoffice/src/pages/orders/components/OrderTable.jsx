@@ -2,7 +2,7 @@ import { formatDateTime } from '@mapire/domain/formats';
 import { formatUsd } from '@mapire/domain/money';
 import { formatItemNames } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
-import { IoCubeOutline } from 'react-icons/io5';
+import { IoCubeOutline, IoSearchOutline } from 'react-icons/io5';
 import { defineOrderListQuery } from '../../../api/orders.js';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { PagedTable } from '../../../components/PagedTable.jsx';
@@ -11,6 +11,26 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
 import { ItemImage } from './ItemImage.jsx';
 import { StatusBadge } from './StatusBadge.jsx';
+
+function NoOrders({ filter: { status, number } }) {
+  const { t } = useTranslation();
+  if (number) {
+    return (
+      <EmptyState
+        icon={IoSearchOutline}
+        title={t('orders.noMatchTitle', { number })}
+        message={t('orders.noMatchMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={IoCubeOutline}
+      title={t(`orders.empty.${status}.title`)}
+      message={t(`orders.empty.${status}.message`)}
+    />
+  );
+}
 
 export function OrderTable({ filter, openOrderId, onOpenOrder }) {
   const { t } = useTranslation();
@@ -34,6 +54,7 @@ export function OrderTable({ filter, openOrderId, onOpenOrder }) {
     accessor,
     render,
     title: t(`orders.columns.${accessor}`),
+    textAlign: accessor === 'total' ? 'right' : 'left',
   }));
 
   return (
@@ -42,13 +63,7 @@ export function OrderTable({ filter, openOrderId, onOpenOrder }) {
       columns={columns}
       highlightedId={openOrderId}
       onRowClick={({ record }) => onOpenOrder(record.id)}
-      emptyState={
-        <EmptyState
-          icon={IoCubeOutline}
-          title={t('orders.emptyTitle')}
-          message={t('orders.emptyMessage')}
-        />
-      }
+      emptyState={<NoOrders filter={filter} />}
     />
   );
 }

@@ -16,7 +16,7 @@ export function StatusButton({ order, status, ...buttonProps }) {
       }),
     onError: (error) =>
       notifications.show({
-        color: 'red',
+        color: 'var(--mapire-error)',
         title: order.number,
         message: translateError(t, error),
         autoClose: false,
@@ -26,6 +26,7 @@ export function StatusButton({ order, status, ...buttonProps }) {
   return (
     <Button
       fullWidth
+      px="xs"
       loading={update.isPending}
       onClick={() => update.mutate({ orderId: order.id, expectedStatus: order.status, status })}
       {...buttonProps}
