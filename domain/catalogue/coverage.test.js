@@ -1,4 +1,4 @@
-import { isZoneCovered, listCoverageZones, searchCoverageZones } from './coverage.js';
+import { diffCoverage, isZoneCovered, listCoverageZones, searchCoverageZones } from './coverage.js';
 
 const PETARE_ONLY = { parishIds: ['VE-M_sucre_petare'] };
 
@@ -12,6 +12,13 @@ test('does not cover a parish outside Caracas', () => {
 
 test('covers only the parishes of a saved list', () => {
   expect(listCoverageZones(PETARE_ONLY)).toMatchObject([{ name: 'Petare' }]);
+});
+
+test('lists the parishes that an edit adds and removes', () => {
+  expect(diffCoverage(PETARE_ONLY, ['VE-M_chacao_chacao'])).toEqual({
+    addedParishIds: ['VE-M_chacao_chacao'],
+    removedParishIds: ['VE-M_sucre_petare'],
+  });
 });
 
 test('finds a zone by a neighbourhood name', () => {

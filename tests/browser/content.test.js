@@ -88,11 +88,32 @@ test('a URL that is not a video is refused beside its field', async () => {
   await expect(page.getByText('No pudimos abrir ese video')).toAppear();
 });
 
-test('an editor deletes a video after confirming', async () => {
-  await saveMediaItem(server, editor, { video });
-  const page = await openBackOffice(editor, '/videos');
-  await clickButton(page, 'Los caños del delta');
-  await clickButton(page, 'Eliminar');
-  await clickButton(page, 'Sí, eliminar');
-  await expect(page.getByText('Aún no hay videos')).toAppear();
+describe('the form of a saved video', () => {
+  let page;
+  beforeEach(async () => {
+    await saveMediaItem(server, editor, { video });
+    page = await openBackOffice(editor, '/videos');
+    await clickButton(page, 'Los caños del delta');
+  });
+
+  test('deletes it after a confirmation', async () => {
+    await clickButton(page, 'Eliminar');
+    await clickButton(page, 'Sí, eliminar');
+    await expect(page.getByText('Aún no hay videos')).toAppear();
+  });
+
+  test('stays open when Escape closes the confirmation', async () => {
+    const confirmButton = page.getByRole('button', { name: 'Sí, eliminar' });
+    await clickButton(page, 'Eliminar');
+    await confirmButton.press('Escape');
+    await expect(confirmButton).toDisappear();
+    expect(await page.getByLabel('Título').isVisible()).toBe(true);
+  });
+
+  test('does not save while a replacement link is typed but not applied', async () => {
+    await clickButton(page, 'Cambiar video');
+    await page.getByLabel('Enlace del video').fill(video.url);
+    await clickButton(page, 'Guardar');
+    await expect(page.getByText('pulsa «Usar enlace»')).toAppear();
+  });
 });

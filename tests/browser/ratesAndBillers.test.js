@@ -1,4 +1,5 @@
 import { clickButton } from '../../dev/browser/pageActions.js';
+import { BILLERS } from '../../dev/seed/servicePaymentData.js';
 import { setUpBackOffice } from '../support/backOffice.js';
 import { seedRate } from '../support/money.js';
 import { createStaff } from '../support/users.js';
@@ -25,20 +26,27 @@ test('a rate that moves more than 10% is published only after a confirmation', a
   ).toAppear();
 });
 
-test('a catalogue admin adds a biller and then hides it', async () => {
+test('a catalogue admin adds a biller', async () => {
   const page = await openAsCatalogueAdmin('/services');
   await clickButton(page, 'Agregar empresa');
   await page.getByLabel('Empresa', { exact: true }).fill('Gas Comunal');
   await page.getByLabel('Servicio', { exact: true }).selectOption('Gas');
   await page.getByLabel('Código del proveedor').fill('gas-01');
   await clickButton(page, 'Guardar');
-  await expect(page.getByRole('dialog')).toDisappear();
 
-  await page.getByRole('row', { name: 'Gas Comunal' }).click();
+  await expect(page.getByRole('row', { name: /Gas Comunal.*gas-01.*Visible/ })).toAppear();
+});
+
+test('a catalogue admin hides a biller', async () => {
+  const [{ billerId, ...biller }] = BILLERS;
+  await server.db.doc(`billers/${billerId}`).set({ ...biller, revision: 1 });
+  const page = await openAsCatalogueAdmin('/services');
+
+  await page.getByRole('row', { name: biller.name }).click();
   await page.getByLabel('Visible en la app').press('Space');
   await page.getByLabel('Empresa', { exact: true }).press('Enter');
 
-  await expect(page.getByRole('row', { name: /Gas Comunal.*gas-01.*Oculta/ })).toAppear();
+  await expect(page.getByRole('row', { name: 'Oculta' })).toAppear();
 });
 
 test("a catalogue admin adds an operator's top-up amount", async () => {

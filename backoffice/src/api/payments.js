@@ -1,5 +1,6 @@
+import { getCaracasDate } from '@mapire/domain/time';
 import { OPERATOR_NAMES } from '@mapire/domain/topups';
-import { collection, documentId, limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, documentId, limit, orderBy, query, where } from 'firebase/firestore';
 
 export const RATE_HISTORY_QUERY = {
   queryKey: ['rates', 'history'],
@@ -8,12 +9,17 @@ export const RATE_HISTORY_QUERY = {
   getCursor: ({ date }) => [date],
 };
 
-/** Its one result, if any, is the rate in force on `isoDate`. */
-export function defineRateInForceQuery(isoDate) {
+export function defineRateQuery(isoDate) {
+  return { queryKey: ['rates', 'detail', isoDate], buildSource: (db) => doc(db, 'rates', isoDate) };
+}
+
+/** Lists the rate in force at `now` and the one that was in force before it, where they exist. */
+export function defineRatesInForceQuery(now) {
+  const isoDate = getCaracasDate(now);
   return {
     queryKey: ['rates', 'inForce', isoDate],
     buildSource: (db) =>
-      query(RATE_HISTORY_QUERY.buildSource(db), where('date', '<=', isoDate), limit(1)),
+      query(RATE_HISTORY_QUERY.buildSource(db), where('date', '<=', isoDate), limit(2)),
   };
 }
 

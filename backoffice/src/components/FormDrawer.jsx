@@ -1,5 +1,6 @@
 import { Button, Drawer, Group, Stack, Text } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDisclosure, useWindowEvent } from '@mantine/hooks';
+import { useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsUploading } from '../hooks/useMediaUpload.js';
@@ -24,17 +25,22 @@ export function FormDrawer({
   children,
 }) {
   const { t } = useTranslation();
+  const formRef = useRef(null);
   const { isDirty, errors } = useFormState({ control: form.control });
   const [isDiscardDialogOpen, discardDialog] = useDisclosure();
   const isUploading = useIsUploading();
   const hasUnsavedChanges = isDirty || isUploading;
   const requestClose = hasUnsavedChanges ? discardDialog.open : onClose;
 
-  // Mantine's `closeOnEscape` listens on the window, so it also fires for a dialog over the drawer.
+  // Mantine's `closeOnEscape` would also fire for an Escape in a dialog over the drawer.
   function closeOnEscape({ key, target }) {
+    if (key !== 'Escape') return;
+    const focusedDialog = target.closest('[role=dialog]');
+    const isInOtherDialog = focusedDialog && !focusedDialog.contains(formRef.current);
     const hasOpenDropdown = target.dataset.mantineStopPropagation === 'true';
-    if (key === 'Escape' && !hasOpenDropdown) requestClose();
+    if (!isInOtherDialog && !hasOpenDropdown) requestClose();
   }
+  useWindowEvent('keydown', closeOnEscape, { capture: true });
 
   return (
     <>
@@ -45,13 +51,13 @@ export function FormDrawer({
         title={title}
         onClose={requestClose}
         closeOnEscape={false}
-        onKeyDownCapture={closeOnEscape}
         trapFocus={!isDiscardDialogOpen}
         closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
         overlayProps={{ backgroundOpacity: 0.25 }}
         classNames={classes}
       >
         <form
+          ref={formRef}
           noValidate
           className={classes.form}
           onSubmit={form.handleSubmit((values) => onSubmit(values))}

@@ -32,10 +32,11 @@ function UploadProgress({ upload }) {
 }
 
 /**
- * Picks an "image" or a "video" and uploads it to the media directory `area`, with its progress
- * and errors. Calls `onUploaded({ url, file })`.
+ * Picks a file of `kind`, a key of MEDIA_KINDS, and uploads it to the media directory `area`, with
+ * its progress and errors. Calls `onUploaded({ file, url, thumbnailUrl? })`. `children` are the
+ * actions beside the button.
  */
-export function UploadButton({ kind, area, label, onUploaded, ref }) {
+export function UploadButton({ kind, area, label, onUploaded, ref, children }) {
   const { t } = useTranslation();
   const upload = useMediaUpload({ kind, area, onUploaded });
   const resetInputRef = useRef(null);
@@ -48,27 +49,37 @@ export function UploadButton({ kind, area, label, onUploaded, ref }) {
 
   if (!upload.isConfigured) {
     return (
-      <Alert color="neutral" icon={<IoInformationCircleOutline size={20} />} p="sm">
-        {t('forms.upload.notConfigured')}
-      </Alert>
+      <Stack gap="xs" align="flex-start">
+        <Alert color="neutral" icon={<IoInformationCircleOutline size={20} />} p="sm">
+          {t('forms.upload.notConfigured')}
+        </Alert>
+        {children}
+      </Stack>
     );
   }
   if (upload.isPending) return <UploadProgress upload={upload} />;
 
   return (
     <Stack gap="xs" align="flex-start">
-      <FileButton accept={MEDIA_KINDS[kind].accept} resetRef={resetInputRef} onChange={uploadFile}>
-        {(buttonProps) => (
-          <Button
-            {...buttonProps}
-            ref={ref}
-            variant="default"
-            leftSection={<IoCloudUploadOutline size={18} />}
-          >
-            {label ?? t(`forms.upload.choose.${kind}`)}
-          </Button>
-        )}
-      </FileButton>
+      <Group gap="xs">
+        <FileButton
+          accept={MEDIA_KINDS[kind].accept}
+          resetRef={resetInputRef}
+          onChange={uploadFile}
+        >
+          {(buttonProps) => (
+            <Button
+              {...buttonProps}
+              ref={ref}
+              variant="default"
+              leftSection={<IoCloudUploadOutline size={18} />}
+            >
+              {label}
+            </Button>
+          )}
+        </FileButton>
+        {children}
+      </Group>
       <ErrorAlert error={upload.error} />
     </Stack>
   );

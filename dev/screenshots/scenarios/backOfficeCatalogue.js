@@ -14,12 +14,12 @@ export const scenarios = [
   {
     ...openPage('/products?search=lavadora'),
     name: 'backoffice-catalogue-products-empty',
-    expectedText: 'No hay productos',
+    expectedText: 'Ningún producto coincide',
   },
   {
     ...openPage('/products'),
     name: 'backoffice-catalogue-product-form',
-    expectedText: 'Quien compra paga',
+    expectedText: 'Ref. $',
     prepare: ({ page }) => clickButton(page, 'Laptop'),
   },
   {
@@ -67,6 +67,29 @@ export const scenarios = [
     name: 'backoffice-catalogue-merchant-form',
     expectedText: 'Agregar juego',
     prepare: ({ page }) => clickButton(page, 'La Tribuna'),
+  },
+  {
+    ...openPage('/merchants'),
+    name: 'backoffice-catalogue-conflict',
+    hasFailedRequests: true,
+    expectedText: 'No guardamos tus cambios',
+    async prepare({ page, server }) {
+      await clickButton(page, 'Casa Turpial');
+      await page.getByLabel('Nombre del comercio').fill('Casa Turpial Hogar');
+      await server.db.doc('merchants/casa-turpial').update({ revision: 2 });
+      await clickButton(page, 'Guardar');
+    },
+  },
+  {
+    ...openPage('/merchants'),
+    name: 'backoffice-catalogue-page-failed',
+    hasFailedRequests: true,
+    expectedErrorLog: /dynamically imported module/,
+    expectedText: 'No pudimos abrir esta página',
+    async prepare({ page }) {
+      await page.route('**/CoveragePage-*.js', (route) => route.abort());
+      await page.getByRole('link', { name: 'Cobertura' }).click();
+    },
   },
   {
     ...openPage('/discount-codes'),

@@ -1,6 +1,7 @@
 export const forms = {
   save: 'Guardar',
   invalidFields: 'Revisa los datos marcados en rojo.',
+  preview: 'Vista previa',
   discard: {
     title: '¿Descartar los cambios?',
     message: 'Todavía no los has guardado y se van a perder.',
@@ -8,8 +9,6 @@ export const forms = {
     cancel: 'Seguir editando',
   },
   upload: {
-    choose: { image: 'Subir foto', video: 'Subir video' },
-    replace: { image: 'Cambiar foto', video: 'Cambiar video' },
     progress: 'Subiendo {{fileName}}',
     cancel: 'Cancelar subida',
     notConfigured:

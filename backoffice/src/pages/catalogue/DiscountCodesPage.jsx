@@ -1,15 +1,15 @@
 import { Badge, Progress, Stack, Text, ThemeIcon } from '@mantine/core';
 import { getDiscountCodeStatus } from '@mapire/domain/catalogue';
-import { formatInteger, formatShortDate } from '@mapire/domain/formats';
+import { formatInteger, formatNumericDate } from '@mapire/domain/formats';
 import { formatUsd } from '@mapire/domain/money';
 import { getCaracasDayStart } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IoTicket, IoTicketOutline } from 'react-icons/io5';
 import { DISCOUNT_CODES_QUERY } from '../../api/catalogue.js';
+import { RecordsPage } from '../../components/RecordsPage.jsx';
 import { TitleCell } from '../../components/TitleCell.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { DiscountCodeForm } from './components/DiscountCodeForm.jsx';
-import { RecordsPage } from './components/RecordsPage.jsx';
 
 const STATUS_TONES = {
   active: 'success',
@@ -18,6 +18,8 @@ const STATUS_TONES = {
   expired: 'neutral',
   exhausted: 'error',
 };
+
+const formatDay = (isoDate) => formatNumericDate(getCaracasDayStart(isoDate));
 
 function CodeCell({ code, pctOff, amountOffUsdCents, minTotalUsdCents }) {
   const { t } = useTranslation();
@@ -61,7 +63,6 @@ function StatusBadge({ status }) {
 export default function DiscountCodesPage() {
   const { t } = useTranslation();
   const now = useNow();
-  const formatDay = (date) => formatShortDate(getCaracasDayStart(date), now);
 
   const columns = [
     {
@@ -93,9 +94,7 @@ export default function DiscountCodesPage() {
       icon={IoTicketOutline}
       definition={DISCOUNT_CODES_QUERY}
       columns={columns}
-      renderForm={(discountCode, onClose) => (
-        <DiscountCodeForm discountCode={discountCode} onClose={onClose} />
-      )}
+      renderForm={(formProps) => <DiscountCodeForm {...formProps} />}
     />
   );
 }

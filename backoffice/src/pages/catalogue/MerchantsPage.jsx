@@ -4,10 +4,10 @@ import { formatDateTime } from '@mapire/domain/formats';
 import { useTranslation } from 'react-i18next';
 import { IoStorefront, IoStorefrontOutline } from 'react-icons/io5';
 import { MERCHANTS_QUERY } from '../../api/catalogue.js';
+import { RecordsPage } from '../../components/RecordsPage.jsx';
 import { TitleCell } from '../../components/TitleCell.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { MerchantForm } from './components/MerchantForm.jsx';
-import { RecordsPage } from './components/RecordsPage.jsx';
 
 function NameCell({ merchant }) {
   const { t } = useTranslation();
@@ -66,7 +66,7 @@ export default function MerchantsPage() {
       icon={IoStorefrontOutline}
       definition={MERCHANTS_QUERY}
       columns={columns}
-      renderForm={(merchant, onClose) => <MerchantForm merchant={merchant} onClose={onClose} />}
+      renderForm={(formProps) => <MerchantForm {...formProps} />}
     />
   );
 }

@@ -7,13 +7,13 @@ import {
   MERCHANT_OPTIONS_QUERY,
   PRODUCT_STATUS_FILTERS,
 } from '../../api/catalogue.js';
+import { RecordsPage } from '../../components/RecordsPage.jsx';
 import { SearchInput } from '../../components/SearchInput.jsx';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useUrlState } from '../../hooks/useUrlState.js';
 import { buildProductColumns } from './components/productColumns.jsx';
 import { ProductCounts, ProductFilters } from './components/ProductFilters.jsx';
 import { ProductForm } from './components/ProductForm.jsx';
-import { RecordsPage } from './components/RecordsPage.jsx';
 
 const urlSchema = z.object({
   search: z.string().catch(''),
@@ -33,6 +33,7 @@ export default function ProductsPage() {
       keyPrefix="catalogue.products"
       icon={IoPricetagsOutline}
       definition={defineProductsQuery(filters)}
+      isFiltered={Object.values(filters).some(Boolean)}
       columns={buildProductColumns(t, merchants)}
       actions={
         <SearchInput
@@ -41,9 +42,7 @@ export default function ProductsPage() {
           onChange={(search) => updateFilters({ search })}
         />
       }
-      renderForm={(product, onClose) => (
-        <ProductForm product={product} merchantsQuery={merchantsQuery} onClose={onClose} />
-      )}
+      renderForm={(formProps) => <ProductForm {...formProps} merchantsQuery={merchantsQuery} />}
     >
       <ProductCounts />
       <ProductFilters filters={filters} merchants={merchants} onChange={updateFilters} />

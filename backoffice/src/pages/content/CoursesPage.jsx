@@ -35,10 +35,11 @@ export default function CoursesPage() {
   return (
     <ContentListPage
       collectionName="courses"
+      keyPrefix="content.courses"
       icon={IoSchoolOutline}
       statuses={['published', 'draft', 'archived']}
       columns={columns}
-      editor={CourseEditor}
+      renderForm={(formProps) => <CourseEditor {...formProps} />}
     />
   );
 }

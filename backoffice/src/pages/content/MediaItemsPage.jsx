@@ -25,10 +25,11 @@ export default function MediaItemsPage() {
   return (
     <ContentListPage
       collectionName="mediaItems"
+      keyPrefix="content.mediaItems"
       icon={IoPlayCircleOutline}
       statuses={['published', 'draft']}
       columns={columns}
-      editor={MediaItemEditor}
+      renderForm={(formProps) => <MediaItemEditor {...formProps} />}
     />
   );
 }

@@ -2,12 +2,11 @@ import { sumLessonDurations } from '@mapire/domain/courses';
 import { formatDuration } from '@mapire/domain/media';
 import { formatUsd } from '@mapire/domain/money';
 
-/** "8 lecciones · 1 h 20 min" */
+/** "8 lecciones · 1 h 20 min", or only the count until a lesson has a video. */
 export function formatLessonSummary(t, lessons) {
-  return t('content.courses.summary', {
-    count: lessons.length,
-    duration: formatDuration(sumLessonDurations(lessons)),
-  });
+  const lessonCount = t('content.courses.lessonCount', { count: lessons.length });
+  const durationSeconds = sumLessonDurations(lessons);
+  return durationSeconds > 0 ? `${lessonCount} · ${formatDuration(durationSeconds)}` : lessonCount;
 }
 
 export function formatCoursePrice(t, priceUsdCents) {

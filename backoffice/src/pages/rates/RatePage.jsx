@@ -1,9 +1,8 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { getCaracasDate } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IoAdd } from 'react-icons/io5';
-import { defineRateInForceQuery } from '../../api/payments.js';
+import { defineRatesInForceQuery } from '../../api/payments.js';
 import { Page } from '../../components/Page.jsx';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -15,7 +14,8 @@ export default function RatePage() {
   const { t } = useTranslation();
   const now = useNow();
   const [isFormOpen, form] = useDisclosure();
-  const { data: ratesInForce } = useLiveQuery(defineRateInForceQuery(getCaracasDate(now)));
+  const { data: rates } = useLiveQuery(defineRatesInForceQuery(now));
+  const [rate, previousRate] = rates ?? [];
 
   const enterButton = (
     <Button leftSection={<IoAdd size={18} />} onClick={form.open}>
@@ -25,9 +25,9 @@ export default function RatePage() {
 
   return (
     <Page title={t('rates.title')} actions={enterButton}>
-      {ratesInForce && <RateInForce rate={ratesInForce[0]} now={now} />}
-      <RateTable dateInForce={ratesInForce?.[0]?.date} now={now} />
-      {isFormOpen && <RateForm now={now} onClose={form.close} />}
+      {rates && <RateInForce rate={rate} previousRate={previousRate} now={now} />}
+      <RateTable dateInForce={rate?.date} now={now} />
+      {isFormOpen && <RateForm rateInForce={rate} now={now} onClose={form.close} />}
     </Page>
   );
 }

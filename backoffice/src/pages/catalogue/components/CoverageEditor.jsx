@@ -1,4 +1,4 @@
-import { Alert, Button, Group, Paper, Stack, Text } from '@mantine/core';
+import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { CARACAS_MUNICIPALITY_IDS } from '@mapire/domain/areas';
 import { applyCoverageChanges, CARACAS_ZONES, diffCoverage } from '@mapire/domain/catalogue';
@@ -8,30 +8,28 @@ import { IoWarningOutline } from 'react-icons/io5';
 import { ErrorAlert } from '../../../components/ErrorAlert.jsx';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
+import classes from './CoverageEditor.module.css';
 import { MunicipalityZones } from './MunicipalityZones.jsx';
 
 const NO_CHANGES = { addedParishIds: [], removedParishIds: [] };
 
-/** Stays in view at the foot of the page while the list scrolls. */
 function SaveBar({ changeCount, mutation, onSave, onCancel }) {
   const { t } = useTranslation();
   return (
-    <Paper withBorder shadow="lg" pos="sticky" bottom={16} px="md" py="sm">
-      <Stack gap="sm">
-        <ErrorAlert error={mutation.error} />
-        <Group gap="sm">
-          <Text size="sm" fw={600} flex={1}>
-            {t('catalogue.coverage.unsaved', { count: changeCount })}
-          </Text>
-          <Button variant="default" size="md" disabled={mutation.isPending} onClick={onCancel}>
-            {t('common.cancel')}
-          </Button>
-          <Button size="md" loading={mutation.isPending} onClick={onSave}>
-            {t('forms.save')}
-          </Button>
-        </Group>
-      </Stack>
-    </Paper>
+    <Stack gap="sm" className={classes.saveBar}>
+      <ErrorAlert error={mutation.error} />
+      <Group gap="sm">
+        <Text size="sm" fw={600} flex={1}>
+          {t('catalogue.coverage.unsaved', { count: changeCount })}
+        </Text>
+        <Button variant="default" size="md" disabled={mutation.isPending} onClick={onCancel}>
+          {t('common.cancel')}
+        </Button>
+        <Button size="md" loading={mutation.isPending} onClick={onSave}>
+          {t('forms.save')}
+        </Button>
+      </Group>
+    </Stack>
   );
 }
 

@@ -1,7 +1,9 @@
-import { SimpleGrid } from '@mantine/core';
+import { Select, SimpleGrid } from '@mantine/core';
 import { DatePickerInput } from '@mantine/dates';
 import { notifications } from '@mantine/notifications';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { IoCalendarOutline } from 'react-icons/io5';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
 import { FormField } from '../../../components/FormField.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
@@ -11,11 +13,17 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { buildDiscountCodeFormValues, discountCodeFormSchema } from '../forms/discountCodeForm.js';
 import { DiscountCodeOrders } from './DiscountCodeOrders.jsx';
 
-const DATE_FIELD_PROPS = { component: DatePickerInput, valueFormat: 'D MMM YYYY' };
+const DISCOUNT_KINDS = ['percentage', 'amount'];
+const DATE_FIELD_PROPS = {
+  component: DatePickerInput,
+  valueFormat: 'DD/MM/YYYY',
+  leftSection: <IoCalendarOutline aria-hidden size={18} />,
+  leftSectionPointerEvents: 'none',
+};
 const AMOUNT_FIELD_PROPS = { inputMode: 'decimal', leftSection: '$' };
 
-/** `discountCode` is null for a new one. */
-export function DiscountCodeForm({ discountCode, onClose }) {
+/** `savedDocument` is null for a new code. */
+export function DiscountCodeForm({ savedDocument: discountCode, onClose }) {
   const { t } = useTranslation('translation', { keyPrefix: 'catalogue.codes' });
   const now = useNow();
   const isNew = !discountCode;
@@ -24,6 +32,7 @@ export function DiscountCodeForm({ discountCode, onClose }) {
     discountCodeFormSchema,
     buildDiscountCodeFormValues(discountCode, now),
   );
+  const discountKind = useWatch({ control: form.control, name: 'discountKind' });
   const save = useCallable('saveDiscountCode', {
     onSuccess(_result, { code }) {
       notifications.show({ message: t('saved', { code }) });
@@ -40,10 +49,27 @@ export function DiscountCodeForm({ discountCode, onClose }) {
       onSubmit={(fields) => save.mutate({ ...fields, expectedRevision })}
       onClose={onClose}
     >
-      {isNew && <FormField {...getFieldProps('code')} description={t('codeHint')} data-autofocus />}
+      {isNew && (
+        <FormField
+          {...getFieldProps('code')}
+          description={t('codeHint')}
+          styles={{ input: { textTransform: 'uppercase' } }}
+          data-autofocus
+        />
+      )}
       <SimpleGrid cols={2}>
-        <FormField {...getFieldProps('pctOff')} inputMode="numeric" rightSection="%" />
-        <FormField {...getFieldProps('amountOffUsdCents')} {...AMOUNT_FIELD_PROPS} />
+        <FormField
+          {...getFieldProps('discountKind')}
+          component={Select}
+          data={DISCOUNT_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          allowDeselect={false}
+        />
+        {discountKind === 'percentage' && (
+          <FormField {...getFieldProps('pctOff')} inputMode="numeric" rightSection="%" />
+        )}
+        {discountKind === 'amount' && (
+          <FormField {...getFieldProps('amountOffUsdCents')} {...AMOUNT_FIELD_PROPS} />
+        )}
         <FormField {...getFieldProps('validFrom')} {...DATE_FIELD_PROPS} />
         <FormField {...getFieldProps('validTo')} {...DATE_FIELD_PROPS} />
         <FormField {...getFieldProps('maxUses')} inputMode="numeric" />

@@ -1,8 +1,9 @@
-import { Badge, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Badge, Stack, Text, Title } from '@mantine/core';
 import { formatDateTime } from '@mapire/domain/formats';
 import { formatUsd } from '@mapire/domain/money';
 import { getOrderStatusBadge } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { defineDiscountCodeOrdersQuery } from '../../../api/catalogue.js';
 import { PagedTable } from '../../../components/PagedTable.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -22,11 +23,11 @@ export function DiscountCodeOrders({ code }) {
     {
       accessor: 'number',
       title: t('catalogue.codes.orders.order'),
-      render: ({ number, createdAt }) => (
+      render: ({ id, number, createdAt }) => (
         <>
-          <Text size="sm" fw={600}>
+          <Anchor component={Link} to={`/orders?orderId=${id}`} size="sm" fw={600}>
             {number}
-          </Text>
+          </Anchor>
           <Text size="xs" c="dimmed">
             {formatDateTime(createdAt, now)}
           </Text>

@@ -1,5 +1,4 @@
 import { notifications } from '@mantine/notifications';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
 import { FormField } from '../../../components/FormField.jsx';
@@ -9,10 +8,9 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { buildMerchantFormValues, merchantFormSchema } from '../forms/merchantForm.js';
 import { GamesSection, StoresSection } from './MerchantSections.jsx';
 
-/** `merchant` is null for a new one. */
-export function MerchantForm({ merchant, onClose }) {
+/** `savedDocument` is null for a new merchant. */
+export function MerchantForm({ id: merchantId, savedDocument: merchant, onClose }) {
   const { t } = useTranslation('translation', { keyPrefix: 'catalogue.merchants' });
-  const [merchantId] = useState(() => merchant?.id ?? crypto.randomUUID());
   const expectedRevision = merchant?.revision ?? 0;
   const form = useSchemaForm(merchantFormSchema, buildMerchantFormValues(merchant));
   const save = useCallable('saveMerchant', {

@@ -4,7 +4,7 @@ import { MERCHANT_MAX_GAME_COUNT, MERCHANT_MAX_STORE_COUNT } from '@mapire/domai
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../../components/FormField.jsx';
-import { createBlankGame, createBlankStore } from '../forms/merchantForm.js';
+import { createBlankGame, createBlankStore, formatPickerLabel } from '../forms/merchantForm.js';
 import { FieldArraySection } from './FieldArraySection.jsx';
 
 const STORES_KEY_PREFIX = 'catalogue.merchants.stores';
@@ -35,7 +35,7 @@ function GameTimeField(props) {
   return (
     <FormField
       component={DateTimePicker}
-      valueFormat="D MMM YYYY, h:mm a"
+      valueFormat={formatPickerLabel}
       timePickerProps={{
         format: '12h',
         hoursInputLabel: t('hours'),

@@ -1,34 +1,19 @@
-import { Select, SimpleGrid, Text, Textarea, Title } from '@mantine/core';
-import { calculateUsdPrice, isService } from '@mapire/domain/catalogue';
-import { formatUsd } from '@mapire/domain/money';
+import { Select, SimpleGrid, Stack, Textarea } from '@mantine/core';
+import { isService } from '@mapire/domain/catalogue';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { filterOptions } from '../../../components/FilterSelect.jsx';
 import { FormField } from '../../../components/FormField.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
-import { productFormSchema } from '../forms/productForm.js';
 import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
 import { ProductPhotosField } from './ProductPhotosField.jsx';
 
-const { priceUsdCents, discountPct } = productFormSchema.shape;
-const pricingSchema = z.object({ priceUsdCents, discountPct });
+const KEY_PREFIX = 'catalogue.products';
 
-function Hint({ children }) {
-  return (
-    <Text size="xs" c="dimmed" mt="-xs">
-      {children}
-    </Text>
-  );
-}
-
-export function ProductFields({ control, merchants, isNew }) {
-  const { t } = useTranslation('translation', { keyPrefix: 'catalogue.products' });
-  const values = useWatch({ control });
-  const pricing = pricingSchema.safeParse(values);
+export function ProductFields({ control, merchants }) {
+  const { t } = useTranslation('translation', { keyPrefix: KEY_PREFIX });
+  const category = useWatch({ control, name: 'category' });
   const getFieldProps = (name) => ({ control, name, label: t(`fields.${name}`) });
-  const canServeSeats =
-    merchants.find(({ id }) => id === values.merchantId)?.stadiumPartner && !isService(values);
 
   return (
     <>
@@ -48,29 +33,31 @@ export function ProductFields({ control, merchants, isNew }) {
           component={Select}
           data={CATEGORY_OPTIONS}
           allowDeselect={false}
+          description={isService({ category }) && t('serviceHint')}
+          inputWrapperOrder={['label', 'input', 'description', 'error']}
         />
-      </SimpleGrid>
-      {isService(values) && <Hint>{t('serviceHint')}</Hint>}
-      <FormField {...getFieldProps('description')} component={Textarea} autosize minRows={2} />
-      <FormField {...getFieldProps('keywords')} placeholder={t('keywordsPlaceholder')} />
-      <ProductPhotosField control={control} />
-
-      <Title order={3} mt="xs">
-        {t('sections.pricing')}
-      </Title>
-      <SimpleGrid cols={{ base: 2, xs: 4 }}>
         <FormField {...getFieldProps('priceUsdCents')} inputMode="decimal" leftSection="$" />
         <FormField {...getFieldProps('discountPct')} inputMode="numeric" rightSection="%" />
         <FormField {...getFieldProps('cashbackPct')} inputMode="numeric" rightSection="%" />
         <FormField {...getFieldProps('pointsEarned')} inputMode="numeric" />
       </SimpleGrid>
-      {pricing.success && (
-        <Hint>{t('finalPrice', { price: formatUsd(calculateUsdPrice(pricing.data)) })}</Hint>
-      )}
+      <FormField {...getFieldProps('description')} component={Textarea} autosize minRows={2} />
+      <FormField {...getFieldProps('keywords')} placeholder={t('keywordsPlaceholder')} />
+      <ProductPhotosField control={control} />
+    </>
+  );
+}
 
-      <Title order={3} mt="xs">
-        {t('sections.sale')}
-      </Title>
+export function ProductSaleFields({ control, merchants, isNew }) {
+  const { t } = useTranslation('translation', { keyPrefix: KEY_PREFIX });
+  const values = useWatch({ control });
+  const getFieldProps = (name) => ({ control, name, label: t(`fields.${name}`) });
+  const canServeSeats =
+    merchants.find(({ id }) => id === values.merchantId)?.stadiumPartner && !isService(values);
+
+  return (
+    <Stack>
+      <SwitchField {...getFieldProps('active')} />
       <FormField
         {...getFieldProps('stock')}
         inputMode="numeric"
@@ -82,7 +69,6 @@ export function ProductFields({ control, merchants, isNew }) {
         description={t('stadiumHint')}
         disabled={!canServeSeats && !values.stadiumEligible}
       />
-      <SwitchField {...getFieldProps('active')} />
-    </>
+    </Stack>
   );
 }

@@ -1,24 +1,22 @@
 import { Group, SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { defineProductsQuery, PRODUCT_STATUS_FILTERS } from '../../../api/catalogue.js';
+import { CountCard } from '../../../components/CountCard.jsx';
 import { FilterSelect } from '../../../components/FilterSelect.jsx';
-import { StatCard } from '../../../components/StatCard.jsx';
-import { useCount } from '../../../hooks/useCount.js';
 import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
 
 const STATUSES = Object.keys(PRODUCT_STATUS_FILTERS);
 
-function StatusCount({ status }) {
-  const { t } = useTranslation();
-  const count = useCount(defineProductsQuery({ status }));
-  return <StatCard label={t(`catalogue.products.filters.${status}`)} value={count} />;
-}
-
 export function ProductCounts() {
+  const { t } = useTranslation();
   return (
     <SimpleGrid cols={STATUSES.length} spacing="sm">
       {STATUSES.map((status) => (
-        <StatusCount key={status} status={status} />
+        <CountCard
+          key={status}
+          label={t(`catalogue.products.filters.${status}`)}
+          definition={defineProductsQuery({ status })}
+        />
       ))}
     </SimpleGrid>
   );

@@ -1,19 +1,20 @@
 import { notifications } from '@mantine/notifications';
 import { formatInteger } from '@mapire/domain/formats';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
+import { PREVIEW_LAYOUT_WIDTH, PreviewLayout } from '../../../components/PreviewLayout.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { buildProductFormValues, productFormSchema } from '../forms/productForm.js';
-import { ProductFields } from './ProductFields.jsx';
+import { ProductFields, ProductSaleFields } from './ProductFields.jsx';
+import { ProductPreview } from './ProductPreview.jsx';
 
-/** `product` is null for a new one. */
-export function ProductForm({ product, merchantsQuery, onClose }) {
+/** `savedDocument` is null for a new product. */
+export function ProductForm({ id: productId, savedDocument: product, merchantsQuery, onClose }) {
   const { t } = useTranslation();
-  const [productId] = useState(() => product?.id ?? crypto.randomUUID());
   const form = useSchemaForm(productFormSchema, buildProductFormValues(product));
+  const { control } = form;
   const save = useCallable('saveProduct', {
     onSuccess({ stock }, { name }) {
       notifications.show({
@@ -35,7 +36,7 @@ export function ProductForm({ product, merchantsQuery, onClose }) {
   return (
     <FormDrawer
       title={t(product ? 'catalogue.products.edit' : 'catalogue.products.create')}
-      width={600}
+      width={PREVIEW_LAYOUT_WIDTH}
       form={form}
       mutation={save}
       onSubmit={saveProduct}
@@ -43,7 +44,14 @@ export function ProductForm({ product, merchantsQuery, onClose }) {
     >
       <QueryContent query={merchantsQuery}>
         {(merchants) => (
-          <ProductFields control={form.control} merchants={merchants} isNew={!product} />
+          <PreviewLayout
+            settings={
+              <ProductSaleFields control={control} merchants={merchants} isNew={!product} />
+            }
+            preview={<ProductPreview control={control} />}
+          >
+            <ProductFields control={control} merchants={merchants} />
+          </PreviewLayout>
         )}
       </QueryContent>
     </FormDrawer>

@@ -2,6 +2,8 @@ import { Avatar, Badge, Group, Text } from '@mantine/core';
 import {
   calculateUsdPrice,
   getAvailability,
+  getThumbnailUrl,
+  isStockLow,
   PRODUCT_CATEGORY_LABELS,
 } from '@mapire/domain/catalogue';
 import { formatInteger } from '@mapire/domain/formats';
@@ -18,7 +20,7 @@ function NameCell({ product }) {
       title={product.name}
       subtitle={PRODUCT_CATEGORY_LABELS[product.category]}
       leading={
-        <Avatar src={product.images[0]} alt="" size={44} radius="md">
+        <Avatar src={getThumbnailUrl(product)} alt="" size={44} radius="md">
           <IoImageOutline aria-hidden size={20} />
         </Avatar>
       }
@@ -40,6 +42,20 @@ function PriceCell({ product }) {
             discountPct,
             listPrice: formatUsd(priceUsdCents),
           })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function StockCell({ product }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text size="sm">{formatInteger(product.stock)}</Text>
+      {getAvailability(product) === 'available' && isStockLow(product) && (
+        <Text size="xs" fw={600} c="var(--mapire-warning)">
+          {t('catalogue.products.lowStock')}
         </Text>
       )}
     </>
@@ -85,7 +101,8 @@ export function buildProductColumns(t, merchants) {
       accessor: 'stock',
       title: t('catalogue.products.fields.stock'),
       textAlign: 'right',
-      render: ({ stock }) => formatInteger(stock),
+      noWrap: true,
+      render: (product) => <StockCell product={product} />,
     },
     {
       accessor: 'active',

@@ -1,18 +1,33 @@
 import { discountCodeSchema } from '@mapire/domain/catalogue';
 import { formatAmount, typedAmountSchema } from '@mapire/domain/money';
-import { makeOptional, typedIntegerSchema } from '@mapire/domain/schemas';
+import { typedIntegerSchema } from '@mapire/domain/schemas';
 import { DAY_MS, getCaracasDate } from '@mapire/domain/time';
+import { z } from 'zod';
 import { defaultToZero, parseFieldsFromText, typedPercentageSchema } from './typedFieldSchemas.js';
 
 const DEFAULT_VALIDITY_MS = 30 * DAY_MS;
 
-export const discountCodeFormSchema = parseFieldsFromText(discountCodeSchema, {
-  pctOff: makeOptional(typedPercentageSchema),
-  amountOffUsdCents: makeOptional(typedAmountSchema),
-  minTotalUsdCents: defaultToZero(typedAmountSchema),
-  maxUses: typedIntegerSchema,
-  perUserLimit: typedIntegerSchema,
-});
+const hiddenFieldSchema = z.string().transform(() => null);
+
+function createVariantSchema(discountKind, discountSchemas) {
+  return parseFieldsFromText(discountCodeSchema, {
+    ...discountSchemas,
+    minTotalUsdCents: defaultToZero(typedAmountSchema),
+    maxUses: typedIntegerSchema,
+    perUserLimit: typedIntegerSchema,
+  }).safeExtend({ discountKind: z.literal(discountKind) });
+}
+
+export const discountCodeFormSchema = z.discriminatedUnion('discountKind', [
+  createVariantSchema('percentage', {
+    pctOff: typedPercentageSchema,
+    amountOffUsdCents: hiddenFieldSchema,
+  }),
+  createVariantSchema('amount', {
+    pctOff: hiddenFieldSchema,
+    amountOffUsdCents: typedAmountSchema,
+  }),
+]);
 
 const formatOptionalAmount = (cents) => (cents ? formatAmount(cents) : '');
 
@@ -28,6 +43,7 @@ export function buildDiscountCodeFormValues(discountCode, now) {
   };
   return {
     ...fields,
+    discountKind: fields.amountOffUsdCents ? 'amount' : 'percentage',
     pctOff: String(fields.pctOff ?? ''),
     amountOffUsdCents: formatOptionalAmount(fields.amountOffUsdCents),
     minTotalUsdCents: formatOptionalAmount(fields.minTotalUsdCents),

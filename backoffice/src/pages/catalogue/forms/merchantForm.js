@@ -1,5 +1,5 @@
 import { gameSchema, merchantSchema } from '@mapire/domain/catalogue';
-import { format24HourTime } from '@mapire/domain/formats';
+import { format24HourTime, formatNumericDate, formatTime } from '@mapire/domain/formats';
 import {
   DAY_MS,
   getCaracasDate,
@@ -18,6 +18,12 @@ const pickerTimeSchema = z.string('field_required').transform((text) => {
 
 function formatPickerTime(instant) {
   return `${getCaracasDate(instant)} ${format24HourTime(instant)}:00`;
+}
+
+/** Formats "2027-01-08 19:30:00" as "08/01/2027, 7:30 p. m.". */
+export function formatPickerLabel(pickerTime) {
+  const instant = pickerTimeSchema.parse(pickerTime);
+  return `${formatNumericDate(instant)}, ${formatTime(instant)}`;
 }
 
 const gameFormSchema = parseFieldsFromText(gameSchema, {

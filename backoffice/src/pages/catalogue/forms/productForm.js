@@ -1,6 +1,7 @@
 import { productSchema, stockSchema } from '@mapire/domain/catalogue';
 import { formatAmount, typedAmountSchema } from '@mapire/domain/money';
 import { typedIntegerSchema } from '@mapire/domain/schemas';
+import { z } from 'zod';
 import { defaultToZero, parseFieldsFromText, typedPercentageSchema } from './typedFieldSchemas.js';
 
 const BLANK_VALUES = {
@@ -31,6 +32,12 @@ export const productFormSchema = parseFieldsFromText(
     stock: typedIntegerSchema,
   },
 );
+
+/** Parses the price while other fields are still incomplete. */
+export const productPricingSchema = z.object({
+  priceUsdCents: productFormSchema.shape.priceUsdCents,
+  discountPct: productFormSchema.shape.discountPct,
+});
 
 /** `product` is null for a new one. */
 export function buildProductFormValues(product) {

@@ -1,14 +1,12 @@
-import { Button, Paper, Stack, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
+import { PREVIEW_LAYOUT_WIDTH, PreviewLayout } from '../../../components/PreviewLayout.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
-import classes from './ContentDrawer.module.css';
-
-export const CONTENT_DRAWER_WIDTH = 1020;
 
 /**
  * A FormDrawer with the fields (`children`) beside the publication switch and a live `preview`.
@@ -44,7 +42,7 @@ export function ContentDrawer({
   return (
     <>
       <FormDrawer
-        width={CONTENT_DRAWER_WIDTH}
+        width={PREVIEW_LAYOUT_WIDTH}
         title={title}
         form={form}
         mutation={save}
@@ -59,27 +57,19 @@ export function ContentDrawer({
           )
         }
       >
-        <div className={classes.columns}>
-          <Stack>{children}</Stack>
-          <Stack className={classes.sidebar}>
-            <Paper withBorder p="md">
-              <SwitchField
-                control={form.control}
-                name="isPublished"
-                label={t('content.publish')}
-                description={publicationHint ?? t('content.draftHint')}
-              />
-            </Paper>
-            <Stack component="section" aria-label={t('content.preview')} gap={4}>
-              <Text size="sm" fw={600}>
-                {t('content.preview')}
-              </Text>
-              <Paper withBorder className={classes.preview}>
-                {preview}
-              </Paper>
-            </Stack>
-          </Stack>
-        </div>
+        <PreviewLayout
+          preview={preview}
+          settings={
+            <SwitchField
+              control={form.control}
+              name="isPublished"
+              label={t('content.publish')}
+              description={publicationHint ?? t('content.draftHint')}
+            />
+          }
+        >
+          {children}
+        </PreviewLayout>
       </FormDrawer>
       {isDeleteDialogOpen && (
         <ConfirmDialog

@@ -1,16 +1,16 @@
 import { Drawer, SimpleGrid, Textarea } from '@mantine/core';
 import { courseFormSchema } from '@mapire/domain/courses';
-import { CONTENT_MEDIA_AREA } from '@mapire/domain/media';
 import { formatAmount } from '@mapire/domain/money';
 import { useTranslation } from 'react-i18next';
 import { defineCourseVideosQuery } from '../../../api/content.js';
 import { FormField } from '../../../components/FormField.jsx';
-import { MediaField } from '../../../components/MediaField.jsx';
+import { PREVIEW_LAYOUT_WIDTH } from '../../../components/PreviewLayout.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
-import { CONTENT_DRAWER_WIDTH, ContentDrawer } from './ContentDrawer.jsx';
+import { ContentDrawer } from './ContentDrawer.jsx';
 import { CoursePreview } from './CoursePreview.jsx';
+import { CoverField } from './CoverField.jsx';
 import { LessonFields } from './LessonFields.jsx';
 
 const NEW_COURSE = {
@@ -63,7 +63,8 @@ function CourseForm({ id, savedDocument, videos, title, onClose }) {
         control={control}
         name="description"
         label={t('content.courses.description')}
-        rows={3}
+        autosize
+        minRows={2}
       />
       <SimpleGrid cols={2}>
         <FormField
@@ -81,13 +82,7 @@ function CourseForm({ id, savedDocument, videos, title, onClose }) {
           leftSection="$"
         />
       </SimpleGrid>
-      <MediaField
-        control={control}
-        name="coverUrl"
-        label={t('content.courses.cover')}
-        kind="image"
-        area={CONTENT_MEDIA_AREA}
-      />
+      <CoverField control={control} name="coverUrl" label={t('content.courses.cover')} />
       <LessonFields control={control} />
     </ContentDrawer>
   );
@@ -105,7 +100,7 @@ export function CourseEditor(props) {
     <Drawer
       opened
       position="right"
-      size={CONTENT_DRAWER_WIDTH}
+      size={PREVIEW_LAYOUT_WIDTH}
       title={title}
       closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
       overlayProps={{ backgroundOpacity: 0.25 }}

@@ -44,7 +44,7 @@ export function CoursePreview({ control }) {
               {title}
             </Text>
             <Text size="xs" c="dimmed">
-              {formatPlaybackTime(durationSeconds)}
+              {durationSeconds > 0 && formatPlaybackTime(durationSeconds)}
             </Text>
           </Group>
         ))}

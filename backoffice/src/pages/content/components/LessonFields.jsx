@@ -1,9 +1,11 @@
 import { ActionIcon, Button, Group, Paper, Stack, Text, Title, Tooltip } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { MAX_LESSON_COUNT } from '@mapire/domain/courses';
 import { useIsMutating } from '@tanstack/react-query';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoArrowDown, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { FormField } from '../../../components/FormField.jsx';
 import { VideoField } from './VideoField.jsx';
 
@@ -21,7 +23,10 @@ function LessonCard({ control, lessons, index }) {
   const { t } = useTranslation();
   // A video that is still loading is written to its lesson by index, so the order must hold.
   const isOrderLocked = useIsMutating() > 0;
+  const hasVideo = Boolean(useWatch({ control, name: `lessons.${index}.video` }));
+  const [isRemovalDialogOpen, removalDialog] = useDisclosure();
   const number = index + 1;
+  const removeLesson = () => lessons.remove(index);
 
   return (
     <Paper withBorder p="sm" role="group" aria-label={t('content.courses.lesson', { number })}>
@@ -54,10 +59,20 @@ function LessonCard({ control, lessons, index }) {
           icon={IoTrashOutline}
           label={t('content.courses.removeLesson')}
           disabled={isOrderLocked}
-          onClick={() => lessons.remove(index)}
+          onClick={hasVideo ? removalDialog.open : removeLesson}
         />
       </Group>
       <VideoField control={control} name={`lessons.${index}.video`} />
+      {isRemovalDialogOpen && (
+        <ConfirmDialog
+          isDestructive
+          title={t('content.courses.removeLessonTitle', { number })}
+          message={t('content.courses.removeLessonMessage')}
+          confirmLabel={t('content.courses.confirmRemoveLesson')}
+          onConfirm={removeLesson}
+          onClose={removalDialog.close}
+        />
+      )}
     </Paper>
   );
 }

@@ -1,11 +1,11 @@
 import { Badge, Select, Stack, Text, Textarea } from '@mantine/core';
-import { CONTENT_MEDIA_AREA, MEDIA_TYPES, mediaItemFormSchema } from '@mapire/domain/media';
+import { MEDIA_TYPES, mediaItemFormSchema } from '@mapire/domain/media';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../../components/FormField.jsx';
-import { MediaField } from '../../../components/MediaField.jsx';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { ContentDrawer } from './ContentDrawer.jsx';
+import { CoverField } from './CoverField.jsx';
 import { CoverImage } from './CoverImage.jsx';
 import { VideoField } from './VideoField.jsx';
 import { VideoPreview } from './VideoPreview.jsx';
@@ -38,7 +38,7 @@ function MediaItemPreview({ control }) {
   return (
     <>
       {video ? (
-        <VideoPreview url={video.url} posterUrl={thumbUrl} w="100%" />
+        <VideoPreview url={video.url} posterUrl={thumbUrl} />
       ) : (
         <CoverImage url={thumbUrl} />
       )}
@@ -87,16 +87,11 @@ export function MediaItemEditor({ id, savedDocument, onClose }) {
         control={control}
         name="description"
         label={t('content.mediaItems.description')}
-        rows={3}
+        autosize
+        minRows={3}
       />
       <VideoField control={control} name="video" label={t('content.mediaItems.column')} />
-      <MediaField
-        control={control}
-        name="thumbUrl"
-        label={t('content.mediaItems.thumbnail')}
-        kind="image"
-        area={CONTENT_MEDIA_AREA}
-      />
+      <CoverField control={control} name="thumbUrl" label={t('content.mediaItems.thumbnail')} />
     </ContentDrawer>
   );
 }

@@ -11,6 +11,7 @@ import { FormField } from '../../../components/FormField.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { formatValueDate } from '../formatValueDate.js';
+import { RateComparison } from './RateComparison.jsx';
 
 function LargeChangeDialog({ previousUsdToVes, usdToVes, ...dialogProps }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ function LargeChangeDialog({ previousUsdToVes, usdToVes, ...dialogProps }) {
   );
 }
 
-export function RateForm({ now, onClose }) {
+export function RateForm({ rateInForce, now, onClose }) {
   const { t } = useTranslation();
   const [today, ...comingDates] = listPublishableDates(now);
   const form = useSchemaForm(rateFormSchema, { date: today, usdToVes: '' });
@@ -37,6 +38,7 @@ export function RateForm({ now, onClose }) {
     },
   });
   const refusal = getRefusal(save.error);
+  const needsConfirmation = refusal?.reason === 'rate_change_unconfirmed';
 
   const dateOptions = [
     { value: today, label: t('rates.today', { date: formatValueDate(today, now) }) },
@@ -49,7 +51,7 @@ export function RateForm({ now, onClose }) {
         title={t('rates.enter')}
         submitLabel={t('rates.publish')}
         form={form}
-        mutation={save}
+        mutation={{ ...save, error: needsConfirmation ? null : save.error }}
         onSubmit={(rate) => save.mutate({ ...rate, isLargeChangeConfirmed: false })}
         onClose={onClose}
       >
@@ -69,8 +71,9 @@ export function RateForm({ now, onClose }) {
           description={t('rates.dateHint')}
           data={dateOptions}
         />
+        <RateComparison control={form.control} rateInForce={rateInForce} />
       </FormDrawer>
-      {refusal?.reason === 'rate_change_unconfirmed' && (
+      {needsConfirmation && (
         <LargeChangeDialog
           previousUsdToVes={refusal.previousUsdToVes}
           usdToVes={save.variables.usdToVes}

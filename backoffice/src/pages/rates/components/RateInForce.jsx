@@ -2,7 +2,7 @@ import { Alert, SimpleGrid } from '@mantine/core';
 import { upperFirst } from '@mantine/hooks';
 import { formatDateTime } from '@mapire/domain/formats';
 import { formatRate } from '@mapire/domain/money';
-import { isRateStale } from '@mapire/domain/rates';
+import { formatRateChange, isRateStale } from '@mapire/domain/rates';
 import { useTranslation } from 'react-i18next';
 import { IoAlertCircleOutline } from 'react-icons/io5';
 import { StatCard } from '../../../components/StatCard.jsx';
@@ -13,8 +13,8 @@ function RateAlert(props) {
   return <Alert icon={<IoAlertCircleOutline size={20} />} {...props} />;
 }
 
-/** `rate` is undefined when none is in force. */
-export function RateInForce({ rate, now }) {
+/** `rate` and `previousRate` are undefined where none exists. */
+export function RateInForce({ rate, previousRate, now }) {
   const { t } = useTranslation();
   const hasSource = useIsProviderAvailable('rateSource');
   if (!rate) return <RateAlert color="error">{t('rates.noRate')}</RateAlert>;
@@ -27,9 +27,23 @@ export function RateInForce({ rate, now }) {
       )}
       {!hasSource && <RateAlert color="neutral">{t('rates.noSource')}</RateAlert>}
       <SimpleGrid cols={{ base: 1, md: 3 }} spacing="sm">
-        <StatCard label={t('rates.inForce')} value={formatRate(rate.usdToVes)} />
-        <StatCard label={t('rates.valueDate')} value={upperFirst(date)} />
-        <StatCard label={t('rates.updatedAt')} value={formatDateTime(rate.fetchedAt, now)} />
+        <StatCard
+          label={t('rates.inForce')}
+          value={formatRate(rate.usdToVes)}
+          caption={upperFirst(date)}
+        />
+        {previousRate && (
+          <StatCard
+            label={t('rates.change')}
+            value={formatRateChange(previousRate.usdToVes, rate.usdToVes)}
+            caption={t('rates.changeSince', { date: formatValueDate(previousRate.date, now) })}
+          />
+        )}
+        <StatCard
+          label={t('rates.updatedAt')}
+          value={formatDateTime(rate.fetchedAt, now)}
+          caption={t(`rates.sources.${rate.source}`)}
+        />
       </SimpleGrid>
     </>
   );
