@@ -1,6 +1,6 @@
 import { singleLineTextSchema } from '../schemas/index.js';
 
-const NAME_PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
+export const NAME_PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
 
 /** Capitalises a name typed in a single letter case, and leaves mixed case as typed. */
 function capitalizeName(name) {
