@@ -28,7 +28,7 @@ export function App({ dependencies }) {
           cssVariablesResolver={resolveCssVariables}
           forceColorScheme="light"
         >
-          <DatesProvider settings={{ locale: 'es' }}>
+          <DatesProvider settings={{ locale: 'es', weekendDays: [] }}>
             <ModalsProvider>
               <Notifications position="bottom-center" />
               <RouterProvider router={router} />

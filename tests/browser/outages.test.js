@@ -46,6 +46,17 @@ test('an operator publishes a notice and withdraws it', async () => {
   await expect(page.getByRole('row', { name: 'Sin aviso' })).toAppear();
 });
 
+test('an unpublished notice survives a reload', async () => {
+  const page = await openCountedPage(`/outages?outageId=${WATER_OUTAGE_ID}`);
+  const noticeField = page.getByLabel('Nuevo aviso para la zona');
+  await noticeField.fill('El agua vuelve');
+  await page.getByText('14/280').waitFor();
+
+  await page.reload();
+
+  expect(await noticeField.inputValue()).toBe('El agua vuelve');
+});
+
 test('a change to a whole outage resumes after a lost reply', async () => {
   await copyReport(server, report, 59);
   const page = await openCountedPage(`/outages?outageId=${WATER_OUTAGE_ID}`);
@@ -55,7 +66,7 @@ test('a change to a whole outage resumes after a lost reply', async () => {
     requestCount += 1;
     await (requestCount === 2 ? route.abort() : route.fulfill({ response }));
   });
-  await clickButton(page, 'Cambiar el estatus de los 60');
+  await clickButton(page, 'Cambiar el estatus de 60 reportes');
   await fillResolution(page);
 
   await clickButton(page, 'Cambiar 60 reportes');

@@ -1,8 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { DAY_MS, getCaracasDate, MINUTE_MS } from '@mapire/domain/time';
+import { DAY_MS, getCaracasDate } from '@mapire/domain/time';
 import { clickButton } from '../../dev/browser/pageActions.js';
 import { setUpBackOffice } from '../support/backOffice.js';
-import { changeReportStatus, GAS_LEAK, seedReport, WATER_REPORT } from '../support/reports.js';
+import {
+  changeReportStatus,
+  copyReport,
+  GAS_LEAK,
+  seedReport,
+  WATER_REPORT,
+} from '../support/reports.js';
 import { createCitizen, createStaff } from '../support/users.js';
 
 const { server, openBackOffice } = setUpBackOffice();
@@ -81,17 +87,26 @@ test('each filter narrows the queue', async () => {
   await changeReportStatus(server, operator, reviewedReport.id, { status: 'in_review' });
   const page = await openBackOffice(operator, '/reports');
 
-  for (const [label, option, excludedReport] of [
-    ['Categoría', 'Servicios', socialReport],
-    ['Estado', 'Miranda', laraReport],
-    ['Municipio', 'Sucre', chacaoReport],
-    ['Estatus', 'Enviado', reviewedReport],
+  for (const [label, option, excludedReport, expectedRange] of [
+    ['Categoría', 'Servicios', socialReport, '1–4 de 4'],
+    ['Estado', 'Miranda', laraReport, '1–3 de 3'],
+    ['Municipio', 'Sucre', chacaoReport, '1–2 de 2'],
+    ['Estatus', 'Enviado', reviewedReport, '1–1 de 1'],
   ]) {
-    await expect(getRow(page, excludedReport)).toAppear();
     await selectFilter(page, label, option);
-    await expect(getRow(page, excludedReport)).toDisappear();
-    await expect(getRow(page, report)).toAppear();
+    await expect(page.getByText(expectedRange)).toAppear();
+    expect(await getRow(page, excludedReport).count()).toBe(0);
   }
+});
+
+test('Enter applies the first match of a typed filter', async () => {
+  const page = await openBackOffice(operator, '/reports');
+  await page.getByPlaceholder('Estado', { exact: true }).fill('tachi');
+  await expect(page.getByRole('option', { name: 'Táchira' })).toAppear();
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('No hay reportes que coincidan')).toAppear();
 });
 
 test('the date filter keeps the reports of the chosen Caracas days', async () => {
@@ -109,14 +124,32 @@ test('the search finds a closed report by the digits of its number', async () =>
   await expect(getRow(page, report)).toAppear();
 });
 
-test('the newest of 21 reports is on the second page', async () => {
-  for (let ageMinutes = 1; ageMinutes <= 20; ageMinutes += 1) {
-    await seedReport(server, citizen, {}, { now: Date.now() - ageMinutes * MINUTE_MS });
-  }
-  const page = await openBackOffice(operator, '/reports');
-  await clickButton(page, 'Siguiente');
-  await expect(page.getByText('21–21 de 21')).toAppear();
+test('leaving a search without results empties the search field', async () => {
+  const page = await openBackOffice(operator, '/reports?number=L58-999999');
+  await page.getByRole('link', { name: 'Ver todos los abiertos' }).click();
+
   await expect(getRow(page, report)).toAppear();
+  expect(await page.getByLabel('Buscar por número').inputValue()).toBe('');
+});
+
+describe('the second page of 21 reports', () => {
+  let page;
+  beforeEach(async () => {
+    const oldReport = await seedReport(server, citizen, {}, { now: Date.now() - DAY_MS });
+    await copyReport(server, oldReport, 19);
+    page = await openBackOffice(operator, '/reports');
+    await clickButton(page, 'Siguiente');
+    await page.getByText('21–21 de 21').waitFor();
+  });
+
+  test('holds the newest report', async () => {
+    await expect(getRow(page, report)).toAppear();
+  });
+
+  test('returns to the first page when its only report closes', async () => {
+    await changeReportStatus(server, operator, report.id, { status: 'resolved', note: 'Listo.' });
+    await expect(page.getByText('1–20 de 20')).toAppear();
+  });
 });
 
 test('the queue lists urgent reports first, then the oldest with its age badge', async () => {
@@ -131,16 +164,15 @@ test('the queue lists urgent reports first, then the oldest with its age badge',
 });
 
 test('a note from a template answers a reply and takes the report out of that filter', async () => {
-  const otherReport = await seedReport(server, citizen);
+  await seedReport(server, citizen);
   await server.call('addReportComment', citizen, {
     requestId: 'comment',
     reportId: report.id,
     note: '¿Cuándo vienen?',
   });
   const page = await openReportPanel(report);
-  await expect(getRow(page, otherReport)).toAppear();
   await clickButton(page, 'Con respuesta');
-  await expect(getRow(page, otherReport)).toDisappear();
+  await expect(page.getByText('1–1 de 1')).toAppear();
   await expect(getRow(page, report)).toAppear();
 
   await clickButton(page, 'Plantillas');
@@ -157,6 +189,7 @@ test('a note from a template answers a reply and takes the report out of that fi
 test('a filter survives a reload until it is cleared', async () => {
   const page = await openBackOffice(operator, '/reports');
   await selectFilter(page, 'Estado', 'Lara');
+  await page.waitForURL(/stateId=/);
   await page.reload();
   await expect(page.getByText('No hay reportes que coincidan')).toAppear();
 
@@ -188,6 +221,19 @@ test('an unsent note survives a look at the report that a follow-up contests', a
   await clickButton(page, `Ver ${followUp.number}`);
 
   expect(await getNoteField(page).inputValue()).toBe('Volvemos mañana.');
+});
+
+test('a change that fails after its panel closed is announced', async () => {
+  const page = await openReportPanel(report);
+  await page.route('**/updateReportStatus', async (route) => {
+    await getNoteField(page).waitFor({ state: 'detached' });
+    await route.abort();
+  });
+
+  await clickButton(page, 'Pasar a revisión');
+  await clickButton(page, /^Cerrar$/);
+
+  await expect(page.getByText(`No pudimos confirmar tu respuesta a ${report.number}`)).toAppear();
 });
 
 test('the cédula is masked until the operator reveals it', async () => {

@@ -15,26 +15,22 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
+
+  // A sent request cannot be cancelled, and its error must not reappear the next time.
+  function cancelAction() {
+    if (mutation?.isPending) return;
+    mutation?.reset();
+    onClose();
+  }
+
   return (
-    <Modal
-      opened
-      centered
-      withCloseButton={false}
-      radius="lg"
-      padding="lg"
-      title={
-        <Text span fz="h2" fw={700}>
-          {title}
-        </Text>
-      }
-      onClose={onClose}
-    >
+    <Modal opened withCloseButton={false} title={title} onClose={cancelAction}>
       <Stack>
         <Text size="sm">{message}</Text>
         {children}
         <ErrorAlert error={mutation?.error} />
         <Group justify="flex-end" gap="sm">
-          <Button variant="default" onClick={onClose}>
+          <Button variant="default" disabled={mutation?.isPending} onClick={cancelAction}>
             {cancelLabel ?? t('common.cancel')}
           </Button>
           <Button

@@ -7,7 +7,7 @@ export function EmptyState({ icon: Icon, tone = 'primary', title, message, child
         <Icon size={34} />
       </ThemeIcon>
       <Title order={2}>{title}</Title>
-      <Text c="dimmed" size="sm" maw={420} mb="xs">
+      <Text c="dimmed" size="sm" maw={420} mb="xs" style={{ textWrap: 'balance' }}>
         {message}
       </Text>
       {children}

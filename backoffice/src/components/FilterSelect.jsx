@@ -17,6 +17,7 @@ export function FilterSelect({ label, ...selectProps }) {
       label={label}
       isActive={Boolean(selectProps.value)}
       searchable
+      selectFirstOptionOnChange
       filter={filterOptions}
       comboboxProps={{ width: 240, position: 'bottom-start', shadow: 'md' }}
       {...selectProps}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { SearchInput } from './SearchInput.jsx';
 
 /** Calls `onChange` with the result of `parseNumber(text)`, which is null for invalid text. */
-export function NumberSearch({ label, invalidMessage, parseNumber, initialNumber, onChange }) {
+export function NumberSearch({ label, invalidMessage, parseNumber, value, onChange }) {
   const [isInvalid, setIsInvalid] = useState(false);
 
   function searchNumber(text) {
@@ -14,7 +14,7 @@ export function NumberSearch({ label, invalidMessage, parseNumber, initialNumber
   return (
     <SearchInput
       label={label}
-      initialText={initialNumber ?? ''}
+      value={value}
       error={isInvalid && invalidMessage}
       onChange={searchNumber}
     />

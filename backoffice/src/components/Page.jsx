@@ -1,5 +1,6 @@
 import { Alert, CloseButton, Group, Stack, Title } from '@mantine/core';
 import { useDocumentTitle, useNetwork } from '@mantine/hooks';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCloudOfflineOutline } from 'react-icons/io5';
 import classes from './Page.module.css';
@@ -31,14 +32,37 @@ export function Page({ title, actions, panel, children }) {
   );
 }
 
+/** Takes the focus when it opens and returns it when it closes. Escape closes it. */
 export function SidePanel({ label, onClose, children }) {
   const { t } = useTranslation();
+  const panelRef = useRef(null);
+  const [openerElement] = useState(() => document.activeElement);
+
+  useEffect(() => panelRef.current.focus({ preventScroll: true }), []);
+
+  function closePanel() {
+    openerElement.focus({ preventScroll: true });
+    onClose();
+  }
+
+  // React also bubbles the keys of a dialog or a menu that the panel renders in a portal.
+  function closeOnEscape({ key, target }) {
+    const isInPanel = panelRef.current.contains(target);
+    if (key === 'Escape' && isInPanel && !target.matches('input, textarea')) closePanel();
+  }
+
   return (
-    <section aria-label={label} className={classes.panel}>
+    <section
+      ref={panelRef}
+      tabIndex={-1}
+      aria-label={label}
+      className={classes.panel}
+      onKeyDown={closeOnEscape}
+    >
       <CloseButton
         size="lg"
         aria-label={t('common.close')}
-        onClick={onClose}
+        onClick={closePanel}
         className={classes.closeButton}
       />
       {children}

@@ -23,6 +23,7 @@
   overflow-wrap: anywhere;
   background: var(--mapire-surface);
   border-left: 1px solid var(--mapire-border);
+  outline: none;
 }
 
 .panel > * {

@@ -9,17 +9,19 @@ export function Pagination({ query }) {
   const { t } = useTranslation();
   const { data, offset, totalCount = 0, hasNextPage } = query;
   const lastPosition = offset + data.length;
-  // The page is live and the count is polled, so the count can lag behind it.
+  // The page is live and the count is polled, so the page decides wherever it can.
   const range = {
     first: formatInteger(offset + 1),
     last: formatInteger(lastPosition),
-    total: formatCount(Math.max(totalCount, lastPosition)),
+    total: hasNextPage
+      ? formatCount(Math.max(totalCount, lastPosition + 1))
+      : formatInteger(lastPosition),
   };
 
   return (
     <Group px="md" py="xs" gap="xs">
       <Text size="sm" c="dimmed" flex={1}>
-        {data.length > 0 && t('common.pageRange', range)}
+        {t('common.pageRange', range)}
       </Text>
       {offset > 0 && (
         <Button variant="subtle" onClick={query.showPreviousPage}>
@@ -40,11 +42,11 @@ export function PagedTable({ query, emptyState, highlightedId, ...tableProps }) 
   return (
     <Paper withBorder style={{ overflow: 'hidden' }}>
       <QueryContent query={query}>
-        {(records) => (
-          <>
-            {records.length === 0 ? (
-              emptyState
-            ) : (
+        {(records) =>
+          records.length === 0 ? (
+            emptyState
+          ) : (
+            <>
               <DataTable
                 records={records}
                 verticalSpacing="xs"
@@ -53,15 +55,11 @@ export function PagedTable({ query, emptyState, highlightedId, ...tableProps }) 
                 rowBackgroundColor={({ id }) => (id === highlightedId ? 'brand.0' : undefined)}
                 {...tableProps}
               />
-            )}
-            {query.offset + records.length > 0 && (
-              <>
-                <Divider />
-                <Pagination query={query} />
-              </>
-            )}
-          </>
-        )}
+              <Divider />
+              <Pagination query={query} />
+            </>
+          )
+        }
       </QueryContent>
     </Paper>
   );

@@ -1,16 +1,28 @@
 import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/backend.js';
+import { showErrorNotification } from '../utils/showErrorNotification.js';
 import { useDependencies } from './useDependencies.js';
 
 /**
  * A mutation that calls the Cloud Function `name` with a `requestId`. Repeating the same input
- * after a failure reuses the ID, so a request whose reply was lost is applied once.
+ * after a failure reuses the ID, so a request whose reply was lost is applied once. Without an
+ * `onError`, a failure that arrives after the component unmounted is shown under `errorTitle`.
  */
-export function useCallable(name, options) {
+export function useCallable(name, { errorTitle, ...options } = {}) {
+  const { t } = useTranslation();
   const { backend } = useDependencies();
   const queryClient = useQueryClient();
   const unconfirmedRequest = useRef(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function sendRequest(input) {
     const inputHash = hashKey([input]);
@@ -26,5 +38,14 @@ export function useCallable(name, options) {
     return result;
   }
 
-  return useMutation({ ...options, mutationFn: sendRequest, networkMode: 'always' });
+  function showErrorIfUnmounted(error) {
+    if (!isMounted.current) showErrorNotification(errorTitle ?? t('common.changeFailed'), error);
+  }
+
+  return useMutation({
+    onError: showErrorIfUnmounted,
+    ...options,
+    mutationFn: sendRequest,
+    networkMode: 'always',
+  });
 }

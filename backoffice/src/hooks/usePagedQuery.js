@@ -6,12 +6,17 @@ import { useLiveQuery } from './useLiveQuery.js';
 
 const DEFAULT_PAGE_SIZE = 20;
 
-/** Listens to one page of a definition with `getCursor(item)`. A new `queryKey` starts at page 1. */
+/**
+ * Listens to one page of a definition with `getCursor(item)`. A new `queryKey` starts at page 1,
+ * and a page that loses its last document returns to the previous one.
+ */
 export function usePagedQuery(definition) {
   const { queryKey, buildSource, getCursor, pageSize = DEFAULT_PAGE_SIZE } = definition;
   const queryHash = hashKey(queryKey);
-  const [position, setPosition] = useState({});
-  const cursors = position.queryHash === queryHash ? position.cursors : [];
+  const [position, setPosition] = useState({ queryHash, cursors: [] });
+  const { cursors } = position;
+  const setCursors = (nextCursors) => setPosition({ queryHash, cursors: nextCursors });
+  const showPreviousPage = () => setCursors(cursors.slice(0, -1));
 
   // One document beyond the page tells whether a next page exists.
   const page = useLiveQuery({
@@ -20,13 +25,17 @@ export function usePagedQuery(definition) {
   });
   const data = page.data?.slice(0, pageSize);
 
+  // React repeats a render that sets its own state, so the outdated page is never committed.
+  if (position.queryHash !== queryHash) setCursors([]);
+  else if (data?.length === 0 && cursors.length > 0) showPreviousPage();
+
   return {
     ...page,
     data,
     totalCount: useCount(definition),
     offset: cursors.length * pageSize,
     hasNextPage: page.data?.length > pageSize,
-    showNextPage: () => setPosition({ queryHash, cursors: [...cursors, getCursor(data.at(-1))] }),
-    showPreviousPage: () => setPosition({ queryHash, cursors: cursors.slice(0, -1) }),
+    showNextPage: () => setCursors([...cursors, getCursor(data.at(-1))]),
+    showPreviousPage,
   };
 }

@@ -12,6 +12,7 @@ import { useDependencies } from '../hooks/useDependencies.js';
 import { useLiveQuery } from '../hooks/useLiveQuery.js';
 import { NoAccessPage } from '../pages/auth/NoAccessPage.jsx';
 import { SignInPage } from '../pages/auth/SignInPage.jsx';
+import { clearDrafts } from '../utils/drafts.js';
 import { ROUTES } from './routes/index.js';
 import { Shell } from './Shell.jsx';
 
@@ -62,12 +63,13 @@ export function SessionRouter() {
   const { backend } = useDependencies();
   const [session, setSession] = useState(null);
 
-  // Each session has its own cache, so nothing of one account is shown to the next.
+  // Each session has its own cache and drafts, so nothing of one account is shown to the next.
   useEffect(
     () =>
-      subscribeToAuthUserId(backend, (userId) =>
-        setSession({ userId, queryClient: new QueryClient() }),
-      ),
+      subscribeToAuthUserId(backend, (userId) => {
+        if (!userId) clearDrafts();
+        setSession({ userId, queryClient: new QueryClient() });
+      }),
     [backend],
   );
 

@@ -11,6 +11,18 @@ import { SkeletonRows } from '../components/QueryContent.jsx';
 import { useDependencies } from '../hooks/useDependencies.js';
 import classes from './Shell.module.css';
 
+function Brand(groupProps) {
+  const { t } = useTranslation();
+  return (
+    <Group gap="xs" {...groupProps}>
+      <Image src={logoUrl} alt="" w={34} />
+      <Text fz={22} fw={800} c="white">
+        {t('common.appName')}
+      </Text>
+    </Group>
+  );
+}
+
 /** The links of `routes`, in one group per role. */
 function MenuLinks({ routes, onNavigate }) {
   const { t } = useTranslation();
@@ -43,20 +55,18 @@ export function Shell({ account, routes }) {
       navbar={{ width: 216, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
     >
       <AppShell.Header hiddenFrom="sm" className={classes.chrome}>
-        <Burger
-          color="white"
-          opened={isMenuOpen}
-          onClick={menu.toggle}
-          aria-label={t('common.menu')}
-        />
+        <Group h="100%">
+          <Burger
+            color="white"
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+            aria-label={t('common.menu')}
+          />
+          <Brand />
+        </Group>
       </AppShell.Header>
       <AppShell.Navbar className={classes.chrome}>
-        <Group gap="xs" p="xs" mb="sm">
-          <Image src={logoUrl} alt="" w={34} />
-          <Text fz={22} fw={800} c="white">
-            {t('common.appName')}
-          </Text>
-        </Group>
+        <Brand p="xs" mb="sm" visibleFrom="sm" />
         <MenuLinks routes={routes} onNavigate={menu.close} />
         <Stack gap={0} p="sm">
           <Text size="xs" fw={600} c="white" truncate>

@@ -32,6 +32,11 @@
   background: var(--mapire-brand-surfaceOnBrand);
 }
 
+.link:focus-visible {
+  outline: 2px solid var(--mapire-onPrimary);
+  outline-offset: -2px;
+}
+
 .link[aria-current='page'] {
   color: var(--mapire-onPrimary);
   background: var(--mapire-primary);

@@ -1,5 +1,7 @@
 import { createTheme, defaultVariantColorsResolver } from '@mantine/core';
 import { BRAND_COLORS, PALETTES } from '@mapire/domain/theme';
+import { i18n } from '../locales/i18n.js';
+import notificationClasses from './Notification.module.css';
 
 const palette = PALETTES.light;
 
@@ -44,7 +46,28 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     Badge: { defaultProps: { variant: 'light', tt: 'none', fz: 12, h: 24, lts: 0 } },
-    Notification: { defaultProps: { withBorder: true } },
+    Modal: {
+      defaultProps: {
+        centered: true,
+        radius: 'lg',
+        padding: 'lg',
+        closeButtonProps: { 'aria-label': i18n.t('common.close') },
+      },
+      styles: {
+        title: {
+          fontSize: 'var(--mantine-h2-font-size)',
+          fontWeight: 'var(--mantine-h2-font-weight)',
+          lineHeight: 'var(--mantine-h2-line-height)',
+        },
+      },
+    },
+    Notification: {
+      defaultProps: {
+        color: BRAND_COLORS.dark,
+        closeButtonProps: { 'aria-label': i18n.t('common.hideNotification') },
+      },
+      classNames: notificationClasses,
+    },
     Paper: { defaultProps: { radius: 'lg' } },
   },
 });

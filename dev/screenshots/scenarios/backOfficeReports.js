@@ -1,4 +1,4 @@
-import { clickButton, requestCode } from '../../browser/pageActions.js';
+import { clickButton, goOffline, requestCode } from '../../browser/pageActions.js';
 import { changeReportStatus } from '../../seed/fileReport.js';
 
 const QUEUE = { client: 'backOffice', login: 'operator', path: '/reports' };
@@ -25,6 +25,15 @@ export const scenarios = [
     name: 'backoffice-reports-revealed',
     expectedText: 'Consulta registrada',
     prepare: ({ page }) => clickButton(page, 'Mostrar: Teléfono'),
+  },
+  {
+    ...DETAIL,
+    name: 'backoffice-reports-photo',
+    expectedText: 'Foto 2 de 2',
+    async prepare({ page }) {
+      await clickButton(page, 'Foto 1 de 2');
+      await clickButton(page, 'Foto siguiente');
+    },
   },
   {
     ...DETAIL,
@@ -79,6 +88,23 @@ export const scenarios = [
     name: 'backoffice-reports-empty',
     path: '/reports?category=social&stateId=VE-Z',
     expectedText: 'No hay reportes',
+  },
+  {
+    ...QUEUE,
+    name: 'backoffice-reports-unknown-number',
+    path: '/reports?number=L58-999999',
+    expectedText: 'No existe el reporte',
+  },
+  {
+    ...QUEUE,
+    name: 'backoffice-reports-offline',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos exportar',
+    async prepare({ page }) {
+      await page.locator('.mantine-Skeleton-root').first().waitFor({ state: 'detached' });
+      await goOffline(page);
+      await clickButton(page, 'Exportar');
+    },
   },
   {
     ...QUEUE,

@@ -16,13 +16,14 @@ export const outages = {
   hasNoNotice: 'Sin aviso',
   emptyTitle: 'No hay fallas activas',
   emptyMessage:
-    'Los reportes abiertos de agua, luz, gas y telecomunicaciones se agrupan aquí por parroquia. Si buscas otra zona, cambia los filtros.',
+    'Los reportes abiertos de agua, luz, gas y telecomunicaciones se agrupan aquí por parroquia.',
+  showAll: 'Ver todas las fallas',
   detailLabel: 'Detalle de la falla',
   endedTitle: 'Falla cerrada',
   startedAt: 'Reporte más antiguo: {{dateTime}}',
   showReports: 'Ver los reportes',
   changeStatus_one: 'Cambiar el estatus del reporte',
-  changeStatus_other: 'Cambiar el estatus de los {{total}}',
+  changeStatus_other: 'Cambiar el estatus de {{total}} reportes',
   notice: {
     current: 'Aviso publicado',
     label: 'Nuevo aviso para la zona',

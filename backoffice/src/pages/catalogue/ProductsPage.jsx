@@ -38,7 +38,7 @@ export default function ProductsPage() {
       actions={
         <SearchInput
           label={t('catalogue.products.search')}
-          initialText={filters.search}
+          value={filters.search}
           onChange={(search) => updateFilters({ search })}
         />
       }

@@ -33,7 +33,7 @@ export default function OrderBoardPage() {
           label={t('orders.search')}
           invalidMessage={t('orders.searchInvalid')}
           parseNumber={parseOrderNumber}
-          initialNumber={number}
+          value={number}
           onChange={(value) => updateUrl({ number: value })}
         />
       }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NumberSearch } from '../../components/NumberSearch.jsx';
 import { Page } from '../../components/Page.jsx';
 import { useUrlState } from '../../hooks/useUrlState.js';
+import { removeDraft } from '../../utils/drafts.js';
 import { BulkStatusDialog } from './components/bulk/BulkStatusDialog.jsx';
 import { ReportPanel } from './components/detail/ReportPanel.jsx';
 import { ExportButton } from './components/queue/ExportButton.jsx';
@@ -18,8 +19,6 @@ export default function ReportQueuePage() {
   const [{ reportId, ...filters }, updateUrl] = useUrlState(queueUrlSchema);
   const [selectedReports, setSelectedReports] = useState([]);
   const [bulkChange, setBulkChange] = useState(null);
-  // Unsent notes by report ID, so that looking at another report loses no text.
-  const [noteDrafts] = useState(() => new Map());
 
   const openReport = (id) => updateUrl({ reportId: id });
 
@@ -31,7 +30,7 @@ export default function ReportQueuePage() {
 
   function finishBulkChange() {
     // A change to an outage starts from the note of the open report, which is now sent.
-    if (bulkChange.outageId) noteDrafts.delete(reportId);
+    if (bulkChange.outageId) removeDraft(reportId);
     updateView({ reportId: null });
   }
 
@@ -44,7 +43,7 @@ export default function ReportQueuePage() {
             label={t('reports.search')}
             invalidMessage={t('reports.searchInvalid')}
             parseNumber={parseReportNumber}
-            initialNumber={filters.number}
+            value={filters.number}
             onChange={(number) => updateView({ number })}
           />
           <ExportButton filters={filters} />
@@ -55,7 +54,6 @@ export default function ReportQueuePage() {
           <ReportPanel
             key={reportId}
             reportId={reportId}
-            noteDrafts={noteDrafts}
             onOpenReport={openReport}
             onBulkChange={setBulkChange}
             onClose={() => updateUrl({ reportId: null })}

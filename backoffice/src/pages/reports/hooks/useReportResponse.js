@@ -22,6 +22,7 @@ export function useReportResponse(report, { onSent }) {
     if (currentStatus) setExpectedStatus(currentStatus);
   }
 
+  const errorTitle = t('reports.response.failed', { number: report.number });
   const statusUpdate = useCallable('updateReportStatus', {
     onSuccess(_result, { status }) {
       setExpectedStatus(status);
@@ -32,18 +33,19 @@ export function useReportResponse(report, { onSent }) {
         }),
       );
     },
-    onError: adoptServerStatus,
+    errorTitle,
   });
   const noteCreation = useCallable('addReportNote', {
     onSuccess: () => confirmSent(t('reports.response.noteSent', { number: report.number })),
-    onError: adoptServerStatus,
+    errorTitle,
   });
 
   function sendResponse({ status, note }) {
     statusUpdate.reset();
     noteCreation.reset();
-    if (status) statusUpdate.mutate({ reportId: report.id, expectedStatus, status, note });
-    else noteCreation.mutate({ reportId: report.id, note });
+    const options = { onError: adoptServerStatus };
+    if (status) statusUpdate.mutate({ reportId: report.id, expectedStatus, status, note }, options);
+    else noteCreation.mutate({ reportId: report.id, note }, options);
   }
 
   return {

@@ -1,12 +1,22 @@
-import { Modal, Text } from '@mantine/core';
+import { Modal, Stack } from '@mantine/core';
+import { formatParish } from '@mapire/domain/areas';
+import { getProblem } from '@mapire/domain/reports';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { fetchOutageReports } from '../../../../api/outages.js';
+import { defineOutageQuery, fetchOutageReports } from '../../../../api/outages.js';
 import { QueryContent } from '../../../../components/QueryContent.jsx';
 import { useDependencies } from '../../../../hooks/useDependencies.js';
+import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
 import { useBulkStatusChange } from '../../hooks/useBulkStatusChange.js';
+import { ProblemHeader } from '../ProblemHeader.jsx';
 import { BulkProgress } from './BulkProgress.jsx';
 import { BulkStatusForm } from './BulkStatusForm.jsx';
+
+function OutageHeader({ outageId }) {
+  const outage = useLiveQuery(defineOutageQuery(outageId)).data;
+  if (!outage?.reportCount) return null;
+  return <ProblemHeader problem={getProblem(outage)} subtitle={formatParish(outage.parishId)} />;
+}
 
 function OutageStatusForm({ outageId, ...formProps }) {
   const { backend } = useDependencies();
@@ -20,9 +30,12 @@ function OutageStatusForm({ outageId, ...formProps }) {
     gcTime: 0,
   });
   return (
-    <QueryContent query={reportsQuery}>
-      {(reports) => <BulkStatusForm reports={reports} {...formProps} />}
-    </QueryContent>
+    <Stack>
+      <OutageHeader outageId={outageId} />
+      <QueryContent query={reportsQuery}>
+        {(reports) => <BulkStatusForm reports={reports} {...formProps} />}
+      </QueryContent>
+    </Stack>
   );
 }
 
@@ -41,20 +54,12 @@ export function BulkStatusDialog({ reports, outageId, defaultValues, onComplete,
   return (
     <Modal
       opened
-      centered
       size={500}
-      radius="lg"
-      padding="lg"
-      title={
-        <Text span fz="h2" fw={700}>
-          {t(outageId ? 'reports.bulk.outageTitle' : 'reports.bulk.selectionTitle')}
-        </Text>
-      }
+      title={t(outageId ? 'reports.bulk.outageTitle' : 'reports.bulk.selectionTitle')}
       onClose={onClose}
       closeOnClickOutside={false}
       closeOnEscape={bulkChange.isSuccess}
       withCloseButton={!bulkChange.isPending}
-      closeButtonProps={{ 'aria-label': t('common.close') }}
     >
       {renderContent()}
     </Modal>

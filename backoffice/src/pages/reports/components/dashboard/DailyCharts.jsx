@@ -17,6 +17,7 @@ const AXIS_PROPS = {
   tickLine: 'none',
   strokeDasharray: '0',
   gridColor: 'var(--mapire-border)',
+  gridProps: { syncWithTicks: true },
   textColor: 'var(--mapire-textSecondary)',
   xAxisProps: { minTickGap: 16, interval: 'equidistantPreserveStart' },
   yAxisProps: { width: 48, allowDecimals: false, niceTicks: 'snap125', padding: { top: 12 } },

@@ -13,7 +13,7 @@ export function DashboardSkeleton() {
   return (
     <Grid role="progressbar" aria-label={t('common.loading')} gap="sm">
       {cards.map(({ height, span }, index) => (
-        <Grid.Col key={index} span={span}>
+        <Grid.Col key={index} span={{ base: 12, md: span }}>
           <Skeleton height={height} radius="lg" />
         </Grid.Col>
       ))}

@@ -46,7 +46,7 @@ function ReportDetails({ report, onOpenReport }) {
   );
 }
 
-export function ReportPanel({ reportId, noteDrafts, onOpenReport, onBulkChange, onClose }) {
+export function ReportPanel({ reportId, onOpenReport, onBulkChange, onClose }) {
   const { t } = useTranslation();
   const reportQuery = useLiveQuery(defineReportQuery(reportId));
 
@@ -57,7 +57,7 @@ export function ReportPanel({ reportId, noteDrafts, onOpenReport, onBulkChange, 
           report ? (
             <>
               <ReportDetails report={report} onOpenReport={onOpenReport} />
-              <ResponseForm report={report} noteDrafts={noteDrafts} onBulkChange={onBulkChange} />
+              <ResponseForm report={report} onBulkChange={onBulkChange} />
             </>
           ) : (
             <EmptyState

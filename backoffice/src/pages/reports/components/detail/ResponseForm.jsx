@@ -1,14 +1,15 @@
 import { Checkbox, Stack, Text } from '@mantine/core';
 import { formatInteger } from '@mapire/domain/formats';
 import { isReportOpen, reportResponseSchema } from '@mapire/domain/reports';
-import { useEffect, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { defineOutageQuery } from '../../../../api/outages.js';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog.jsx';
 import { ErrorAlert } from '../../../../components/ErrorAlert.jsx';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
+import { useSavedDraft } from '../../../../hooks/useSavedDraft.js';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+import { readDraft, removeDraft } from '../../../../utils/drafts.js';
 import { useReportResponse } from '../../hooks/useReportResponse.js';
 import { NoteField } from '../notes/NoteField.jsx';
 import { ResponseButtons } from './ResponseButtons.jsx';
@@ -29,22 +30,22 @@ function OutageCheckbox({ outageId, isChecked, onChange }) {
 }
 
 /** `onBulkChange` receives a status change that the operator applies to the report's outage. */
-export function ResponseForm({ report, noteDrafts, onBulkChange }) {
+export function ResponseForm({ report, onBulkChange }) {
   const { t } = useTranslation();
   const [appliesToOutage, setAppliesToOutage] = useState(false);
   const [unconfirmedRejection, setUnconfirmedRejection] = useState(null);
   const { control, handleSubmit, reset, setValue } = useSchemaForm(reportResponseSchema, {
     status: null,
-    note: noteDrafts.get(report.id) ?? '',
+    note: readDraft(report.id),
   });
   const { expectedStatus, sendResponse, isPending, error } = useReportResponse(report, {
-    onSent: () => reset({ status: null, note: '' }),
+    onSent() {
+      // The reply can arrive after the panel has closed, when `reset` no longer clears the draft.
+      removeDraft(report.id);
+      reset({ status: null, note: '' });
+    },
   });
-
-  const note = useWatch({ control, name: 'note' });
-  useEffect(() => {
-    noteDrafts.set(report.id, note);
-  }, [noteDrafts, report.id, note]);
+  const note = useSavedDraft({ control, name: 'note', draftKey: report.id });
 
   function submitResponse(status) {
     setValue('status', status);

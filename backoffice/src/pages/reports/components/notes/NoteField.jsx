@@ -19,6 +19,7 @@ function NoteInput({ value, onChange, ...textareaProps }) {
         opened={isListOpen}
         onChange={setIsListOpen}
         position="top-end"
+        middlewares={{ shift: { crossAxis: true } }}
         width={352}
         shadow="md"
         trapFocus

@@ -2,21 +2,25 @@ import { Button, Group, Stack, Text, Textarea } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { getParish } from '@mapire/domain/areas';
 import { NOTICE_MAX_LENGTH, outageNoticeSchema } from '@mapire/domain/outages';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ErrorAlert } from '../../../../components/ErrorAlert.jsx';
 import { FormField } from '../../../../components/FormField.jsx';
 import { useCallable } from '../../../../hooks/useCallable.js';
+import { useSavedDraft } from '../../../../hooks/useSavedDraft.js';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+import { readDraft, removeDraft } from '../../../../utils/drafts.js';
 
 export function NoticeForm({ outage }) {
   const { t } = useTranslation();
   const parishName = getParish(outage.parishId).name;
-  const { control, handleSubmit, reset } = useSchemaForm(outageNoticeSchema, { text: '' });
-  const typedText = useWatch({ control, name: 'text' });
+  const { control, handleSubmit, reset } = useSchemaForm(outageNoticeSchema, {
+    text: readDraft(outage.id),
+  });
+  const typedText = useSavedDraft({ control, name: 'text', draftKey: outage.id });
   const publication = useCallable('publishOutageNotice', {
     onSuccess() {
-      reset();
+      removeDraft(outage.id);
+      reset({ text: '' });
       notifications.show({ message: t('outages.notice.published', { parishName }) });
     },
   });

@@ -1,9 +1,10 @@
-import { Badge, Text } from '@mantine/core';
+import { Badge, Button, Text } from '@mantine/core';
 import { getState } from '@mapire/domain/areas';
 import { formatInteger } from '@mapire/domain/formats';
 import { formatShortReportArea, getProblem, getSubcategory } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
 import { IoLayersOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
 import { defineOutageListQuery, defineOutageNoticeQuery } from '../../../../api/outages.js';
 import { EmptyState } from '../../../../components/EmptyState.jsx';
 import { PagedTable } from '../../../../components/PagedTable.jsx';
@@ -60,6 +61,7 @@ export function OutageTable({ filters, openOutageId, onOpenOutage }) {
     },
     {
       accessor: 'startedAt',
+      textAlign: 'right',
       noWrap: true,
       render: ({ startedAt }) => (
         <AgeBadge report={{ isOpen: true, createdAt: startedAt }} now={now} />
@@ -79,7 +81,13 @@ export function OutageTable({ filters, openOutageId, onOpenOutage }) {
           icon={IoLayersOutline}
           title={t('outages.emptyTitle')}
           message={t('outages.emptyMessage')}
-        />
+        >
+          {Object.values(filters).some(Boolean) && (
+            <Button component={Link} to="/outages">
+              {t('outages.showAll')}
+            </Button>
+          )}
+        </EmptyState>
       }
     />
   );

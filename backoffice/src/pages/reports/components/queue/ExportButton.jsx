@@ -1,11 +1,12 @@
 import { Button, DownloadTrigger } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { RefusalError, translateError } from '@mapire/domain/errors';
+import { RefusalError } from '@mapire/domain/errors';
 import { getCaracasDate } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { fetchReportPages } from '../../../../api/reports.js';
 import { useDependencies } from '../../../../hooks/useDependencies.js';
+import { showErrorNotification } from '../../../../utils/showErrorNotification.js';
 import { buildCountValues } from '../../statisticFormats.js';
 
 async function fetchCsvFile(backend, filters, fileName) {
@@ -28,16 +29,11 @@ export function ExportButton({ filters }) {
     return file;
   }
 
-  function showError(error) {
-    notifications.show({
-      color: 'var(--mapire-error)',
-      title: t('reports.export.failed'),
-      message: translateError(t, error),
-    });
-  }
-
   return (
-    <DownloadTrigger data={exportQueue} onError={showError}>
+    <DownloadTrigger
+      data={exportQueue}
+      onError={(error) => showErrorNotification(t('reports.export.failed'), error)}
+    >
       {({ download, loading }) => (
         <Button
           variant="default"

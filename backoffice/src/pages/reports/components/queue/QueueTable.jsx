@@ -1,14 +1,13 @@
 import { Badge, VisuallyHidden } from '@mantine/core';
 import { formatShortReportArea, getProblem, REPORT_STATUSES } from '@mapire/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { IoFileTrayOutline } from 'react-icons/io5';
 import { defineReportQueueQuery } from '../../../../api/reports.js';
-import { EmptyState } from '../../../../components/EmptyState.jsx';
 import { PagedTable } from '../../../../components/PagedTable.jsx';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePagedQuery } from '../../../../hooks/usePagedQuery.js';
 import { AgeBadge } from '../AgeBadge.jsx';
 import { ProblemCell } from '../ProblemCell.jsx';
+import { EmptyQueue } from './EmptyQueue.jsx';
 import { ReportMarks } from './ReportMarks.jsx';
 
 export function QueueTable({
@@ -21,6 +20,7 @@ export function QueueTable({
   const { t } = useTranslation();
   const now = useNow();
   const queueQuery = usePagedQuery(defineReportQueueQuery(filters));
+  const hasOpenReports = queueQuery.data?.some(({ isOpen }) => isOpen);
 
   const columns = [
     {
@@ -56,7 +56,7 @@ export function QueueTable({
       horizontalSpacing="xs"
       highlightedId={openReportId}
       onRowClick={({ record }) => onOpenReport(record.id)}
-      selectedRecords={selectedReports}
+      selectedRecords={hasOpenReports ? selectedReports : undefined}
       onSelectedRecordsChange={onSelectionChange}
       isRecordSelectable={({ isOpen }) => isOpen}
       selectionTrigger="cell"
@@ -66,13 +66,7 @@ export function QueueTable({
       getRecordSelectionCheckboxProps={({ number }) => ({
         'aria-label': t('reports.selection.select', { number }),
       })}
-      emptyState={
-        <EmptyState
-          icon={IoFileTrayOutline}
-          title={t('reports.emptyTitle')}
-          message={t('reports.emptyMessage')}
-        />
-      }
+      emptyState={<EmptyQueue filters={filters} />}
     />
   );
 }
