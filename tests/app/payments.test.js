@@ -57,7 +57,9 @@ describe('the wallet', () => {
     await phone.press('Tu billetera');
     await phone.findText('Compras anteriores');
     await phone.press('Recargas');
-    await waitFor(() => expect(phone.screen.queryByText('Compras anteriores')).toBeNull());
+    await waitFor(() =>
+      expect(phone.screen.queryByText('Compras anteriores')).not.toBeOnTheScreen(),
+    );
 
     await phone.press('Recarga Digitel');
     await phone.press('Compartir comprobante');
@@ -170,7 +172,7 @@ describe('a bill', () => {
     await phone.press('Guardar este contrato');
     await phone.type('Nombre', 'Casa');
     await phone.press('Guardar nombre');
-    await waitFor(() => expect(phone.screen.queryByLabelText('Nombre')).toBeNull());
+    await waitFor(() => expect(phone.screen.queryByLabelText('Nombre')).not.toBeOnTheScreen());
     await phone.press('Editar «Casa»');
     await phone.press('Quitar de guardados');
   }

@@ -1,6 +1,7 @@
 import { CARD_BRAND_LABELS, CARD_ORIGIN_LABELS, CARD_TYPE_LABELS } from '@mapire/domain/payments';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useFormField } from '../../hooks/useSchemaForm';
 import { Badge } from '../Badge';
 import { RowGroup } from '../Card';
@@ -54,7 +55,7 @@ function ChoiceField({ control, name, label, labelsByValue }) {
   }));
   return (
     <Field label={label}>
-      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
+      <ChipGroup isStretched label={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
@@ -65,7 +66,11 @@ export function CardForm({ form }) {
   const { control } = form;
   const [number, origin] = useWatch({ control, name: ['number', 'origin'] });
   const saveField = useFormField(control, 'shouldSaveCard');
-  const brand = detectCardBrand(number);
+  const brandLabel = CARD_BRAND_LABELS[detectCardBrand(number)];
+  // With large text, a badge would cover the last digits.
+  const brandProps = useHasLargeText()
+    ? { hint: brandLabel }
+    : { trailing: brandLabel && <Badge tone="primary" label={brandLabel} /> };
 
   return (
     <>
@@ -76,7 +81,7 @@ export function CardForm({ form }) {
         placeholder={t('payments.card.numberPlaceholder')}
         formatText={formatCardNumber}
         autoComplete="cc-number"
-        trailing={brand && <Badge tone="primary" label={CARD_BRAND_LABELS[brand]} />}
+        {...brandProps}
         isComplete={isCardNumberComplete}
         nextName="expiry"
       />

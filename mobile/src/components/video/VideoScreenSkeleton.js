@@ -3,18 +3,25 @@ import { SPACING } from '../../constants/theme';
 import { Skeleton, SkeletonBlock, SkeletonRow } from '../Skeleton';
 import { VIDEO_ASPECT_RATIO } from './VideoPlayer';
 
+function VideoBlock({ width }) {
+  return (
+    <View style={[styles.video, { width }]}>
+      <SkeletonBlock height="100%" />
+    </View>
+  );
+}
+
 /** The shape of a video or a cover with its title and a list under it. */
-export function VideoScreenSkeleton({ hasGutter = false }) {
+export function VideoScreenSkeleton({ hasGutter = false, thumbnailWidth }) {
+  const thumbnail = thumbnailWidth && <VideoBlock width={thumbnailWidth} />;
   return (
     <Skeleton style={hasGutter && styles.gutter}>
-      <View style={styles.video}>
-        <SkeletonBlock height="100%" />
-      </View>
+      <VideoBlock width="100%" />
       <SkeletonBlock width="75%" height={SPACING.xl} />
       <SkeletonBlock width="45%" />
-      <SkeletonRow />
-      <SkeletonRow />
-      <SkeletonRow />
+      <SkeletonRow leading={thumbnail} />
+      <SkeletonRow leading={thumbnail} />
+      <SkeletonRow leading={thumbnail} />
     </Skeleton>
   );
 }

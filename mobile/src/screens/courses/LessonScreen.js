@@ -25,17 +25,17 @@ function LessonHeading({ lessons, lesson, isCompleted }) {
   const number = getLessonNumber(lessons, lesson.id);
   return (
     <View style={styles.heading}>
-      <View style={styles.titles}>
+      <View style={styles.position}>
         <AppText variant="caption" color="textSecondary">
           {t('courses.lessonPosition', { number, total: lessons.length })}
         </AppText>
-        <AppText variant="heading" role="heading">
-          {lesson.title}
-        </AppText>
+        {isCompleted && (
+          <Badge label={t('courses.lesson.completed')} tone="success" icon="checkmark-circle" />
+        )}
       </View>
-      {isCompleted && (
-        <Badge label={t('courses.lesson.completed')} tone="success" icon="checkmark-circle" />
-      )}
+      <AppText variant="heading" role="heading">
+        {lesson.title}
+      </AppText>
     </View>
   );
 }
@@ -124,6 +124,13 @@ export function LessonScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.sm },
-  titles: { flex: 1 },
+  heading: { paddingTop: SPACING.sm },
+  // As tall as the badge, so that completing the lesson moves nothing.
+  position: {
+    minHeight: SPACING.xl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -11,6 +11,7 @@ import { VideoScreenSkeleton } from '../../components/video/VideoScreenSkeleton'
 import { SPACING } from '../../constants/theme';
 import { useListedDocument } from '../../hooks/useListedDocument';
 import { MediaHeading } from './components/MediaHeading';
+import { THUMBNAIL_WIDTH } from './components/MediaRow';
 import { RelatedMedia } from './components/RelatedMedia';
 
 function MediaContent({ item, onRefresh }) {
@@ -53,7 +54,10 @@ export function MediaDetailScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader title={t('media.title')} />}>
-      <QueryContent query={itemQuery} skeleton={<VideoScreenSkeleton hasGutter />}>
+      <QueryContent
+        query={itemQuery}
+        skeleton={<VideoScreenSkeleton hasGutter thumbnailWidth={THUMBNAIL_WIDTH} />}
+      >
         {(item) =>
           item ? <MediaContent item={item} onRefresh={itemQuery.refetch} /> : notFoundState
         }

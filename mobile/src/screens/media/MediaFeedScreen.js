@@ -13,7 +13,7 @@ import { VideoScreenSkeleton } from '../../components/video/VideoScreenSkeleton'
 import { SPACING } from '../../constants/theme';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { FeaturedMediaCard } from './components/FeaturedMediaCard';
-import { MediaRow } from './components/MediaRow';
+import { MediaRow, THUMBNAIL_WIDTH } from './components/MediaRow';
 
 const TYPE_OPTIONS = Object.entries(MEDIA_TYPES).map(([value, { pluralLabel }]) => ({
   value,
@@ -62,7 +62,7 @@ export function MediaFeedScreen() {
         query={feedQuery}
         renderItem={renderItem}
         getItemType={getRowType}
-        skeleton={<VideoScreenSkeleton />}
+        skeleton={<VideoScreenSkeleton thumbnailWidth={THUMBNAIL_WIDTH} />}
         emptyState={
           <EmptyState
             icon="play-circle-outline"

@@ -35,7 +35,7 @@ export function TopupScreen({ route }) {
   const { t } = useTranslation();
   const operatorsQuery = useLiveQuery(TOPUP_OPERATORS_QUERY);
   const { usdToVes } = useRate();
-  const form = useTopupForm(operatorsQuery.data ?? [], route.params?.recipient);
+  const form = useTopupForm(operatorsQuery.data ?? [], route.params);
   const payment = useServicePayment('sendTopup', {
     onRefusal: ({ reason }) => reason === 'topup_amount_unavailable' && payment.sheet.close(),
   });

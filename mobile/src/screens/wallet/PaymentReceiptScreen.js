@@ -21,10 +21,10 @@ function useServicePaymentQuery(paymentId) {
   return isNotFound ? { ...query, data: null } : query;
 }
 
-/** Returns the route name and the params of the form, filled with the payment's recipient. */
-function getFormRoute({ kind, details: { providerId, accountNumber } }) {
+/** Returns the route name and the params of the form, filled in as the payment was. */
+function getFormRoute({ kind, amountVesCents, details: { providerId, accountNumber } }) {
   return kind === 'topup'
-    ? ['Topup', { recipient: { providerId, accountNumber } }]
+    ? ['Topup', { recipient: { providerId, accountNumber }, amountVesCents }]
     : ['Bill', { billerId: providerId, contractNumber: accountNumber }];
 }
 

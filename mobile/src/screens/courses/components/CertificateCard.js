@@ -25,7 +25,7 @@ export function CertificateCard({ certificate }) {
           <AppText variant="caption" color={BRAND_COLORS.textOnBrand}>
             {formatIssueDate(certificate)}
           </AppText>
-          <AppText variant="caption" color={BRAND_COLORS.textOnBrand} selectable>
+          <AppText variant="caption" color={BRAND_COLORS.textOnBrand} isCentered selectable>
             {certificate.serial}
           </AppText>
         </View>

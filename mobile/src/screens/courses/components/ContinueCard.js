@@ -6,9 +6,11 @@ import { AppText } from '../../../components/AppText';
 import { BrandBackground } from '../../../components/BrandBackground';
 import { Touchable } from '../../../components/Touchable';
 import { PlayBadge } from '../../../components/video/PlayBadge';
-import { BRAND_COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
+import { BRAND_COLORS, MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../../constants/theme';
 import { useCourse, useCourseProgress } from '../hooks/useCourse';
 import { CourseProgressBar } from './CourseProgressBar';
+
+const TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.bar };
 
 function PendingLessonCard({ course, enrolment }) {
   const { t } = useTranslation();
@@ -28,13 +30,13 @@ function PendingLessonCard({ course, enrolment }) {
       <BrandBackground style={styles.card}>
         <View style={styles.row}>
           <View style={styles.texts}>
-            <AppText variant="caption" color={BRAND_COLORS.textOnBrand}>
+            <AppText {...TEXT_PROPS} variant="caption" color={BRAND_COLORS.textOnBrand}>
               {t('courses.continueTitle')}
             </AppText>
-            <AppText variant="heading" color={BRAND_COLORS.white}>
+            <AppText {...TEXT_PROPS} variant="heading" color={BRAND_COLORS.white}>
               {course.title}
             </AppText>
-            <AppText variant="caption" color={BRAND_COLORS.textOnBrand}>
+            <AppText {...TEXT_PROPS} variant="caption" color={BRAND_COLORS.textOnBrand}>
               {`${position} · ${lesson.title}`}
             </AppText>
           </View>

@@ -6,6 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import { RADII } from '../../../constants/theme';
 import { MediaThumbnail } from './MediaThumbnail';
 
+export const THUMBNAIL_WIDTH = '38%';
+
 export const MediaRow = memo(function MediaRow({ item }) {
   const navigation = useNavigation();
   return (
@@ -22,5 +24,5 @@ export const MediaRow = memo(function MediaRow({ item }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 0, paddingVertical: 0 },
-  thumbnail: { width: '38%', borderRadius: RADII.input },
+  thumbnail: { width: THUMBNAIL_WIDTH, borderRadius: RADII.input },
 });

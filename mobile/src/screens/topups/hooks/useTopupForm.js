@@ -18,15 +18,15 @@ function useLastAmount(phoneNumber) {
  * The top-up form over the `operators` documents. The operator follows the number's prefix, and
  * the amount is that number's last one until the user picks another.
  */
-export function useTopupForm(operators, initialRecipient) {
+export function useTopupForm(operators, { recipient, amountVesCents: initialAmount = null } = {}) {
   const form = useSchemaForm(topupFormSchema, {
-    phoneNumber: initialRecipient ? formatPhoneNumber(initialRecipient.accountNumber) : '',
-    operatorId: initialRecipient?.providerId ?? null,
+    phoneNumber: recipient ? formatPhoneNumber(recipient.accountNumber) : '',
+    operatorId: recipient?.providerId ?? null,
     amountVesCents: null,
   });
   const { control, setValue, clearErrors } = form;
   const [phoneText, operatorId] = useWatch({ control, name: ['phoneNumber', 'operatorId'] });
-  const [pickedAmount, pickAmount] = useState(null);
+  const [pickedAmount, pickAmount] = useState(initialAmount);
 
   const phoneNumber = parsePhoneNumber(phoneText);
   const lastAmount = useLastAmount(phoneNumber);

@@ -14,31 +14,34 @@ import { SummaryRow } from '../../../components/SummaryRow';
 import { BRAND_COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
 import { listReceiptRows } from '../listReceiptRows';
 
+// Users send screenshots as proof, so only a completed payment has the brand background.
+const BRAND_HEADER = {
+  Container: BrandBackground,
+  color: BRAND_COLORS.white,
+  secondaryColor: BRAND_COLORS.textOnBrand,
+};
+const PLAIN_HEADER = { Container: View, color: 'text', secondaryColor: 'textSecondary' };
+
 function ReceiptHeader({ payment, stage }) {
   const { t } = useTranslation();
+  const { Container, color, secondaryColor } = stage === 'completed' ? BRAND_HEADER : PLAIN_HEADER;
   // A card's refund rounds down, so the reference amount could differ from it by a cent.
   const facts = [payment.title, stage !== 'refunded' && formatUsdReference(payment.amountUsdCents)];
   return (
-    <BrandBackground style={styles.header}>
+    <Container style={[styles.header, stage === 'completed' && styles.brandHeader]}>
       <IconTile {...ICONS_BY_STAGE[stage]} size={SIZES.control} />
-      <AppText
-        variant="heading"
-        color={BRAND_COLORS.white}
-        role="heading"
-        aria-live="polite"
-        isCentered
-      >
+      <AppText variant="heading" color={color} role="heading" aria-live="polite" isCentered>
         {t(`wallet.receipt.stages.${stage}`, { context: payment.kind })}
       </AppText>
-      <View accessible>
-        <AppText variant="display" color={BRAND_COLORS.white} isCentered>
+      <View accessible style={styles.amount}>
+        <AppText variant="display" color={color} isCentered>
           {formatVes(payment.amountVesCents)}
         </AppText>
-        <AppText color={BRAND_COLORS.textOnBrand} isCentered>
+        <AppText color={secondaryColor} isCentered>
           {facts.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-    </BrandBackground>
+    </Container>
   );
 }
 
@@ -93,8 +96,10 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.xl,
+    paddingTop: SPACING.xl,
     paddingHorizontal: SPACING.lg,
   },
+  brandHeader: { paddingBottom: SPACING.xl },
+  amount: { alignSelf: 'stretch' },
   rows: { gap: SPACING.md, padding: SPACING.lg },
 });
