@@ -1,6 +1,5 @@
 import { MantineProvider } from '@mantine/core';
 import { DatesProvider } from '@mantine/dates';
-import { ModalsProvider } from '@mantine/modals';
 import { Notifications } from '@mantine/notifications';
 import 'dayjs/locale/es';
 import { I18nextProvider } from 'react-i18next';
@@ -29,10 +28,8 @@ export function App({ dependencies }) {
           forceColorScheme="light"
         >
           <DatesProvider settings={{ locale: 'es', weekendDays: [] }}>
-            <ModalsProvider>
-              <Notifications position="bottom-center" />
-              <RouterProvider router={router} />
-            </ModalsProvider>
+            <Notifications position="bottom-center" />
+            <RouterProvider router={router} />
           </DatesProvider>
         </MantineProvider>
       </I18nextProvider>
