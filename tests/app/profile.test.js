@@ -36,8 +36,9 @@ test('an e-mail address shows on the profile once its code is verified', async (
   await phone.findText('Escribe el código');
   await enterCode(phone, 'maria@correo.com');
 
-  await phone.findText('Datos personales');
-  expect(await phone.findText('maria@correo.com')).toBeOnTheScreen();
+  expect(
+    await phone.screen.findByRole('button', { name: 'maria@correo.com' }),
+  ).toBeOnTheScreen();
 });
 
 test('a user who adds an indigenous profile can file a third-party report at once', async () => {
@@ -47,6 +48,7 @@ test('a user who adds an indigenous profile can file a third-party report at onc
   await phone.press('Warao');
   await phone.type('Comunidad', 'Nabasanuka');
   await phone.press('Agregar perfil indígena');
+  await phone.findText('Warao · Nabasanuka');
 
   await phone.press('Inicio');
   await fillWaterReport(phone);
@@ -62,6 +64,7 @@ test('a user who removes the indigenous profile is no longer offered its modes',
   await phone.press('Perfil indígena');
   await phone.press('Quitar perfil indígena');
   await phone.press('Sí, quitarlo');
+  await phone.findText('Opcional');
 
   await phone.press('Inicio');
   await phone.press('Reportar falla de agua');

@@ -24,6 +24,8 @@ beforeEach(async () => {
   system.permissions.notifications = 'granted';
   citizen = await createCitizen(server, { nationalId: NATIONAL_ID });
   phone = await launchSignedInPhone(citizen);
+  // The listeners are running once Home shows this.
+  await phone.findText('Aún no has reportado nada');
 });
 
 async function readStorageText() {
@@ -77,7 +79,9 @@ describe('sign-out', () => {
   test('removes the push token from the gateway', async () => {
     await waitUntilStored(DEVICE_PUSH_TOKEN);
     await signOut();
-    expect(await fetchPushTokens(TEST_ENVIRONMENT, citizen.uid)).toEqual([]);
+    await waitFor(async () =>
+      expect(await fetchPushTokens(TEST_ENVIRONMENT, citizen.uid)).toEqual([]),
+    );
   });
 
   test('without a connection invalidates the push token on reconnect', async () => {
@@ -134,6 +138,11 @@ describe('account deletion', () => {
     await phone.press('Eliminar mi cuenta');
     await phone.findText('Qué pasa con tus datos');
   }
+
+  test('on another phone ends the open session', async () => {
+    await server.call('deleteAccount', citizen, { forfeitedUsdCents: 0 });
+    expect(await phone.findText(/Eliminamos tu cuenta/)).toBeOnTheScreen();
+  });
 
   test('is not offered while an order is open, and says why', async () => {
     await server.db.doc('orders/order').set({ userId: citizen.uid, isOpen: true });

@@ -3,6 +3,9 @@ import { signIn } from '../../browser/pageActions.js';
 import { callAccountAction } from '../../seed/adminActions.js';
 import { createUser } from '../../seed/createUser.js';
 
+// Each text appears only once the client's listeners have delivered their first snapshot.
+const LOADED_TEXTS = { app: 'Aún no has reportado nada', backOffice: 'Tu cuenta no tiene un rol' };
+
 /** These scenarios end a session, so each signs in with an account of its own. */
 async function signInAsNewUser({ page, server }, client) {
   const digits = randomInt(1_000_000, 10_000_000);
@@ -12,6 +15,7 @@ async function signInAsNewUser({ page, server }, client) {
     profile: { fullName: 'Pedro Guevara', nationalId, state: 'VE-M', isIndigenous: false },
   });
   await signIn(page, client, user.contact);
+  await page.getByText(LOADED_TEXTS[client]).waitFor();
   return { ...user, nationalId };
 }
 

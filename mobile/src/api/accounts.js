@@ -1,3 +1,4 @@
+import { isAccountDeleted } from '@mapire/domain/accounts';
 import {
   getIdToken,
   getIdTokenResult,
@@ -71,13 +72,18 @@ export function subscribeToAuthUserId({ auth }, onUserId) {
   return onAuthStateChanged(auth, (user) => onUserId(user?.uid ?? null));
 }
 
-/** Calls `onAccount(account, authTimeSeconds)`, with the time at which this session began. */
+/**
+ * Calls `onAccount(account, authTimeSeconds)`, with the time at which this session began. A deleted
+ * account gets no time: refreshing its token would make Auth sign out before the deletion is known.
+ */
 export function subscribeToAccount({ auth, db }, userId, onAccount, onError) {
   const user = auth.currentUser;
-  const handleAccount = (account) =>
-    getIdTokenResult(user).then(({ claims }) => {
+  function handleAccount(account) {
+    if (isAccountDeleted(account)) return onAccount(account);
+    return getIdTokenResult(user).then(({ claims }) => {
       if (auth.currentUser === user) onAccount(account, claims.auth_time);
     }, onError);
+  }
   return subscribeToSource(doc(db, 'accounts', userId), handleAccount, onError);
 }
 

@@ -6,6 +6,7 @@ import {
   subscribeToAuthUserId,
   subscribeToProfile,
 } from '../api/accounts';
+import { restartConnection } from '../api/backend';
 import { useDependencies } from '../context/DependenciesContext';
 import { useSaveState, useStoreValue } from '../context/StoreContext';
 import { endSession, getSessionStage, sessionStore, updateSession } from '../stores/sessionStore';
@@ -53,9 +54,11 @@ export function useSession() {
       saveSession((session) => updateSession(session, { profile }));
       if (profile) refreshStaleClaims(backend, profile).catch(reportError);
     };
-    // The rules deny the profile to a session that has ended, which the account listener handles.
+    // The rules deny the profile to a session that has ended. The denial can arrive without the
+    // account's snapshot, which says why it ended, so a new connection requests that snapshot.
     const handleError = (error) => {
-      if (error.code !== 'permission-denied') reportError(error);
+      if (error.code === 'permission-denied') restartConnection(backend).catch(reportError);
+      else reportError(error);
     };
     return subscribeToProfile(backend, userId, handleProfile, handleError);
   }, [backend, isAuthConfirmed, reportError, saveSession, stage, userId]);
