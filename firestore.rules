@@ -116,7 +116,7 @@ service cloud.firestore {
       }
     }
 
-    // Settings and feedback
+    // Settings
 
     match /userSettings/{userId} {
       function isHour(value) {
@@ -144,26 +144,6 @@ service cloud.firestore {
         && isValidSettings(request.resource.data);
     }
 
-    match /feedback/{feedbackId} {
-      function isValidFeedback(feedback) {
-        return hasExactKeys(feedback, [
-            'userId', 'type', 'text', 'appVersion', 'platform', 'status', 'createdAt'
-          ])
-          && isUser(feedback.userId)
-          && feedback.type in ['bug', 'idea']
-          && isText(feedback.text, 1000)
-          && isText(feedback.appVersion, 30)
-          && isText(feedback.platform, 30)
-          && feedback.status == 'open'
-          && feedback.createdAt == request.time;
-      }
-
-      // The write queue reads the ID before it creates the document.
-      allow get: if isSignedIn() && (resource == null || isOwner());
-      allow read: if hasRole('admin');
-      allow create: if isActiveAccount() && isValidFeedback(request.resource.data);
-    }
-
     // Administration
 
     // An account holds its contacts, so admins list only staff and suspended accounts.
@@ -171,6 +151,10 @@ service cloud.firestore {
       allow list: if hasRole('admin')
         && resource.data.roles.hasAny(['operator', 'catalogue_admin', 'content_admin', 'admin']);
       allow list: if hasRole('admin') && resource.data.isSuspended == true;
+    }
+
+    match /feedback/{feedbackId} {
+      allow read: if hasRole('admin');
     }
 
     match /nationalIdDisputes/{userId} {

@@ -42,7 +42,7 @@ const SPAMMER = {
   },
 };
 
-/** The document that the app's write queue creates. */
+/** The document that sendFeedback creates. */
 export function buildFeedback(userId, fields) {
   return {
     userId,

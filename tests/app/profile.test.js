@@ -36,9 +36,7 @@ test('an e-mail address shows on the profile once its code is verified', async (
   await phone.findText('Escribe el código');
   await enterCode(phone, 'maria@correo.com');
 
-  expect(
-    await phone.screen.findByRole('button', { name: 'maria@correo.com' }),
-  ).toBeOnTheScreen();
+  expect(await phone.screen.findByRole('button', { name: 'maria@correo.com' })).toBeOnTheScreen();
 });
 
 test('a user who adds an indigenous profile can file a third-party report at once', async () => {
@@ -109,7 +107,7 @@ test('feedback typed before a restart and sent offline arrives with the app vers
   const { citizen, phone } = await openProfile();
   await phone.goOffline();
   await phone.press('Danos tu opinión');
-  await phone.press('Tengo una idea');
+  await phone.press('Una idea');
   await phone.type('¿Cuál es tu idea?', text);
 
   await phone.restartApp();

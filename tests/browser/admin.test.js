@@ -90,7 +90,7 @@ test('an admin reads feedback as text and marks it as read', async () => {
 
   await clickButton(page, 'Marcar como leída');
   await expect(getRow(page, text)).toDisappear();
-  await selectOption(page, 'Tipo', 'Algo no funciona');
+  await selectOption(page, 'Tipo', 'Un error');
   await selectOption(page, 'Estatus', 'Leídas');
   await expect(getRow(page, text)).toAppear();
 });

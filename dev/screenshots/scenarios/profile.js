@@ -1,5 +1,5 @@
 import { clickButton, goOffline, stallService } from '../../browser/pageActions.js';
-import { refuseTransactions, UNREACHABLE } from '../networkSteps.js';
+import { refuseCalls, refuseTransactions, UNREACHABLE } from '../networkSteps.js';
 import { removeProvider } from '../paymentSteps.js';
 
 const PROFILE = { login: 'citizen', path: '/profile' };
@@ -192,7 +192,7 @@ const feedbackScenarios = [
     hasFailedRequests: true,
     expectedText: 'No pudimos enviar tu comentario',
     async prepare({ page }) {
-      await refuseTransactions(page);
+      await refuseCalls(page, 'sendFeedback', 'request_refused');
       await sendFeedback(page);
     },
   },

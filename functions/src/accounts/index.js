@@ -5,6 +5,7 @@ export { finishAccountDeletions } from './deletion/finishAccountDeletions.js';
 export { getAccountDeletionStatus } from './deletion/getAccountDeletionStatus.js';
 export { disputeNationalId } from './disputeNationalId.js';
 export { requestOtp } from './requestOtp.js';
+export { sendFeedback } from './sendFeedback.js';
 export { signOutEverywhere } from './signOutEverywhere.js';
 export { updateIndigenousProfile } from './updateIndigenousProfile.js';
 export { updatePersonalData } from './updatePersonalData.js';

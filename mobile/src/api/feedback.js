@@ -1,10 +1,5 @@
-import { doc, serverTimestamp } from 'firebase/firestore';
-import { runDocumentTransaction } from './firestore';
+import { callFunction } from './backend';
 
-/** Creates the document, unless an earlier attempt already has. */
-export function createFeedback({ db }, feedbackId, feedback) {
-  return runDocumentTransaction(doc(db, 'feedback', feedbackId), (transaction, snapshot) => {
-    if (snapshot.exists()) return;
-    transaction.set(snapshot.ref, { ...feedback, status: 'open', createdAt: serverTimestamp() });
-  });
+export function sendFeedback(backend, input) {
+  return callFunction(backend, 'sendFeedback', input);
 }

@@ -124,7 +124,7 @@ export const profile = {
     title: 'Danos tu opinión',
     rowHint: 'Un error de la app o una idea',
     offlineMessage: 'Puedes escribirnos: saldrá cuando vuelva la señal.',
-    type: 'Tipo de comentario',
+    type: '¿Qué quieres contarnos?',
     bug: { label: '¿Qué pasó?', placeholder: 'Qué estabas haciendo y qué esperabas que pasara.' },
     idea: { label: '¿Cuál es tu idea?', placeholder: 'Qué te gustaría poder hacer en Mapire.' },
     attachedData:

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import { createFeedback } from '../../api/feedback';
+import { sendFeedback } from '../../api/feedback';
 import { defineUserSettingsQuery, saveUserSettings } from '../../api/userSettings';
 import { APP_VERSION } from '../../constants/appVersion';
 
@@ -16,8 +16,7 @@ export function buildSettingsWrite(changes) {
 }
 
 export const PROFILE_WRITE_HANDLERS = {
-  feedback: ({ id, payload }, { backend, userId }) =>
-    createFeedback(backend, id, { ...payload, userId }),
+  feedback: ({ id, payload }, { backend }) => sendFeedback(backend, { ...payload, requestId: id }),
   userSettings: async ({ payload }, { backend, userId, queryClient }) => {
     const settings = await saveUserSettings(backend, userId, payload);
     // The item leaves the queue before the listener delivers the change.

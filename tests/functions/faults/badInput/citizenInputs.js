@@ -69,6 +69,13 @@ export const CITIZEN_INPUTS = {
   reportAbuse: { conversationId, messageId, reason: 'scam' },
   requestOtp: { phoneOrEmail },
   saveCertificateUrl: { courseId, certificateUrl: url },
+  sendFeedback: {
+    requestId,
+    type: 'bug',
+    text: 'La foto no cargó.',
+    appVersion: '1.0.0',
+    platform: 'android',
+  },
   sendTopup: buildPaymentInputs({
     phoneNumber: '+584125550144',
     operatorId: 'digitel',

@@ -21,12 +21,14 @@ export function FeedbackFields({ control }) {
 
   return (
     <>
-      <OptionCards
-        label={t('profile.feedback.type')}
-        options={TYPE_OPTIONS}
-        value={type.value}
-        onChange={type.onChange}
-      />
+      <Field label={t('profile.feedback.type')}>
+        <OptionCards
+          label={t('profile.feedback.type')}
+          options={TYPE_OPTIONS}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </Field>
       <Field>
         <FormTextField
           control={control}
