@@ -52,6 +52,7 @@ service cloud.firestore {
 
     // Accounts
 
+    // An ended session reads this document too, to learn why it ended.
     match /accounts/{userId} {
       allow get: if isUser(userId);
     }
@@ -103,6 +104,7 @@ service cloud.firestore {
       allow get: if isSignedIn() && resource == null;
       // Only a numbered report has isOpen, so operators never read a draft.
       allow read: if isOwner() || (resource.data.isOpen in [true, false] && hasRole('operator'));
+      // submitReport checks the session. A denial here would stop the queue from retrying later.
       allow create: if isValidDraft(request.resource.data);
       allow update: if isOwnDraft(resource.data) && isValidDraft(request.resource.data);
       allow delete: if isOwnDraft(resource.data);
@@ -138,7 +140,7 @@ service cloud.firestore {
           && isHour(settings.quietEndHour);
       }
 
-      allow get: if isUser(userId);
+      allow get: if isUser(userId) && hasCurrentSession();
       allow create, update: if isUser(userId)
         && hasCurrentSession()
         && isValidSettings(request.resource.data);
@@ -329,7 +331,7 @@ service cloud.firestore {
 
     match /enrolments/{enrolmentId} {
       // The ID starts with the owner's uid, so the app can listen to it before it exists.
-      allow get: if isUser(enrolmentId.split('_')[0]);
+      allow get: if isUser(enrolmentId.split('_')[0]) && hasCurrentSession();
       allow list: if isOwner();
     }
 

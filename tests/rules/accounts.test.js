@@ -43,6 +43,31 @@ test.each([
   expect(await isAllowed(getDocs(collection(db, 'auditLog')))).toBe(expected);
 });
 
+test.each([
+  'enrolments/owner_course',
+  'notifications/notification',
+  'orders/order',
+  'orders/order/instalments/1',
+  'payments/payment',
+  'reports/report',
+  'reports/report/private/affectedPerson',
+  'savedCards/owner_card',
+  'savedRecipients/owner_recipient',
+  'userSettings/owner',
+  'users/owner',
+  'users/owner/blocks/otherUser',
+  'walletTxns/transaction',
+  'wallets/owner',
+])('a revoked session cannot read its own %s', async (path) => {
+  await rules.seedDocuments({
+    [path]: { userId: 'owner' },
+    'accounts/owner': { roles: [], minAuthTimeSeconds: 100 },
+  });
+  const canRead = (authTimeSeconds) =>
+    isAllowed(getDoc(doc(rules.getDb('owner', { auth_time: authTimeSeconds }), path)));
+  expect([await canRead(99), await canRead(100)]).toEqual([false, true]);
+});
+
 describe('userSettings', () => {
   const PATH = 'userSettings/owner';
   const saveSettings = (db, changes) =>
