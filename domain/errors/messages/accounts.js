@@ -19,6 +19,7 @@ export const ACCOUNT_ERROR_MESSAGES = {
   national_id_company: 'Ese es el RIF de una empresa o un ente. Escribe una cédula, con V o E.',
   national_id_in_use:
     'Esa cédula ya tiene una cuenta. Entra con el teléfono o el correo que usaste al crearla.',
+  national_id_released: 'Comprobamos que esa cédula es de otra persona. Escribe la tuya.',
   contact_in_use: 'Ese teléfono o correo ya es de otra cuenta de Mapire. Usa uno distinto.',
   contact_unchanged: 'Ese es el que ya tienes en tu cuenta.',
   session_revoked: 'Tu sesión se cerró. Entra de nuevo con un código.',

@@ -30,7 +30,7 @@ export const releaseNationalId = {
 
       transaction.delete(identity.ref);
       transaction.delete(db.doc(`users/${userId}`));
-      transaction.update(accountRef, { nationalIdReleasedAt: now });
+      transaction.update(accountRef, { releasedNationalId: nationalId, nationalIdReleasedAt: now });
       disputes.forEach(({ ref }) => transaction.delete(ref));
       writeAuditRecord(transaction, context, accountRef.path, { note });
     });

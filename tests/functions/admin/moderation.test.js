@@ -1,3 +1,4 @@
+import { DAY_MS } from '@mapire/domain/time';
 import { callAccountAction } from '../../../dev/seed/adminActions.js';
 import { buildFeedback } from '../../../dev/seed/feedback.js';
 import { seedAbuseReport } from '../../support/abuseReports.js';
@@ -91,12 +92,12 @@ describe('a disputed cédula', () => {
 
   const releaseNationalId = (holder = citizen) =>
     callAction('releaseNationalId', holder, { nationalId: NATIONAL_ID });
-  const registerClaimant = () =>
-    server.call('createProfile', claimant, buildProfile({ nationalId: NATIONAL_ID }));
+  const registerNationalId = (user, overrides) =>
+    server.call('createProfile', user, buildProfile({ nationalId: NATIONAL_ID }), overrides);
 
   test('can be registered by its owner after its release', async () => {
     await releaseNationalId();
-    expect((await registerClaimant()).profile).toMatchObject({ id: claimant.uid });
+    expect((await registerNationalId(claimant)).profile).toMatchObject({ id: claimant.uid });
   });
 
   test('has no dispute left after its release', async () => {
@@ -109,16 +110,27 @@ describe('a disputed cédula', () => {
     await expect(seedReport(server, citizen)).toBeRefusedWith('profile_required');
   });
 
+  test('cannot be taken back by its former holder', async () => {
+    await releaseNationalId();
+    await expect(registerNationalId(citizen)).toBeRefusedWith('national_id_released');
+  });
+
+  test('returns to its former holder when it is still free after 30 days', async () => {
+    await releaseNationalId();
+    const { profile } = await registerNationalId(citizen, { now: Date.now() + 30 * DAY_MS });
+    expect(profile.nationalId).toBe(NATIONAL_ID);
+  });
+
   test('is not released from an account that the admin did not see', async () => {
     await releaseNationalId();
-    await registerClaimant();
+    await registerNationalId(claimant);
     await expect(releaseNationalId()).toBeRefusedWith('national_id_holder_changed');
   });
 
   test('stays with its holder when the dispute is dismissed', async () => {
     await callAction('dismissNationalIdDispute', claimant);
     expect(await server.listDocuments('nationalIdDisputes')).toEqual([]);
-    await expect(registerClaimant()).toBeRefusedWith('national_id_in_use');
+    await expect(registerNationalId(claimant)).toBeRefusedWith('national_id_in_use');
   });
 });
 

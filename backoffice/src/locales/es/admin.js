@@ -80,7 +80,7 @@ export const admin = {
       label: 'Liberar cédula',
       title: '¿Liberar esta cédula?',
       message:
-        'Esta cuenta conserva su saldo y su historial, pero tendrá que escribir sus datos de nuevo. La cédula quedará para quien la registre primero.',
+        'Esta cuenta conserva su saldo y su historial, pero tendrá que escribir sus datos de nuevo y no podrá usar esa cédula por 30 días. Quedará para quien la registre primero.',
       confirm: 'Sí, liberar',
       done: 'Liberamos la cédula. Avísale a su titular para que la registre ya.',
     },

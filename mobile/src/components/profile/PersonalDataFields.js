@@ -4,14 +4,16 @@ import { FormTextField } from '../TextField';
 import { NationalIdDispute } from './NationalIdDispute';
 import { StateField } from './StateField';
 
-export function isNationalIdInUse(error) {
-  return getRefusal(error)?.reason === 'national_id_in_use';
+const NATIONAL_ID_REFUSAL_REASONS = ['national_id_in_use', 'national_id_released'];
+
+export function isNationalIdRefusal(error) {
+  return NATIONAL_ID_REFUSAL_REASONS.includes(getRefusal(error)?.reason);
 }
 
 /** Shows a failed save beside the cédula field when that field is its cause. */
 export function showNationalIdError(form, error) {
-  if (!isNationalIdInUse(error)) return;
-  form.setError('nationalId', { message: 'national_id_in_use' }, { shouldFocus: true });
+  if (!isNationalIdRefusal(error)) return;
+  form.setError('nationalId', { message: getRefusal(error).reason }, { shouldFocus: true });
 }
 
 export function PersonalDataFields({ form }) {

@@ -34,6 +34,7 @@ export const auth = {
     indigenousTitle: 'Soy de un pueblo indígena',
     indigenousHint: 'Opcional. Podrás reportar por otra persona o por tu comunidad.',
     submit: 'Crear mi cuenta',
+    resubmit: 'Guardar mis datos',
     switchAccount: 'Entrar con otra cuenta',
   },
   endedSession: {

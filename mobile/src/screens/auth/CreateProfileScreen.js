@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { IndigenousProfileFields } from '../../components/profile/IndigenousProfileFields';
 import {
-  isNationalIdInUse,
+  isNationalIdRefusal,
   PersonalDataFields,
   showNationalIdError,
 } from '../../components/profile/PersonalDataFields';
@@ -32,9 +32,8 @@ const EMPTY_PROFILE = {
   community: '',
 };
 
-function Introduction() {
+function Introduction({ wasReleased }) {
   const { t } = useTranslation();
-  const wasReleased = useStoreValue(sessionStore, (session) => session.wasNationalIdReleased);
   if (wasReleased) {
     return (
       <Banner tone="warning" icon="id-card-outline" message={t('auth.createProfile.released')} />
@@ -47,6 +46,7 @@ export function CreateProfileScreen() {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const saveSession = useSaveState(sessionStore);
+  const wasReleased = useStoreValue(sessionStore, (session) => session.wasNationalIdReleased);
   const signOut = useSignOut();
   const form = useSchemaForm(profileSchema, EMPTY_PROFILE);
   const isIndigenous = useFormField(form.control, 'isIndigenous');
@@ -58,9 +58,9 @@ export function CreateProfileScreen() {
 
   const footer = (
     <>
-      {!isNationalIdInUse(creation.error) && <ErrorBanner error={creation.error} />}
+      {!isNationalIdRefusal(creation.error) && <ErrorBanner error={creation.error} />}
       <Button
-        label={t('auth.createProfile.submit')}
+        label={t(wasReleased ? 'auth.createProfile.resubmit' : 'auth.createProfile.submit')}
         isBusy={creation.isPending}
         onPress={form.handleSubmit(creation.run)}
       />
@@ -74,7 +74,7 @@ export function CreateProfileScreen() {
       footer={footer}
     >
       <ScrollContent>
-        <Introduction />
+        <Introduction wasReleased={wasReleased} />
         <PersonalDataFields form={form} />
         <RowGroup>
           <SwitchRow

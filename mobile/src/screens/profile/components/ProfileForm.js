@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { DiscardChangesSheet } from '../../../components/DiscardChangesSheet';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { isNationalIdInUse } from '../../../components/profile/PersonalDataFields';
+import { isNationalIdRefusal } from '../../../components/profile/PersonalDataFields';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 
@@ -14,7 +14,7 @@ export function ProfileForm({ title, submitLabel, form, saving, children }) {
 
   const footer = (
     <>
-      {!isNationalIdInUse(saving.error) && <ErrorBanner error={saving.error} />}
+      {!isNationalIdRefusal(saving.error) && <ErrorBanner error={saving.error} />}
       <Button
         label={submitLabel}
         isBusy={saving.isPending}
