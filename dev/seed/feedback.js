@@ -1,7 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@mapire/domain/time';
-import { callAccountAction } from './adminActions.js';
-import { createUser } from './createUser.js';
+import { HOUR_MS } from '@mapire/domain/time';
 
 const FEEDBACK_ENTRIES = [
   {
@@ -32,16 +29,6 @@ const FEEDBACK_ENTRIES = [
   },
 ];
 
-const SPAMMER = {
-  contact: '+584165550310',
-  profile: {
-    fullName: 'Jhonny Marcano',
-    nationalId: 'V9876310',
-    state: 'VE-G',
-    isIndigenous: false,
-  },
-};
-
 /** The document that sendFeedback creates. */
 export function buildFeedback(userId, fields) {
   return {
@@ -63,36 +50,6 @@ function seedEntry(server, users, { author, ageHours, ...fields }) {
     .add(buildFeedback(users[author].uid, { ...fields, createdAt }));
 }
 
-/** A suspended account, and the dispute of the person whose cédula it registered. */
-async function seedAccountCases(server, { admin }) {
-  const [spammer, claimant] = await Promise.all([
-    createUser(server, SPAMMER),
-    createUser(server, { contact: '+584265550321' }),
-  ]);
-  await callAccountAction(server, admin, 'suspendAccount', spammer, {
-    note: 'Envió la misma oferta falsa a decenas de personas.',
-  });
-  await server.call(
-    'disputeNationalId',
-    claimant,
-    { fullName: 'Omaira Bastidas', nationalId: SPAMMER.profile.nationalId },
-    { now: Date.now() - 5 * HOUR_MS },
-  );
-}
-
 export async function seedFeedback(server, users) {
-  await Promise.all([
-    ...FEEDBACK_ENTRIES.map((entry) => seedEntry(server, users, entry)),
-    seedAccountCases(server, users),
-    server.call(
-      'addStaffMember',
-      users.admin,
-      {
-        requestId: randomUUID(),
-        phoneOrEmail: 'guardia@mapire.test',
-        roles: ['operator', 'content_admin'],
-      },
-      { now: Date.now() - 9 * DAY_MS },
-    ),
-  ]);
+  await Promise.all(FEEDBACK_ENTRIES.map((entry) => seedEntry(server, users, entry)));
 }

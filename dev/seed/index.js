@@ -1,3 +1,4 @@
+import { seedAccountCases } from './accountCases.js';
 import { seedCatalogue } from './catalogue.js';
 import { seedChat } from './chat.js';
 import { seedContent } from './content.js';
@@ -21,6 +22,7 @@ const AREA_SEEDS = [
   seedContent,
   seedChat,
   seedFeedback,
+  seedAccountCases,
   seedInbox,
 ];
 

@@ -7,3 +7,4 @@ export * from './phoneNumber.js';
 export * from './profileSchema.js';
 export * from './roles.js';
 export * from './sessionStatus.js';
+export * from './suspension.js';

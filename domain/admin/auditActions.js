@@ -32,6 +32,7 @@ export const AUDIT_ACTION_LABELS = {
   findAccount: 'Buscó una cuenta',
   suspendAccount: 'Suspendió una cuenta',
   reactivateAccount: 'Reactivó una cuenta',
+  rejectAppeal: 'Mantuvo una suspensión',
   releaseNationalId: 'Liberó una cédula',
   dismissNationalIdDispute: 'Descartó un reclamo de cédula',
   dismissAbuseReport: 'Descartó una denuncia',

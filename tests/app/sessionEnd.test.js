@@ -2,7 +2,10 @@ import { waitFor } from '@testing-library/react-native';
 import { fetchPushTokens } from '../../dev/controlClient';
 import { TEST_ENVIRONMENT } from '../../dev/runtime/testEnvironment';
 import { callAccountAction } from '../../dev/seed/adminActions';
+import { placeOrder } from '../../dev/seed/placeOrder';
 import { setUpApp, signIn } from '../support/app';
+import { payWithNewCard } from '../support/cardForm';
+import { FINANCING, LAPTOP_FIELDS, seedShop } from '../support/orders';
 import {
   DEVICE_PUSH_TOKEN,
   dismissAllNotificationsAsync,
@@ -115,16 +118,44 @@ test('signing out everywhere ends the session of another phone, which keeps its 
   expect(await phone.findText('Enviado')).toBeOnTheScreen();
 });
 
-test('a suspended user is told, and the queued report is sent on reactivation', async () => {
-  await queueReportOffline();
-  await callAsAdmin('suspendAccount');
-  await phone.goOnline();
-  await phone.findText('Tu cuenta está suspendida');
+describe('a suspended user', () => {
+  test('has the queued report sent on reactivation', async () => {
+    await queueReportOffline();
+    await callAsAdmin('suspendAccount');
+    await phone.goOnline();
+    await phone.findText('Tu cuenta está suspendida');
 
-  await callAsAdmin('reactivateAccount');
+    await callAsAdmin('reactivateAccount');
 
-  await phone.findText('Enviado');
-  expect(await server.listDocuments('reports')).toMatchObject([WATER_REPORT]);
+    await phone.findText('Enviado');
+    expect(await server.listDocuments('reports')).toMatchObject([WATER_REPORT]);
+  });
+
+  test("appeals and reads the admin's reply", async () => {
+    await callAsAdmin('suspendAccount');
+    await phone.press('Pedir una revisión');
+    await phone.type('¿Por qué debemos reactivar tu cuenta?', 'Me robaron el teléfono.');
+    await phone.press('Enviar solicitud');
+    await phone.findText(/Verás la respuesta aquí/);
+
+    await callAsAdmin('rejectAppeal', { note: 'Hay más denuncias.' });
+
+    expect(await phone.findText(/Hay más denuncias/)).toBeOnTheScreen();
+  });
+
+  test('pays an instalment', async () => {
+    const { product } = await seedShop(server, LAPTOP_FIELDS);
+    const items = [{ productId: product.id, qty: 1 }];
+    await placeOrder(server, citizen, { items, financing: FINANCING });
+    await callAsAdmin('suspendAccount');
+    await phone.findText('Tu cuenta está suspendida');
+
+    await phone.press(/^Cuota 1 de 6/);
+    await phone.press(/^Pagar/);
+    await payWithNewCard(phone);
+
+    expect(await phone.findText(/^Te faltan \$175,00/)).toBeOnTheScreen();
+  });
 });
 
 test('a user whose cédula is released is asked for their data again', async () => {

@@ -67,6 +67,18 @@ test('an admin reads a reported message and suspends its sender', async () => {
   expect(await server.getDocument(`accounts/${citizen.uid}`)).toMatchObject({ isSuspended: true });
 });
 
+test('a rejected appeal leaves the list of open ones', async () => {
+  const text = 'Me robaron el teléfono.';
+  await callAccountAction(server, admin, 'suspendAccount', citizen);
+  await server.call('appealSuspension', citizen, { text });
+  const page = await openBackOffice(admin, '/accounts');
+  await getRow(page, text).click();
+  await clickButton(page, 'Mantener suspensión');
+  await confirmWithJustification(page, 'Sí, mantenerla');
+
+  await expect(page.getByText('No hay solicitudes')).toAppear();
+});
+
 test('an admin releases a disputed cédula', async () => {
   await server.call('disputeNationalId', await createStaff(server), {
     fullName: 'Omaira Bastidas',

@@ -6,7 +6,8 @@ import { act, waitFor, within } from '@testing-library/react-native';
 import { callAccountAction } from '../../dev/seed/adminActions';
 import { enterCode, requestCode, setUpApp } from '../support/app';
 import { seedCitizenHistory } from '../support/citizenHistory';
-import { createCitizen, createPhoneNumber, createStaff } from '../support/users';
+import { seedShop } from '../support/orders';
+import { createPhoneNumber, createStaff } from '../support/users';
 
 // The last test loads every screen, and compiles them too when Jest's cache is empty.
 jest.setTimeout(240_000);
@@ -107,11 +108,17 @@ describe('every route renders with no warning and no pressable that lacks a role
   });
 
   test('for a suspended account', async () => {
-    const citizen = await createCitizen(server);
-    const phone = await launchSignedInPhone(citizen);
+    const { citizen, placeOrder } = await seedShop(server);
+    const order = await placeOrder();
     await callAccountAction(server, await createStaff(server, 'admin'), 'suspendAccount', citizen);
+    const phone = launchPhone();
+    await requestCode(phone, citizen.contact);
+    await enterCode(phone, citizen.contact);
 
-    expect(await visitRoutes(phone, AUTH_ROUTES_BY_STAGE.suspended)).toEqual([]);
+    const defects = await visitRoutes(phone, AUTH_ROUTES_BY_STAGE.suspended, {
+      OrderDetail: { orderId: order.id },
+    });
+    expect(defects).toEqual([]);
   });
 
   test('for a citizen with a record in each area', async () => {

@@ -1,6 +1,5 @@
 import { ROLES } from '@mapire/domain/accounts';
 import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
-import { callFunction } from './backend.js';
 
 /** Lists the documents that equal each filter that has a value, newest `timeField` first. */
 function defineNewestFirstQuery(collectionName, filters = {}, timeField = 'createdAt') {
@@ -37,6 +36,11 @@ export function defineSuspendedAccountsQuery() {
   return defineNewestFirstQuery('accounts', { isSuspended: true }, 'suspendedAt');
 }
 
+export function defineOpenAppealsQuery() {
+  const filters = { isSuspended: true, 'appeal.status': 'open' };
+  return defineNewestFirstQuery('accounts', filters, 'appealedAt');
+}
+
 export function defineDisputesQuery() {
   return defineNewestFirstQuery('nationalIdDisputes');
 }
@@ -58,8 +62,4 @@ export function defineAbuseReportQuery(abuseReportId) {
 
 export function defineAuditLogQuery({ action, actorId }) {
   return defineNewestFirstQuery('auditLog', { action, actorId });
-}
-
-export function fetchAccountSummaries(backend, userIds) {
-  return callFunction(backend, 'describeAccounts', { userIds });
 }

@@ -24,6 +24,7 @@ export const ACCOUNT_ERROR_MESSAGES = {
   contact_unchanged: 'Ese es el que ya tienes en tu cuenta.',
   session_revoked: 'Tu sesión se cerró. Entra de nuevo con un código.',
   account_suspended: 'Tu cuenta está suspendida.',
+  account_not_suspended: 'Tu cuenta ya no está suspendida.',
   deletion_open_order: 'Tienes un pedido en curso. Espera la entrega o cancélalo.',
   deletion_unpaid_instalment: 'Tienes cuotas por pagar. Págalas antes de eliminar tu cuenta.',
   deletion_open_payment: 'Tienes un pago sin terminar. Espera a que lo confirmemos.',

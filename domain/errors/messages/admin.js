@@ -6,6 +6,7 @@ export const ADMIN_ERROR_MESSAGES = {
   last_admin: 'Es la única cuenta de Administración. Dale ese rol a otra persona primero.',
   account_identifier_invalid: 'Escribe una cédula, un celular o un correo completos.',
   account_not_found: 'Esa cuenta ya no existe.',
+  appeal_not_open: 'Otra persona del equipo ya respondió esta solicitud.',
   justification_required: 'Explica el motivo en pocas palabras.',
   national_id_holder_changed: 'Esa cédula ya no está en esta cuenta. Búscala de nuevo.',
   review_item_not_found: 'Ya no existe: la persona eliminó su cuenta.',

@@ -1,4 +1,5 @@
 export { addContact } from './addContact.js';
+export { appealSuspension } from './appealSuspension.js';
 export { createProfile } from './createProfile.js';
 export { deleteAccount } from './deletion/deleteAccount.js';
 export { finishAccountDeletions } from './deletion/finishAccountDeletions.js';

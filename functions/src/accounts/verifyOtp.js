@@ -1,4 +1,4 @@
-import { verifyOtpSchema } from '@mapire/domain/accounts';
+import { getSuspension, verifyOtpSchema } from '@mapire/domain/accounts';
 import { readDocument } from '@mapire/domain/documents';
 import { mergeCustomClaims } from './customClaims.js';
 import { findOrCreateAccount } from './findOrCreateAccount.js';
@@ -13,12 +13,13 @@ export const verifyOtp = {
     await consumeOtpChallenge(context, input);
 
     const userId = await findOrCreateAccount(context, input.phoneOrEmail);
-    const [token, profile] = await Promise.all([
+    const [token, account, profile] = await Promise.all([
       auth.createCustomToken(userId),
+      db.doc(`accounts/${userId}`).get().then(readDocument),
       db.doc(`users/${userId}`).get().then(readDocument),
     ]);
     // Repairs the claim of a createProfile call that stopped after its transaction.
     if (profile) await mergeCustomClaims(context, userId, { isIndigenous: profile.isIndigenous });
-    return { token, profile };
+    return { token, profile, suspension: getSuspension(account) };
   },
 };

@@ -1,4 +1,4 @@
-import { isAccountDeleted } from '@mapire/domain/accounts';
+import { getSuspension, isAccountDeleted } from '@mapire/domain/accounts';
 import { readDocument } from '@mapire/domain/documents';
 import { idSchema } from '@mapire/domain/schemas';
 import { z } from 'zod';
@@ -19,8 +19,7 @@ async function fetchAccountSummary({ db }, userId) {
     id: userId,
     fullName: profile?.fullName ?? null,
     staffContact: hasBeenStaff ? (account.email ?? account.phone) : null,
-    isSuspended: account.isSuspended ?? false,
-    suspensionNote: account.suspensionNote ?? null,
+    suspension: getSuspension(account),
     createdAt: account.createdAt,
   };
 }

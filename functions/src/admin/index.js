@@ -3,6 +3,7 @@ export { describeAccounts } from './describeAccounts.js';
 export { dismissNationalIdDispute } from './dismissNationalIdDispute.js';
 export { findAccount } from './findAccount.js';
 export { reactivateAccount } from './reactivateAccount.js';
+export { rejectAppeal } from './rejectAppeal.js';
 export { releaseNationalId } from './releaseNationalId.js';
 export { dismissAbuseReport, markFeedbackReviewed } from './reviews.js';
 export { setStaffRoles } from './setStaffRoles.js';

@@ -13,6 +13,8 @@ export const reactivateAccount = {
         isSuspended: false,
         suspendedAt: null,
         suspensionNote: null,
+        appeal: null,
+        appealedAt: null,
       });
       writeAuditRecord(transaction, context, accountRef.path, { note: context.input.note });
     });

@@ -6,7 +6,7 @@ import { getManagedAccount } from './getManagedAccount.js';
 
 const MAX_UPHELD_REPORT_COUNT = 200;
 
-/** Suspends a citizen's account and upholds the open abuse reports against it. */
+/** Suspends a citizen, who is shown `note`, and upholds the open abuse reports against them. */
 export const suspendAccount = {
   access: 'admin',
   schema: accountActionSchema,

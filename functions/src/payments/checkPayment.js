@@ -6,7 +6,7 @@ import { getPayment } from './paymentDocuments.js';
 
 /** Asks the providers about the caller's unfinished payment, without waiting for the schedule. */
 export const checkPayment = {
-  access: 'citizen',
+  access: 'account',
   schema: z.object({ paymentId: idSchema }),
   async handler(context) {
     const { paymentId } = context.input;

@@ -7,7 +7,7 @@ import { runPaymentRequest } from './runPaymentRequest.js';
  * it, the result is that request's. Otherwise its ID is used up, so a late copy charges nothing.
  */
 export const expirePaymentRequest = {
-  access: 'citizen',
+  access: 'account',
   schema: z.object({ functionName: z.string().regex(/^[A-Za-z]{1,50}$/), requestId: idSchema }),
   handler(context) {
     const { functionName } = context.input;

@@ -14,11 +14,11 @@ export function requestOtp(backend, phoneOrEmail) {
   return callFunction(backend, 'requestOtp', { phoneOrEmail });
 }
 
-/** Returns `{ userId, profile }`. `profile` is null for a new account. */
+/** Returns `{ userId, profile, suspension }`. `profile` is null for a new account. */
 export async function signInWithOtp(backend, input) {
-  const { token, profile } = await callFunction(backend, 'verifyOtp', input);
+  const { token, profile, suspension } = await callFunction(backend, 'verifyOtp', input);
   const { user } = await signInWithCustomToken(backend.auth, token);
-  return { userId: user.uid, profile };
+  return { userId: user.uid, profile, suspension };
 }
 
 /** Refreshes the ID token when its `isIndigenous` claim differs from `profile`. */
@@ -53,6 +53,10 @@ export function addContact(backend, input) {
 
 export function disputeNationalId(backend, { fullName, nationalId }) {
   return callFunction(backend, 'disputeNationalId', { fullName, nationalId });
+}
+
+export function appealSuspension(backend, input) {
+  return callFunction(backend, 'appealSuspension', input);
 }
 
 export function signOutEverywhere(backend) {

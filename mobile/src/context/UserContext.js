@@ -12,9 +12,9 @@ const UserContext = createContext(null);
 
 /**
  * Provides one user's query cache, write queue and stores. Mount it with `key={userId}`. The queue
- * sends nothing until `isAuthConfirmed`, so no item leaves under another account.
+ * sends only while `canSendWrites`, so no item leaves under another account or a suspended one.
  */
-export function UserProvider({ userId, isAuthConfirmed, children }) {
+export function UserProvider({ userId, canSendWrites, children }) {
   const dependencies = useDependencies();
   const reconnectCount = useReconnectCount();
   const userData = useLoadedValue(() => openUserData(dependencies, userId));
@@ -22,10 +22,10 @@ export function UserProvider({ userId, isAuthConfirmed, children }) {
   useEffect(() => userData?.queryCache.startSaving(), [userData]);
 
   useEffect(() => {
-    if (!userData || !isAuthConfirmed) return undefined;
+    if (!userData || !canSendWrites) return undefined;
     userData.writeQueue.start();
     return userData.writeQueue.stop;
-  }, [userData, isAuthConfirmed]);
+  }, [userData, canSendWrites]);
 
   useEffect(() => {
     userData?.writeQueue.retryNow();

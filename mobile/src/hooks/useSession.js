@@ -1,4 +1,4 @@
-import { getSessionStatus } from '@mapire/domain/accounts';
+import { getSessionStatus, getSuspension } from '@mapire/domain/accounts';
 import { useEffect, useState } from 'react';
 import {
   refreshStaleClaims,
@@ -16,7 +16,7 @@ function applyAccount(session, account, authTimeSeconds) {
   const status = getSessionStatus(account, authTimeSeconds);
   if (status === 'revoked' || status === 'deleted') return endSession(session, status);
   return updateSession(session, {
-    isSuspended: status === 'suspended',
+    suspension: getSuspension(account),
     wasNationalIdReleased: Boolean(account.nationalIdReleasedAt),
   });
 }

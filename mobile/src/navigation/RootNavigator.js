@@ -14,10 +14,12 @@ function SessionNavigator() {
   const { userId, stage, isAuthConfirmed } = useSession();
   useCapabilitiesSync();
 
-  if (stage !== 'active') return <AuthNavigator stage={stage} />;
+  if (stage === 'signedOut' || stage === 'profileMissing') return <AuthNavigator stage={stage} />;
+
+  const isActive = stage === 'active';
   return (
-    <UserProvider key={userId} userId={userId} isAuthConfirmed={isAuthConfirmed}>
-      <MainNavigator />
+    <UserProvider key={userId} userId={userId} canSendWrites={isAuthConfirmed && isActive}>
+      {isActive ? <MainNavigator /> : <AuthNavigator stage={stage} />}
     </UserProvider>
   );
 }

@@ -6,7 +6,8 @@ export const sessionStore = {
   initialState: {
     userId: null,
     profile: null,
-    isSuspended: false,
+    /** The result of `getSuspension`. */
+    suspension: null,
     wasNationalIdReleased: false,
     /** The registered token. It outlives the session until the phone has invalidated it. */
     pushToken: null,
@@ -18,14 +19,14 @@ export const sessionStore = {
 };
 
 /** Returns "signedOut", "suspended", "profileMissing" or "active". */
-export function getSessionStage({ userId, isSuspended, profile }) {
+export function getSessionStage({ userId, suspension, profile }) {
   if (!userId) return 'signedOut';
-  if (isSuspended) return 'suspended';
+  if (suspension) return 'suspended';
   return profile ? 'active' : 'profileMissing';
 }
 
-export function startSession({ userId, profile }) {
-  return { ...sessionStore.initialState, userId, profile };
+export function startSession({ userId, profile, suspension }) {
+  return { ...sessionStore.initialState, userId, profile, suspension };
 }
 
 /** Ignores `changes` that arrive after the session has ended. */

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '@mapire/domain/time';
+import { callAccountAction } from '../../../dev/seed/adminActions.js';
 import { collectOutcomes, repeatInParallel, setUpServer } from '../../support/server.js';
-import { createCitizen } from '../../support/users.js';
+import { createCitizen, createStaff } from '../../support/users.js';
 
 const server = setUpServer();
 
@@ -91,7 +92,17 @@ describe('verifyOtp', () => {
     expect(await verifyOtp(await requestCode())).toEqual({
       token: expect.any(String),
       profile: null,
+      suspension: null,
     });
+  });
+
+  test('returns the suspension of a suspended account', async () => {
+    const user = { uid: await server.findOrCreateAccount(CONTACT) };
+    const admin = await createStaff(server, 'admin');
+    await callAccountAction(server, admin, 'suspendAccount', user, { note: 'Estafa comprobada.' });
+
+    const { suspension } = await verifyOtp(await requestCode());
+    expect(suspension).toEqual({ note: 'Estafa comprobada.', appeal: null });
   });
 
   test('uses one account however the number is typed', async () => {

@@ -19,6 +19,10 @@ export default function AccountsPage() {
       setSelection({ userId, nationalId: parseNationalId(identifier) }),
   });
   const findAccount = (identifier) => search.mutate({ identifier });
+  const selectionProps = {
+    openUserId: selection?.userId,
+    onOpenAccount: (userId) => setSelection({ userId }),
+  };
 
   return (
     <Page
@@ -30,12 +34,13 @@ export default function AccountsPage() {
       <Title order={2}>{t('admin.disputes.title')}</Title>
       <DisputeTable onFindHolder={findAccount} />
       <Title order={2} mt="sm">
+        {t('admin.appeals.title')}
+      </Title>
+      <SuspendedAccountTable listName="appeals" {...selectionProps} />
+      <Title order={2} mt="sm">
         {t('admin.suspensions.title')}
       </Title>
-      <SuspendedAccountTable
-        openUserId={selection?.userId}
-        onOpenAccount={(userId) => setSelection({ userId })}
-      />
+      <SuspendedAccountTable listName="suspensions" {...selectionProps} />
     </Page>
   );
 }

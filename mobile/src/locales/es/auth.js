@@ -44,7 +44,18 @@ export const auth = {
   suspended: {
     title: 'Tu cuenta está suspendida',
     message:
-      'El equipo de Mapire la suspendió. Por ahora no puedes reportar, pagar ni chatear. Tu saldo y lo que tenías por enviar se conservan, y la app se abrirá sola si la reactivan.',
+      'Por ahora no puedes reportar, comprar ni chatear. Conservas tu saldo y lo que tenías por enviar.',
     offlineMessage: 'Necesitas señal para saber si ya la reactivaron.',
+    reason: 'Motivo:',
+    orders: 'Tus pedidos y cuotas',
+  },
+  appeal: {
+    title: 'Pedir una revisión',
+    label: '¿Por qué debemos reactivar tu cuenta?',
+    placeholder: 'Cuéntanos qué pasó.',
+    note: 'Puedes pedirla una sola vez. La leerá una persona del equipo de Mapire.',
+    submit: 'Enviar solicitud',
+    statuses: { open: 'Estamos revisando tu caso.', rejected: 'Mantuvimos la suspensión.' },
+    awaitingReply: 'Verás la respuesta aquí.',
   },
 };

@@ -8,7 +8,6 @@ export const profile = {
   },
   add: 'Agregar',
   save: 'Guardar cambios',
-  offlineMessage: 'Necesitas señal para guardar.',
   blockedUsers: 'Personas bloqueadas',
   reportHelp: 'Preguntas sobre reportes',
   version: 'Mapire {{version}}',

@@ -1,3 +1,4 @@
+import { ORDER_HISTORY_ROUTES } from './orders';
 import { DELETE_ACCOUNT_ROUTE, PRIVACY_ROUTE } from './profile';
 
 /** The routes of each session stage other than "active". The first route opens the stage. */
@@ -20,8 +21,13 @@ export const AUTH_ROUTES_BY_STAGE = {
   suspended: [
     {
       name: 'Suspended',
-      getComponent: () => require('../../screens/auth/SuspendedScreen').SuspendedScreen,
+      getComponent: () => require('../../screens/profile/SuspendedScreen').SuspendedScreen,
     },
+    {
+      name: 'Appeal',
+      getComponent: () => require('../../screens/profile/AppealScreen').AppealScreen,
+    },
+    ...ORDER_HISTORY_ROUTES,
     DELETE_ACCOUNT_ROUTE,
   ],
 };

@@ -7,6 +7,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { APP_VERSION } from '../../constants/appVersion';
 import { AccountRows } from './components/AccountRows';
+import { DeleteAccountRow } from './components/DeleteAccountRow';
 import { PreferencesSection } from './components/PreferencesSection';
 import { PrivacySection } from './components/PrivacySection';
 import { ProfileCard } from './components/ProfileCard';
@@ -47,12 +48,7 @@ export function ProfileScreen({ navigation }) {
           <RowGroup>
             <SignOutRow />
             <SignOutEverywhereRow />
-            <ListRow
-              icon="trash"
-              tone="error"
-              title={t('profile.deletion.title')}
-              onPress={() => navigation.navigate('DeleteAccount')}
-            />
+            <DeleteAccountRow />
           </RowGroup>
         </Section>
         <AppText variant="caption" color="textSecondary" isCentered>

@@ -39,6 +39,7 @@ export const CITIZEN_INPUTS = {
   addContact: { phoneOrEmail, code: '123456', requestId },
   addReportComment: { requestId, reportId, note: 'Sigue igual.' },
   answerReportResolution: { reportId, isFixed: true },
+  appealSuspension: { text: 'Me robaron el teléfono.' },
   askChatbot: { question: '¿Cómo hago un reporte?' },
   attachReportPhoto: { reportId, photoUrl: url },
   cancelOrder: { orderId },

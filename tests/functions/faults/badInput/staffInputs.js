@@ -53,6 +53,7 @@ export const STAFF_INPUTS = {
   publishOutageNotice: { requestId, outageId, text: note },
   reactivateAccount: accountAction,
   refundOrder: { requestId, orderId: 'order1', note },
+  rejectAppeal: accountAction,
   releaseNationalId: { ...accountAction, nationalId: 'V12345678' },
   removeOutageNotice: { requestId, outageId },
   retryPayment: { requestId, paymentId: 'payment1' },

@@ -34,7 +34,7 @@ function JustificationDialog({ functionName, input, isDestructive, onDone, onClo
         control={control}
         name="note"
         label={t('admin.actions.note')}
-        description={t('admin.actions.noteHint')}
+        description={t('admin.actions.noteHint', { context: functionName })}
         rows={3}
         data-autofocus
       />

@@ -7,34 +7,60 @@ import { useAccountSummaries } from '../hooks/useAccountSummaries.js';
 import { AccountActionButton } from './AccountActionButton.jsx';
 import { AccountName } from './AccountName.jsx';
 
-function AccountStatus({ summary: { id, isSuspended, suspensionNote, createdAt }, children }) {
+function LabelledText({ label, children }) {
+  return (
+    <Paper p="sm" radius="md" bg="var(--mapire-surfaceMuted)">
+      <Text size="xs" c="dimmed" fw={600}>
+        {label}
+      </Text>
+      <Text size="sm" style={{ whiteSpace: 'pre-line' }}>
+        {children}
+      </Text>
+    </Paper>
+  );
+}
+
+function SuspensionReview({ userId, suspension: { note, appeal } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <LabelledText label={t('admin.suspensions.text')}>{note}</LabelledText>
+      {appeal && <LabelledText label={t('admin.appeals.text')}>{appeal.text}</LabelledText>}
+      {appeal?.reply && (
+        <LabelledText label={t('admin.appeals.reply')}>{appeal.reply}</LabelledText>
+      )}
+      <AccountActionButton functionName="reactivateAccount" input={{ userId }} />
+      {appeal?.status === 'open' && (
+        <AccountActionButton functionName="rejectAppeal" input={{ userId }} isDestructive />
+      )}
+    </>
+  );
+}
+
+function AccountStatus({ summary: { id: userId, suspension, createdAt } }) {
   const { t } = useTranslation();
   const now = useNow();
   return (
     <>
       <Group gap="xs">
-        <Badge color={isSuspended ? 'error' : 'success'}>
-          {t(isSuspended ? 'admin.account.suspended' : 'admin.account.active')}
+        <Badge color={suspension ? 'error' : 'success'}>
+          {t(suspension ? 'admin.account.suspended' : 'admin.account.active')}
         </Badge>
         <Text size="xs" c="dimmed">
           {t('admin.account.createdAt', { date: formatLongDate(createdAt, now) })}
         </Text>
       </Group>
-      {isSuspended && (
-        <Text size="sm">{t('admin.account.suspensionNote', { suspensionNote })}</Text>
+      {suspension ? (
+        <SuspensionReview userId={userId} suspension={suspension} />
+      ) : (
+        <AccountActionButton functionName="suspendAccount" input={{ userId }} isDestructive />
       )}
-      {children}
-      <AccountActionButton
-        functionName={isSuspended ? 'reactivateAccount' : 'suspendAccount'}
-        input={{ userId: id }}
-        isDestructive={!isSuspended}
-      />
     </>
   );
 }
 
-/** An account's name and status, with its suspension button after the actions in `children`. */
-export function AccountCard({ userId, children }) {
+/** An account's name and status, with the actions that change the status. */
+export function AccountCard({ userId }) {
   const summariesQuery = useAccountSummaries([userId]);
   return (
     <Paper withBorder>
@@ -44,9 +70,7 @@ export function AccountCard({ userId, children }) {
             <Text fw={700}>
               <AccountName summariesQuery={summariesQuery} userId={userId} />
             </Text>
-            {summaries[userId] && (
-              <AccountStatus summary={summaries[userId]}>{children}</AccountStatus>
-            )}
+            {summaries[userId] && <AccountStatus summary={summaries[userId]} />}
           </Stack>
         )}
       </QueryContent>

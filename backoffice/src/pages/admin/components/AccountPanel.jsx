@@ -22,17 +22,16 @@ function FoundAccount({ userId, nationalId, onClose }) {
       <Title order={2} pr="xl">
         {t('admin.accounts.holderOf', { nationalId: formatNationalId(nationalId) })}
       </Title>
-      <AccountCard userId={userId}>
-        <AccountActionButton
-          variant="filled"
-          functionName="releaseNationalId"
-          input={{ userId, nationalId }}
-          onDone={onClose}
-        />
-      </AccountCard>
+      <AccountCard userId={userId} />
       <Text size="sm" c="dimmed">
         {t('admin.accounts.releaseAdvice')}
       </Text>
+      <AccountActionButton
+        variant="filled"
+        functionName="releaseNationalId"
+        input={{ userId, nationalId }}
+        onDone={onClose}
+      />
     </>
   );
 }

@@ -1,16 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchAccountSummaries } from '../../../api/admin.js';
-import { useDependencies } from '../../../hooks/useDependencies.js';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useCallableQuery } from '../../../hooks/useCallableQuery.js';
 
 /** A query whose data maps each of `userIds` to its summary, or to null for a deleted account. */
 export function useAccountSummaries(userIds = []) {
-  const { backend } = useDependencies();
   const uniqueIds = [...new Set(userIds)].filter(Boolean).sort();
-  return useQuery({
-    queryKey: ['accountSummaries', uniqueIds],
-    queryFn: () => fetchAccountSummaries(backend, uniqueIds),
-    enabled: uniqueIds.length > 0,
-    networkMode: 'always',
-    retry: 1,
-  });
+  return useCallableQuery(
+    'describeAccounts',
+    { userIds: uniqueIds },
+    // The other names stay on screen when a row joins or leaves a live table.
+    { enabled: uniqueIds.length > 0, placeholderData: keepPreviousData },
+  );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Section } from '../../../components/Section';
-import { useIsSuspended } from '../../../hooks/useIsSuspended';
 
 const BLOCKERS = {
   open_order: { icon: 'cube', routeName: 'Orders' },
@@ -16,7 +15,8 @@ const BLOCKERS = {
 export function DeletionBlockers({ blockers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSuspended = useIsSuspended();
+  // A suspended account has only some of the routes.
+  const { routeNames } = navigation.getState();
 
   function renderBlocker(blocker) {
     const { icon, routeName } = BLOCKERS[blocker];
@@ -27,7 +27,7 @@ export function DeletionBlockers({ blockers }) {
         tone="warning"
         title={t(`profile.deletion.blockers.${blocker}.title`)}
         subtitle={t(`profile.deletion.blockers.${blocker}.hint`)}
-        onPress={routeName && !isSuspended ? () => navigation.navigate(routeName) : undefined}
+        onPress={routeNames.includes(routeName) ? () => navigation.navigate(routeName) : undefined}
       />
     );
   }

@@ -1,13 +1,11 @@
 import { FEEDBACK_MAX_LENGTH, FEEDBACK_TYPES } from '@mapire/domain/feedback';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CharacterCount } from '../../../components/CharacterCount';
 import { Field } from '../../../components/Field';
 import { IconText } from '../../../components/IconText';
 import { OptionCards } from '../../../components/OptionCards';
-import { FormTextField } from '../../../components/TextField';
 import { APP_VERSION } from '../../../constants/appVersion';
 import { useFormField } from '../../../hooks/useSchemaForm';
+import { MultilineField } from './MultilineField';
 
 const TYPE_OPTIONS = [
   { value: 'bug', icon: 'bug-outline', title: FEEDBACK_TYPES.bug.label },
@@ -17,7 +15,6 @@ const TYPE_OPTIONS = [
 export function FeedbackFields({ control }) {
   const { t } = useTranslation();
   const type = useFormField(control, 'type');
-  const text = useWatch({ control, name: 'text' });
 
   return (
     <>
@@ -29,16 +26,13 @@ export function FeedbackFields({ control }) {
           onChange={type.onChange}
         />
       </Field>
-      <Field>
-        <FormTextField
-          control={control}
-          name="text"
-          label={t(`profile.feedback.${type.value}.label`)}
-          placeholder={t(`profile.feedback.${type.value}.placeholder`)}
-          multiline
-        />
-        <CharacterCount text={text} maxLength={FEEDBACK_MAX_LENGTH} />
-      </Field>
+      <MultilineField
+        control={control}
+        name="text"
+        label={t(`profile.feedback.${type.value}.label`)}
+        placeholder={t(`profile.feedback.${type.value}.placeholder`)}
+        maxLength={FEEDBACK_MAX_LENGTH}
+      />
       <IconText icon="information-circle-outline">
         {t('profile.feedback.attachedData', { version: APP_VERSION })}
       </IconText>

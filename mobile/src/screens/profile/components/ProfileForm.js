@@ -26,7 +26,7 @@ export function ProfileForm({ title, submitLabel, form, saving, children }) {
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      offlineMessage={t('profile.offlineMessage')}
+      offlineMessage={t('auth.offlineMessage')}
       footer={footer}
     >
       <ScrollContent>{children}</ScrollContent>
