@@ -3,6 +3,8 @@ const { version } = require('./package.json');
 const BRAND_COLOR = '#4F46E5';
 const BRAND_COLOR_DARK = '#1E1B4B';
 const APPLICATION_ID = 'com.mapire.app';
+// The stores refuse an upload whose number is not above the previous one's.
+const BUILD_NUMBER = 1;
 
 const PERMISSION_TEXTS = {
   camera:
@@ -28,8 +30,10 @@ module.exports = {
   icon: require.resolve('./assets/icon.png'),
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+      monochromeImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundImage: require.resolve('./assets/adaptive-icon-background.png'),
     },
     // A cloud backup would copy the session and the saved conversations off the phone.
@@ -43,6 +47,7 @@ module.exports = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'es' },
   },

@@ -26,9 +26,15 @@ export const ERROR_MESSAGES = {
   ...TOPUP_ERROR_MESSAGES,
 };
 
+function formatRetryDelay(minutes) {
+  return minutes > 60 ? `${Math.ceil(minutes / 60)} h` : `${minutes} min`;
+}
+
 /** Returns the user's text for a result of `getRefusal`. `t` is the client's i18next function. */
 export function translateRefusal(t, refusal) {
-  return t([`errors.${refusal.reason}`, 'errors.request_refused'], { replace: refusal });
+  const { reason, retryAfterMinutes } = refusal;
+  const retryDelay = retryAfterMinutes && formatRetryDelay(retryAfterMinutes);
+  return t([`errors.${reason}`, 'errors.request_refused'], { replace: { ...refusal, retryDelay } });
 }
 
 /** Returns the user's text for a thrown `error`. */

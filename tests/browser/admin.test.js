@@ -5,7 +5,7 @@ import { callAccountAction } from '../../dev/seed/adminActions.js';
 import { buildFeedback } from '../../dev/seed/feedback.js';
 import { SCAM_TEXT, seedAbuseReport } from '../support/abuseReports.js';
 import { setUpBackOffice } from '../support/backOffice.js';
-import { createCitizen, createStaff } from '../support/users.js';
+import { createCitizen, createStaff, createUserWithoutProfile } from '../support/users.js';
 
 const { server, openBackOffice } = setUpBackOffice();
 
@@ -28,7 +28,7 @@ async function confirmWithJustification(page, confirmLabel) {
   await clickButton(page, confirmLabel);
 }
 
-test("a member's open page follows each change of role and ends with the session", async () => {
+test("a member's open page follows a change of role", async () => {
   const member = await createStaff(server, 'admin');
   const page = await openBackOffice(member, '/staff');
   await expect(page.getByRole('heading', { name: 'Equipo' })).toAppear();
@@ -37,19 +37,26 @@ test("a member's open page follows each change of role and ends with the session
   await server.call('setStaffRoles', admin, request);
   await expect(page.getByRole('link', { name: 'Equipo' })).toDisappear();
   await expect(page.getByRole('link', { name: 'Reportes' })).toAppear();
+});
 
-  await server.call('signOutEverywhere', member);
+test('an open page closes when its session is revoked', async () => {
+  const page = await openBackOffice(admin, '/staff');
+  await expect(getRow(page, 'Administración')).toAppear();
+  await server.call('signOutEverywhere', admin);
   await expect(page.getByText('Tu sesión se cerró')).toAppear();
 });
 
-test('an admin adds a member, and cannot remove the last admin', async () => {
+test('an admin adds a member', async () => {
   const page = await openBackOffice(admin, '/staff');
   await clickButton(page, 'Agregar al equipo');
   await page.getByLabel('Teléfono o correo').fill('ana@mapire.test');
   await page.getByLabel('Catálogo').check();
   await clickButton(page, 'Guardar');
   await expect(getRow(page, 'ana@mapire.test').getByText('Catálogo')).toAppear();
+});
 
+test('the last admin is told why they cannot be removed', async () => {
+  const page = await openBackOffice(admin, '/staff');
   await getRow(page, 'Administración').click();
   await clickButton(page, 'Quitar del equipo');
   await clickButton(page, 'Sí, quitar');
@@ -80,7 +87,7 @@ test('a rejected appeal leaves the list of open ones', async () => {
 });
 
 test('an admin releases a disputed cédula', async () => {
-  await server.call('disputeNationalId', await createStaff(server), {
+  await server.call('disputeNationalId', await createUserWithoutProfile(server), {
     fullName: 'Omaira Bastidas',
     nationalId: 'V12345678',
   });

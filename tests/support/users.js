@@ -28,6 +28,10 @@ export function createCitizen(server, profileOverrides) {
   });
 }
 
+export function createUserWithoutProfile(server) {
+  return createUser(server, { contact: createPhoneNumber() });
+}
+
 /** Creates an account that has `roles` and no citizen profile. */
 export function createStaff(server, ...roles) {
   return createUser(server, { contact: createPhoneNumber(), roles });

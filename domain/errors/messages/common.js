@@ -5,8 +5,7 @@ export const COMMON_ERROR_MESSAGES = {
   permission_denied: 'Tu cuenta no tiene permiso para hacer esto.',
   role_required: 'Tu cuenta no tiene el rol necesario para hacer esto.',
   profile_required: 'Completa tu perfil para continuar.',
-  rate_limited:
-    'Hiciste muchos intentos seguidos. Espera {{retryAfterMinutes}} min y prueba otra vez.',
+  rate_limited: 'Hiciste muchos intentos seguidos. Espera {{retryDelay}} y prueba otra vez.',
   provider_not_configured: 'Este servicio todavía no está disponible.',
   field_required: 'Completa este dato.',
   field_invalid: 'Revisa este dato.',

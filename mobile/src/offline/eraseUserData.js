@@ -4,6 +4,7 @@ import { paymentRequestsStore } from '../stores/paymentRequestsStore';
 import { reportFormsStore } from '../stores/reportFormsStore';
 import { loadStoreRegistry } from '../stores/storeRegistry';
 import { createQueueStorage } from './queueStorage';
+import { getKeyPrefix } from './userData';
 
 /** The stores that hold unsent work or an unconfirmed payment, and their keys that do not. */
 const RETAINED_STORES = [
@@ -12,8 +13,6 @@ const RETAINED_STORES = [
   { store: paymentRequestsStore, erasedKeys: [] },
   { store: reportFormsStore, erasedKeys: ['lastLocation', 'chosenParishId'] },
 ];
-
-const getKeyPrefix = (userId) => `user:${userId}:`;
 
 async function listKeys(storage, keyPrefix) {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));

@@ -4,10 +4,15 @@ import { uploadQueuedFile } from './uploadQueuedFile';
 import { loadWriteQueue } from './writeQueue';
 import { WRITE_HANDLERS } from './writes';
 
-/** Loads what the phone holds for `userId`. Every storage key starts with `keyPrefix`. */
+/** Returns the start of every storage key of `userId`. */
+export function getKeyPrefix(userId) {
+  return `user:${userId}:`;
+}
+
+/** Loads what the phone holds for `userId`. */
 export async function openUserData(dependencies, userId) {
   const { backend, device, storage, reportError } = dependencies;
-  const keyPrefix = `user:${userId}:`;
+  const keyPrefix = getKeyPrefix(userId);
   const queryCache = await loadQueryCache({ storage, keyPrefix, reportError });
 
   const writeQueue = await loadWriteQueue({

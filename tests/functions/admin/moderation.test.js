@@ -4,7 +4,12 @@ import { buildFeedback } from '../../../dev/seed/feedback.js';
 import { seedAbuseReport } from '../../support/abuseReports.js';
 import { seedReport } from '../../support/reports.js';
 import { setUpServer } from '../../support/server.js';
-import { buildProfile, createCitizen, createStaff } from '../../support/users.js';
+import {
+  buildProfile,
+  createCitizen,
+  createStaff,
+  createUserWithoutProfile,
+} from '../../support/users.js';
 
 const server = setUpServer();
 
@@ -83,7 +88,7 @@ describe('reviews', () => {
 describe('a disputed cédula', () => {
   let claimant;
   beforeEach(async () => {
-    claimant = await createStaff(server);
+    claimant = await createUserWithoutProfile(server);
     await server.call('disputeNationalId', claimant, {
       fullName: 'Omaira Bastidas',
       nationalId: NATIONAL_ID,

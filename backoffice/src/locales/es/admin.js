@@ -6,6 +6,8 @@ export const admin = {
     add: 'Agregar al equipo',
     added: 'Listo. Ya puede entrar con su código.',
     contactHint: 'Con este dato pedirá su código para entrar. No le enviamos una invitación.',
+    emailOnlyHint:
+      'Usa su correo: todavía no enviamos códigos por SMS. No le llega una invitación.',
     member: 'Persona',
     since: 'Con estos roles desde',
     roles: 'Roles',

@@ -2,6 +2,7 @@ export const auth = {
   tagline: 'El espacio de trabajo del equipo.',
   title: 'Entra con tu cuenta del equipo',
   contactLabel: 'Teléfono o correo',
+  contactPlaceholder: 'nombre@correo.com',
   contactHint: 'Te enviaremos un código de 6 dígitos.',
   sendCode: 'Enviar código',
   codeTitle: 'Escribe el código',

@@ -1,24 +1,26 @@
-import { Center, Image, Paper, Stack, Text } from '@mantine/core';
+import { Box, Center, Image, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import logoUrl from '../../assets/logo.svg';
-
-const BRAND_GRADIENT =
-  'linear-gradient(135deg, var(--mapire-brand-gradientStart), var(--mapire-brand-gradientEnd))';
+import classes from './AuthLayout.module.css';
 
 export function AuthLayout({ children }) {
   const { t } = useTranslation();
   return (
-    <Center component="main" mih="100dvh" p="md" style={{ background: BRAND_GRADIENT }}>
-      <Stack align="center" gap={0} w={460} c="white">
-        <Image src={logoUrl} alt="" w={84} />
-        <Text fz={40} fw={800} lh={1.2}>
+    <div className={classes.layout}>
+      <header className={classes.brand}>
+        <Image src={logoUrl} alt="" w={112} />
+        <Text fz={56} fw={800} lh={1.2}>
           {t('common.appName')}
         </Text>
-        <Text mb="xl">{t('auth.tagline')}</Text>
-        <Paper p="xl" w="100%" shadow="xl" c="var(--mapire-text)">
+        <Text fz={22} c="var(--mapire-brand-textOnBrand)">
+          {t('auth.tagline')}
+        </Text>
+      </header>
+      <Center component="main" p="lg">
+        <Box w="100%" maw={400}>
           {children}
-        </Paper>
-      </Stack>
-    </Center>
+        </Box>
+      </Center>
+    </div>
   );
 }

@@ -1,6 +1,7 @@
 import { Button, Group, Stack, Text, TextInput, Title } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { extractOtpDigits, formatContact, OTP_LENGTH } from '@mapire/domain/accounts';
+import { getRefusal, translateError } from '@mapire/domain/errors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInWithToken } from '../../api/accounts.js';
@@ -8,12 +9,16 @@ import { ErrorAlert } from '../../components/ErrorAlert.jsx';
 import { useCallable } from '../../hooks/useCallable.js';
 import { useDependencies } from '../../hooks/useDependencies.js';
 
+const CODE_INPUT_STYLE = { fontSize: 24, fontWeight: 700, letterSpacing: 12, textAlign: 'center' };
+
 export function CodeForm({ contact, onChangeContact }) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const [code, setCode] = useState('');
   const verification = useCallable('verifyOtp', {
     onSuccess: ({ token }) => signInWithToken(backend, token),
+    // After a connection failure the code stays, so that one click repeats it.
+    onError: (error) => getRefusal(error) && setCode(''),
   });
   const otpRequest = useCallable('requestOtp', {
     onMutate: verification.reset,
@@ -27,20 +32,24 @@ export function CodeForm({ contact, onChangeContact }) {
 
   return (
     <Stack component="form" onSubmit={submitCode}>
-      <Title fz={22}>{t('auth.codeTitle')}</Title>
+      <Title>{t('auth.codeTitle')}</Title>
       <Text size="sm" c="dimmed">
         {t('auth.codeSentTo', { contact: formatContact(contact) })}
       </Text>
       <TextInput
-        size="md"
-        label={t('auth.codeLabel')}
+        size="lg"
+        styles={{ input: CODE_INPUT_STYLE }}
+        aria-label={t('auth.codeLabel')}
+        placeholder={'•'.repeat(OTP_LENGTH)}
+        error={verification.error && translateError(t, verification.error)}
+        errorProps={{ role: 'alert', fz: 'sm' }}
         value={code}
         onChange={(event) => setCode(extractOtpDigits(event.target.value))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
       />
-      <ErrorAlert error={verification.error ?? otpRequest.error} />
+      <ErrorAlert error={otpRequest.error} />
       <Button
         type="submit"
         size="md"

@@ -1,18 +1,20 @@
 import { Button, Stack, Title } from '@mantine/core';
-import { requestOtpSchema } from '@mapire/domain/accounts';
+import { getContactKind, requestOtpSchema } from '@mapire/domain/accounts';
 import { getRefusal } from '@mapire/domain/errors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorAlert } from '../../components/ErrorAlert.jsx';
 import { FormField } from '../../components/FormField.jsx';
 import { useCallable } from '../../hooks/useCallable.js';
+import { useIsProviderAvailable } from '../../hooks/useIsProviderAvailable.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { AuthLayout } from './AuthLayout.jsx';
 import { CodeForm } from './CodeForm.jsx';
 
 function ContactForm({ onCodeSent }) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useSchemaForm(requestOtpSchema, { phoneOrEmail: '' });
+  const isSmsAvailable = useIsProviderAvailable('smsOtpSender');
+  const { control, handleSubmit, setError } = useSchemaForm(requestOtpSchema, { phoneOrEmail: '' });
   const otpRequest = useCallable('requestOtp', {
     onSettled(_result, error, { phoneOrEmail }) {
       // A code that was sent moments ago is still valid.
@@ -20,15 +22,21 @@ function ContactForm({ onCodeSent }) {
     },
   });
 
+  function submitContact(input) {
+    if (isSmsAvailable || getContactKind(input.phoneOrEmail) === 'email') otpRequest.mutate(input);
+    else setError('phoneOrEmail', { message: 'sms_unavailable' });
+  }
+
   return (
-    <Stack component="form" onSubmit={handleSubmit((input) => otpRequest.mutate(input))}>
-      <Title fz={22}>{t('auth.title')}</Title>
+    <Stack component="form" onSubmit={handleSubmit(submitContact)}>
+      <Title>{t('auth.title')}</Title>
       <FormField
         control={control}
         name="phoneOrEmail"
         size="md"
         label={t('auth.contactLabel')}
         description={t('auth.contactHint')}
+        placeholder={t('auth.contactPlaceholder')}
         autoComplete="username"
         autoFocus
       />

@@ -40,6 +40,7 @@ export function CodeVerification({ verifyCode }) {
   );
   const otpRequest = useOtpRequest((params) => {
     navigation.setParams(params);
+    setCode('');
     verification.reset();
     showToast({ message: t('auth.code.resent') });
   });
@@ -87,7 +88,7 @@ export function CodeVerification({ verifyCode }) {
         <Banner
           tone="neutral"
           icon="shield-checkmark-outline"
-          message={t('auth.code.expiryNote')}
+          message={t('auth.code.expiryNote', { context })}
         />
       </ScrollContent>
     </Screen>

@@ -6,7 +6,7 @@ export const auth = {
     title: 'Entra o crea tu cuenta',
     contactLabel: 'Teléfono o correo',
     emailLabel: 'Correo',
-    contactPlaceholder: '0414-555 01 23',
+    contactPlaceholder: 'Ej.: 0414-123 45 67',
     emailPlaceholder: 'nombre@correo.com',
     hint: 'Te enviaremos un código de 6 dígitos.',
     hint_phone: 'Te enviaremos un código de 6 dígitos por SMS.',
@@ -21,6 +21,8 @@ export const auth = {
     change_email: 'Cambiar correo',
     fieldLabel: 'Código de 6 dígitos',
     expiryNote: 'Vence en 10 minutos. No lo compartas: nadie de Mapire te lo pedirá.',
+    expiryNote_email:
+      'Si no lo ves, revisa la carpeta de spam. Vence en 10 minutos. No lo compartas: nadie de Mapire te lo pedirá.',
     resendCountdown: 'Puedes pedir otro en {{seconds}} s',
     resend: 'Enviar otro código',
     resent: 'Te enviamos un código nuevo.',

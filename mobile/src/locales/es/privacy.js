@@ -16,7 +16,7 @@ export const privacy = {
       title: 'Tu nombre y tu cédula',
       paragraphs: [
         'El equipo que atiende tus reportes ve tu nombre y la inicial de tu apellido. Tu cédula, tu teléfono y tu correo le salen tapados: puede destaparlos, y cada vez queda registrado quién lo hizo.',
-        'Quienes administran Mapire pueden buscar tu cuenta si ya saben tu cédula, tu teléfono o tu correo. Eso también queda registrado.',
+        'Quienes administran Mapire pueden buscar tu cuenta si ya saben tu cédula, tu teléfono o tu correo. Eso también queda registrado. Si suspenden tu cuenta o reclamas una cédula, ven además tu teléfono o correo.',
         'Las demás personas nunca ven tu cédula.',
       ],
     },
@@ -47,6 +47,7 @@ export const privacy = {
       paragraphs: [
         'El número de tu tarjeta va directo al procesador de pagos. Mapire guarda solo la marca, el tipo, los últimos 4 dígitos y un código para cobrarla.',
         'El equipo que prepara tus pedidos ve qué compraste, tu nombre, tu teléfono o correo y dónde entregarlo.',
+        'Si un pago tuyo queda sin confirmar, ese equipo ve tu nombre, tu teléfono o correo, qué pagaste y el monto, para reclamarlo.',
       ],
     },
     phone: {

@@ -24,7 +24,7 @@ export const profile = {
   fields: {
     fullName: 'Nombre y apellido',
     nationalId: 'Cédula',
-    nationalIdPlaceholder: 'V-12.345.678',
+    nationalIdPlaceholder: 'Ej.: V-12.345.678',
     nationalIdHint: 'Si tu cédula es de extranjero, empieza con E.',
     state: 'Estado donde vives',
     statePlaceholder: 'Elige tu estado',
@@ -58,7 +58,7 @@ export const profile = {
         '¿Cambiaste de número? Al verificar el nuevo, el anterior ya no servirá para entrar.',
       label: 'Teléfono',
       label_replacing: 'Teléfono nuevo',
-      placeholder: '0414-555 01 23',
+      placeholder: 'Ej.: 0414-123 45 67',
       saved: 'Verificamos tu teléfono.',
     },
     email: {
@@ -89,7 +89,7 @@ export const profile = {
     removed: 'Quitamos tu perfil indígena.',
   },
   theme: { title: 'Apariencia', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
-  dataSaver: { title: 'Ahorro de datos', hint: 'Fotos del chat solo al tocarlas' },
+  dataSaver: { title: 'Ahorro de datos', hint: 'Fotos del chat y videos, al tocarlos' },
   discoverable: {
     title: 'Que me encuentren',
     hint: 'En el chat, por teléfono o correo',
@@ -172,9 +172,12 @@ export const profile = {
         hint: 'Pide que te quiten los roles primero.',
       },
     },
+    walletTitle_zero: 'Perderás {{balance}}.',
     walletTitle_one: 'Perderás {{balance}} y 1 punto.',
     walletTitle_other: 'Perderás {{balance}} y {{points}} puntos.',
-    walletMessage: 'Usa tu billetera antes: no podremos devolvértelos.',
+    pointsTitle_one: 'Perderás 1 punto.',
+    pointsTitle_other: 'Perderás {{points}} puntos.',
+    walletMessage: 'No podremos devolverte lo que dejes en tu billetera.',
     consequencesTitle: 'Qué pasa con tus datos',
     consequences: {
       erased: {

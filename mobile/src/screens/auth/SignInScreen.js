@@ -2,6 +2,7 @@ import { getContactKind, parseContact, requestOtpSchema } from '@mapire/domain/a
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -20,6 +21,7 @@ import { PrivacyLink } from './components/PrivacyLink';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isSmsAvailable = useIsProviderAvailable('smsOtpSender');
   const { control, handleSubmit, setError } = useSchemaForm(requestOtpSchema, { phoneOrEmail: '' });
   const contact = parseContact(useWatch({ control, name: 'phoneOrEmail' }));
@@ -60,16 +62,17 @@ export function SignInScreen({ navigation }) {
             enterKeyHint="send"
             onSubmitEditing={submitContact}
           />
-          <ErrorBanner error={otpRequest.error} />
         </View>
       </ScrollContent>
       <ScreenFooter style={styles.footer}>
+        <ErrorBanner error={otpRequest.error} />
         <Button
           label={t('auth.signIn.submit')}
           isBusy={otpRequest.isPending}
           onPress={submitContact}
         />
-        <PrivacyLink />
+        {/* Above the keyboard, the link would cover the field's error. */}
+        {!isKeyboardOpen && <PrivacyLink />}
       </ScreenFooter>
     </View>
   );

@@ -33,7 +33,14 @@ export function AddContactScreen({ navigation, route }) {
     t(`profile.contact.${contactKind}.${key}`, { context: currentContact && 'replacing' });
 
   const footer = canSendCode && (
-    <Button label={t('auth.signIn.submit')} isBusy={otpRequest.isPending} onPress={submitContact} />
+    <>
+      <ErrorBanner error={otpRequest.error} />
+      <Button
+        label={t('auth.signIn.submit')}
+        isBusy={otpRequest.isPending}
+        onPress={submitContact}
+      />
+    </>
   );
 
   return (
@@ -66,7 +73,6 @@ export function AddContactScreen({ navigation, route }) {
               onSubmitEditing={submitContact}
               {...INPUT_PROPS_BY_KIND[contactKind]}
             />
-            <ErrorBanner error={otpRequest.error} />
           </>
         ) : (
           <Banner

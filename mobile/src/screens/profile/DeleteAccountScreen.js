@@ -25,11 +25,13 @@ const CONSEQUENCES = [
 function WalletWarning({ status: { balanceUsdCents, points } }) {
   const { t } = useTranslation();
   if (balanceUsdCents === 0 && points === 0) return null;
+  const titleKey =
+    balanceUsdCents > 0 ? 'profile.deletion.walletTitle' : 'profile.deletion.pointsTitle';
   return (
     <Banner
       tone="warning"
       icon="wallet-outline"
-      title={t('profile.deletion.walletTitle', {
+      title={t(titleKey, {
         balance: formatUsd(balanceUsdCents),
         points: formatInteger(points),
         count: points,

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FormDrawer } from '../../../components/FormDrawer.jsx';
 import { FormField } from '../../../components/FormField.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
+import { useIsProviderAvailable } from '../../../hooks/useIsProviderAvailable.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { RolesField } from './RolesField.jsx';
 
 export function AddStaffDrawer({ onClose }) {
   const { t } = useTranslation();
+  const isSmsAvailable = useIsProviderAvailable('smsOtpSender');
   const form = useSchemaForm(staffMemberSchema, { phoneOrEmail: '', roles: [] });
   const addition = useCallable('addStaffMember', {
     onSuccess() {
@@ -29,7 +31,7 @@ export function AddStaffDrawer({ onClose }) {
         control={form.control}
         name="phoneOrEmail"
         label={t('auth.contactLabel')}
-        description={t('admin.staff.contactHint')}
+        description={t(isSmsAvailable ? 'admin.staff.contactHint' : 'admin.staff.emailOnlyHint')}
         autoComplete="off"
         data-autofocus
       />

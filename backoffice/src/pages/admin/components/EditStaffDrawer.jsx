@@ -17,13 +17,17 @@ export function EditStaffDrawer({ account, onClose }) {
   const [isRemoving, removalDialog] = useDisclosure();
   const form = useSchemaForm(rolesFormSchema, { roles: account.roles });
   const contact = formatAccountContact(account);
+
+  function closeWithMessage(message) {
+    notifications.show({ message });
+    onClose();
+  }
   const update = useCallable('setStaffRoles', {
-    onSuccess() {
-      notifications.show({ message: t(isRemoving ? 'admin.staff.removed' : 'admin.staff.saved') });
-      onClose();
-    },
+    onSuccess: () => closeWithMessage(t('admin.staff.saved')),
   });
-  const saveRoles = ({ roles }) => update.mutate({ userId: account.id, roles });
+  const removal = useCallable('setStaffRoles', {
+    onSuccess: () => closeWithMessage(t('admin.staff.removed')),
+  });
 
   if (isRemoving) {
     return (
@@ -32,8 +36,8 @@ export function EditStaffDrawer({ account, onClose }) {
         title={t('admin.staff.removeTitle')}
         message={t('admin.staff.removeMessage', { contact })}
         confirmLabel={t('admin.staff.removeConfirm')}
-        mutation={update}
-        onConfirm={() => saveRoles({ roles: [] })}
+        mutation={removal}
+        onConfirm={() => removal.mutate({ userId: account.id, roles: [] })}
         onClose={removalDialog.close}
       />
     );
@@ -43,7 +47,7 @@ export function EditStaffDrawer({ account, onClose }) {
       title={contact}
       form={form}
       mutation={update}
-      onSubmit={saveRoles}
+      onSubmit={({ roles }) => update.mutate({ userId: account.id, roles })}
       onClose={onClose}
       secondaryAction={
         <Button variant="subtle" color="error" size="md" onClick={removalDialog.open}>
