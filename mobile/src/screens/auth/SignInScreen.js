@@ -2,7 +2,6 @@ import { getContactKind, parseContact, requestOtpSchema } from '@mapire/domain/a
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -21,7 +20,6 @@ import { PrivacyLink } from './components/PrivacyLink';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const isSmsAvailable = useIsProviderAvailable('smsOtpSender');
   const { control, handleSubmit, setError } = useSchemaForm(requestOtpSchema, { phoneOrEmail: '' });
   const contact = parseContact(useWatch({ control, name: 'phoneOrEmail' }));
@@ -63,6 +61,7 @@ export function SignInScreen({ navigation }) {
             onSubmitEditing={submitContact}
           />
         </View>
+        <PrivacyLink style={styles.privacyLink} />
       </ScrollContent>
       <ScreenFooter style={styles.footer}>
         <ErrorBanner error={otpRequest.error} />
@@ -71,8 +70,6 @@ export function SignInScreen({ navigation }) {
           isBusy={otpRequest.isPending}
           onPress={submitContact}
         />
-        {/* Above the keyboard, the link would cover the field's error. */}
-        {!isKeyboardOpen && <PrivacyLink />}
       </ScreenFooter>
     </View>
   );
@@ -89,5 +86,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  footer: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, borderTopWidth: 0 },
+  privacyLink: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  footer: { paddingHorizontal: SPACING.xl, borderTopWidth: 0 },
 });

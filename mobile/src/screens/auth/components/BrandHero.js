@@ -8,6 +8,7 @@ import logo from '../../../../assets/logo.svg';
 import { AppText } from '../../../components/AppText';
 import { BrandBackground } from '../../../components/BrandBackground';
 import { BRAND_COLORS, RADII, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const LOGO_SIZE = 92;
 
@@ -15,6 +16,7 @@ export function BrandHero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasLargeText = useHasLargeText();
 
   return (
     <BrandBackground style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
@@ -23,9 +25,11 @@ export function BrandHero() {
       <AppText variant="wordmark" color={BRAND_COLORS.white}>
         {t('common.appName')}
       </AppText>
-      <AppText variant="heading" weight="regular" color={BRAND_COLORS.textOnBrand}>
-        {t('auth.tagline')}
-      </AppText>
+      {!hasLargeText && (
+        <AppText variant="heading" weight="regular" color={BRAND_COLORS.textOnBrand}>
+          {t('auth.tagline')}
+        </AppText>
+      )}
     </BrandBackground>
   );
 }

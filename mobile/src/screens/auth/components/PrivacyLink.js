@@ -5,11 +5,11 @@ import { AppText } from '../../../components/AppText';
 import { TextButton } from '../../../components/TextButton';
 import { SPACING } from '../../../constants/theme';
 
-export function PrivacyLink() {
+export function PrivacyLink({ style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.link}>
+    <View style={[styles.link, style]}>
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('auth.privacyNote')}
       </AppText>

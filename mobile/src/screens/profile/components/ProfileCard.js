@@ -5,13 +5,15 @@ import { Avatar } from '../../../components/Avatar';
 import { BrandBackground } from '../../../components/BrandBackground';
 import { IconText } from '../../../components/IconText';
 import { BRAND_COLORS, RADII, SIZES, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useProfile } from '../../../hooks/useProfile';
 
 export function ProfileCard() {
   const { fullName, state } = useProfile();
+  const hasLargeText = useHasLargeText();
   return (
     <BrandBackground style={styles.card}>
-      <Avatar fullName={fullName} size={SIZES.control + SPACING.md} />
+      {!hasLargeText && <Avatar fullName={fullName} size={SIZES.control + SPACING.md} />}
       <View style={styles.texts}>
         <AppText variant="heading" color={BRAND_COLORS.white}>
           {fullName}

@@ -17,6 +17,7 @@ export function ThemeSelector() {
       <ListRow icon="contrast" title={t('profile.theme.title')} style={styles.row} />
       <View style={styles.options}>
         <ChipGroup
+          isStretched
           label={t('profile.theme.title')}
           options={options}
           value={preference}
