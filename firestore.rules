@@ -204,6 +204,20 @@ service cloud.firestore {
       allow create: if isUser(userId) && hasCurrentSession() && isValidBlock(request.resource.data);
     }
 
+    // Written in the commit that creates or deletes the message, and removed by syncMessage.
+    match /users/{userId}/pendingMessageSyncs/{messageId} {
+      function isValidPendingSync(pendingSync) {
+        let message = getAfter(/databases/$(database)/documents/conversations/$(pendingSync.conversationId)/messages/$(messageId)).data;
+        return hasExactKeys(pendingSync, ['userId', 'conversationId'])
+          && pendingSync.userId == userId
+          && message.senderId == userId;
+      }
+
+      allow create, update: if isUser(userId)
+        && hasCurrentSession()
+        && isValidPendingSync(request.resource.data);
+    }
+
     match /conversations/{conversationId} {
       function getMemberIds() {
         return get(/databases/$(database)/documents/conversations/$(conversationId)).data.memberIds;
@@ -269,10 +283,12 @@ service cloud.firestore {
             && quote.body == original.body;
         }
 
+        // The pattern is that of idSchema, so reportAbuse accepts the ID of every message.
         function isValidMessage(message) {
           return hasExactKeys(message, [
               'conversationId', 'senderId', 'kind', 'body', 'mediaUrl', 'media', 'replyTo', 'sentAt'
             ])
+            && messageId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}')
             && message.conversationId == conversationId
             && isUser(message.senderId)
             && message.sentAt == request.time

@@ -11,11 +11,11 @@ export function getPeer({ memberIds, namesByMemberId }, userId) {
 
 /** Returns "failed", "queued", "sent" or "read", or null for a received or deleted message. */
 export function getDeliveryStatus(message, { userId, peerReadAt }) {
-  const { senderId, deletedAt, refusal, isQueued, sentAt } = message;
+  const { senderId, deletedAt, refusal, sentAt } = message;
   if (senderId !== userId || deletedAt) return null;
   if (refusal) return 'failed';
-  if (sentAt !== null && sentAt <= peerReadAt) return 'read';
-  return isQueued ? 'queued' : 'sent';
+  if (sentAt === null) return 'queued';
+  return sentAt <= peerReadAt ? 'read' : 'sent';
 }
 
 /** `queuedMarkers` are the `{ conversationId, readAt }` that have not reached the server. */

@@ -41,12 +41,10 @@ export function buildQuote({ id, senderId, kind, body }) {
  */
 export function applyQueuedChanges(serverMessages, queuedMessages, deletedAtById) {
   const serverIds = new Set(serverMessages.map(({ id }) => id));
-  const queuedIds = new Set(queuedMessages.map(({ id }) => id));
   const unsentMessages = queuedMessages.filter(({ id }) => !serverIds.has(id));
 
-  return [...unsentMessages, ...serverMessages].map((message) => ({
-    ...message,
-    ...(deletedAtById.has(message.id) && buildDeletionFields(deletedAtById.get(message.id))),
-    isQueued: queuedIds.has(message.id),
-  }));
+  return [...unsentMessages, ...serverMessages].map((message) => {
+    const deletedAt = deletedAtById.get(message.id);
+    return deletedAt ? { ...message, ...buildDeletionFields(deletedAt) } : message;
+  });
 }

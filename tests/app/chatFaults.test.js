@@ -103,6 +103,20 @@ test('a lost reply and a restart give one message and one push', async () => {
   expect(await fetchPushes(TEST_ENVIRONMENT, chat.peer.uid)).toHaveLength(1);
 });
 
+test("a message reaches the recipient's list when the sender goes offline before syncMessage", async () => {
+  phone.network.intercept(stallRequests('syncMessage'));
+  await sendText(phone, 'Se fue la luz');
+  await phone.findLabel(/^Tú, .*, Enviado$/);
+  await phone.goOffline();
+
+  await server.runJob('syncPendingMessages');
+
+  expect(await chat.getConversation()).toMatchObject({
+    lastMessage: { body: 'Se fue la luz' },
+    unreadMemberIds: [chat.peer.uid],
+  });
+});
+
 test('every kind of message queued offline survives a restart and a purged cache', async () => {
   await phone.goOffline();
   await sendText(phone, 'Hola');

@@ -107,6 +107,10 @@ describe('sending', () => {
     expect(await canSend(fields)).toBe(false);
   });
 
+  test('a message whose ID reportAbuse would not accept is refused', async () => {
+    expect(await canWrite(`${PATH}/messages/a b`, buildMessage('owner'))).toBe(false);
+  });
+
   test.each(['image', 'video', 'audio'])('the size limit of %s is its maxBytes', async (kind) => {
     const { maxBytes } = MESSAGE_KINDS[kind];
     const canSendSize = (sizeBytes) =>
@@ -147,6 +151,20 @@ describe('deleting a message', () => {
   test('no client removes the document', async () => {
     const removeMessage = (db) => deleteDoc(doc(db, `${PATH}/messages/sent`));
     expect(await rules.listAllowedActors(removeMessage)).toEqual([]);
+  });
+});
+
+describe('a pending sync', () => {
+  const collectionPath = 'users/owner/pendingMessageSyncs';
+  const pendingSync = { userId: 'owner', conversationId: 'owner_peer' };
+
+  test('is written only by the sender of its message', async () => {
+    const writePendingSync = (db) => setDoc(doc(db, collectionPath, 'sent'), pendingSync);
+    expect(await rules.listAllowedActors(writePendingSync)).toEqual(['owner']);
+  });
+
+  test.each(['received', 'missing'])('of a %s message is refused', async (messageId) => {
+    expect(await canWrite(`${collectionPath}/${messageId}`, pendingSync)).toBe(false);
   });
 });
 

@@ -6,7 +6,7 @@ import {
 } from '../../dev/seed/chatMessages.js';
 import { createCitizen } from './users.js';
 
-const HISTORY_START = Date.parse('2026-12-01T16:00:00Z');
+const HISTORY_START = Date.parse('2024-12-01T16:00:00Z');
 
 export const PHOTO_ATTACHMENT = { kind: 'image', bytes: Buffer.alloc(2048), width: 4, height: 3 };
 

@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 export const NEVER_READ_AT = new Date(0);
 
 // The badge stops at "99+", and a bounded count costs one read.
@@ -49,5 +51,6 @@ export async function calculateSummary(transaction, conversationRef, memberIds) 
     unreadMemberIds: readStates
       .filter(({ unreadCount }) => unreadCount > 0)
       .map(({ readerId }) => readerId),
+    updatedAt: FieldValue.serverTimestamp(),
   };
 }

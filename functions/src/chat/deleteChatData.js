@@ -38,6 +38,7 @@ async function eraseMember(context, conversation, userId) {
  */
 export async function deleteChatData(context, userId) {
   const { db } = context;
+  await eraseMatches(db.collection(`users/${userId}/pendingMessageSyncs`));
   const conversations = await db
     .collection('conversations')
     .where('memberIds', 'array-contains', userId)

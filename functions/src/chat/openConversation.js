@@ -16,6 +16,7 @@ function buildConversation({ caller, now }, peer) {
     readAtByMemberId: { [caller.uid]: NEVER_READ_AT, [peer.id]: NEVER_READ_AT },
     lastMessage: null,
     lastMessageAt: now,
+    updatedAt: now,
   };
 }
 

@@ -17,6 +17,10 @@ function buildNotificationId({ caller, input }) {
   return `chat_${caller.uid}_${input.messageId}`;
 }
 
+function getPendingSyncRef({ db, caller, input }) {
+  return db.doc(`users/${caller.uid}/pendingMessageSyncs/${input.messageId}`);
+}
+
 const hasContent = (message) => message !== null && !message.deletedAt;
 
 /** Updates the conversation, creates the notification of a new message, and returns the message. */
@@ -37,12 +41,14 @@ async function recordMessage(transaction, context) {
   const [message, notification, block] = snapshots.map(readDocument);
 
   transaction.update(conversationRef, summary);
+  // Outside the transaction, this could remove the pending sync of a later deletion.
+  if (hasContent(message)) transaction.delete(getPendingSyncRef(context));
   if (hasContent(message) && message.senderId === caller.uid && !notification && !block) {
     createNotification(transaction, context, {
       id: notificationId,
       userId: recipientId,
       group: 'chat',
-      title: caller.profile.fullName,
+      title: conversation.namesByMemberId[caller.uid],
       body: MESSAGE_KINDS[message.kind].pushBody,
       deepLink: buildDeepLink(conversation.id),
     });
@@ -76,8 +82,12 @@ export const syncMessage = {
     const message = await context.db.runTransaction((transaction) =>
       recordMessage(transaction, context),
     );
-    if (hasContent(message)) await sendPush(context, buildNotificationId(context));
-    else await Promise.all([removeOwnAttachment(context), removeQuotes(context)]);
+    if (hasContent(message)) {
+      await sendPush(context, buildNotificationId(context));
+    } else {
+      await Promise.all([removeOwnAttachment(context), removeQuotes(context)]);
+      await getPendingSyncRef(context).delete();
+    }
     return { message };
   },
 };

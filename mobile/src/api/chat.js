@@ -101,6 +101,12 @@ export function fetchMessagesBefore({ db }, { conversationId, sentAt, id }) {
   return fetchSource(buildMessagePageQuery(db, conversationId, [new Date(sentAt), id]));
 }
 
+/** Makes the server run `syncMessage` by itself if this phone's call never arrives. */
+function addPendingSync(transaction, db, { id, senderId, conversationId }) {
+  const pendingSyncRef = doc(db, 'users', senderId, 'pendingMessageSyncs', id);
+  transaction.set(pendingSyncRef, { userId: senderId, conversationId });
+}
+
 /**
  * Creates the message unless an earlier attempt has. `onBeforeCommit` runs once the server has
  * answered the read, so a message that never left the phone can still be cancelled.
@@ -114,14 +120,17 @@ export function createMessage({ db }, { id, replyTo, ...message }, onBeforeCommi
     const quote = original && !original.deletedAt ? buildQuote(original) : null;
     await onBeforeCommit();
     transaction.set(snapshot.ref, { ...message, replyTo: quote, sentAt: serverTimestamp() });
+    addPendingSync(transaction, db, { ...message, id });
   });
 }
 
 export function eraseMessageContent({ db }, { conversationId, messageId }) {
   const messageRef = doc(getMessagesRef(db, conversationId), messageId);
   return runDocumentTransaction(messageRef, (transaction, snapshot) => {
-    if (!snapshot.exists() || snapshot.get('deletedAt')) return;
+    const message = readDocument(snapshot);
+    if (!message || message.deletedAt) return;
     transaction.update(messageRef, buildDeletionFields(serverTimestamp()));
+    addPendingSync(transaction, db, message);
   });
 }
 

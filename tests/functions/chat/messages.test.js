@@ -5,6 +5,8 @@ import { createChat, isFileStored, PHOTO_ATTACHMENT } from '../../support/chat.j
 import { setUpServer } from '../../support/server.js';
 import { createCitizen } from '../../support/users.js';
 
+jest.mock('firebase-functions/logger');
+
 const server = setUpServer();
 
 let chat;
@@ -111,6 +113,39 @@ describe('syncMessage', () => {
     await getMessageRef(photo).delete();
     await server.call('syncMessage', peer, photo);
     expect(await isFileStored(photo.mediaUrl)).toBe(true);
+  });
+});
+
+describe('syncPendingMessages', () => {
+  let photo;
+  let pendingSyncPath;
+  beforeEach(async () => {
+    const content = { attachment: PHOTO_ATTACHMENT };
+    photo = await writeChatMessage(server, user, chat.conversationId, content);
+    pendingSyncPath = `users/${user.uid}/pendingMessageSyncs/${photo.messageId}`;
+    await server.db
+      .doc(pendingSyncPath)
+      .set({ userId: user.uid, conversationId: chat.conversationId });
+  });
+
+  test("pushes once when the sender's own call arrives later", async () => {
+    await server.runJob('syncPendingMessages');
+    expect(listPushes(peer)).toHaveLength(1);
+    await server.call('syncMessage', user, photo);
+    expect(listPushes(peer)).toHaveLength(1);
+  });
+
+  test('removes the pending sync that it has completed', async () => {
+    await server.runJob('syncPendingMessages');
+    expect(await server.getDocument(pendingSyncPath)).toBeNull();
+  });
+
+  test("removes a deleted message's file in the run after a failed one", async () => {
+    await getMessageRef(photo).update(buildDeletionFields(new Date()));
+    const mediaStore = { remove: () => Promise.reject(new Error('remove timed out')) };
+    await server.runJob('syncPendingMessages', { providers: { mediaStore } });
+    await server.runJob('syncPendingMessages');
+    expect(await isFileStored(photo.mediaUrl)).toBe(false);
   });
 });
 

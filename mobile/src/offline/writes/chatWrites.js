@@ -46,11 +46,16 @@ function updateCachedMessages(queryClient, conversationId, updateMessages) {
   queryClient.setQueryData(defineNewestMessagesQuery(conversationId).queryKey, updateMessages);
 }
 
-// The rules give one answer for a block, a suspension and a deleted account, and so does the app.
-function rethrowAsDeliveryRefusal(error) {
+function rethrowDenial(error, reason) {
   if (getRefusal(error)?.reason !== 'permission_denied') throw error;
-  throw new RefusalError('recipient_unavailable', 'the security rules refused the message');
+  throw new RefusalError(reason, 'the security rules denied the write');
 }
+
+// The rules give one answer for a block, a suspension and a deleted account, and so does the app.
+const rethrowAsDeliveryRefusal = (error) => rethrowDenial(error, 'recipient_unavailable');
+
+// Only a revoked session cannot delete or mark as read. The queue retries after the next sign-in.
+const rethrowAsSessionRefusal = (error) => rethrowDenial(error, 'session_revoked');
 
 async function sendMessage(
   { id, payload, mediaUrl = null },
@@ -70,7 +75,7 @@ async function sendMessage(
 }
 
 async function deleteMessage({ payload }, { backend, queryClient }) {
-  await eraseMessageContent(backend, payload);
+  await eraseMessageContent(backend, payload).catch(rethrowAsSessionRefusal);
   const { message } = await syncMessage(backend, payload);
   if (!message) return;
   updateCachedMessages(
@@ -81,7 +86,7 @@ async function deleteMessage({ payload }, { backend, queryClient }) {
 }
 
 async function sendReadMarker({ payload }, { backend, userId }) {
-  await saveReadMarker(backend, userId, payload);
+  await saveReadMarker(backend, userId, payload).catch(rethrowAsSessionRefusal);
   await syncReadMarker(backend, payload.conversationId);
 }
 
