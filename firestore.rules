@@ -257,13 +257,20 @@ service cloud.firestore {
             && message.media == null;
         }
 
+        // Only a data URI: a URL would tell its host the recipient's IP address.
+        function isValidThumbnail(thumbnail) {
+          return isText(thumbnail, 16000) && thumbnail.matches('(?s)data:image/jpeg;base64,.*');
+        }
+
         // registerChatAttachment has checked that the attachment's URL is the sender's own upload.
         function isValidMedia(message) {
           let media = message.media;
           let maxMegabytesByKind = { 'image': 10, 'video': 50, 'audio': 10 };
           return message.kind in maxMegabytesByKind
             && isOptionalText(message.body, 4000)
-            && hasExactKeys(media, ['sizeBytes', 'width', 'height', 'durationMs', 'waveform'])
+            && hasExactKeys(media, [
+              'sizeBytes', 'width', 'height', 'durationMs', 'waveform', 'thumbnail'
+            ])
             && media.sizeBytes is int
             && media.sizeBytes >= 0
             && media.sizeBytes <= maxMegabytesByKind[message.kind] * 1024 * 1024
@@ -271,6 +278,7 @@ service cloud.firestore {
             && isOptionalNumber(media.height)
             && isOptionalNumber(media.durationMs)
             && (media.waveform == null || media.waveform.matches('[0-9]{0,28}'))
+            && (media.thumbnail == null || isValidThumbnail(media.thumbnail))
             && getChild('attachments', messageId).url == message.mediaUrl
             && isUser(getChild('attachments', messageId).userId);
         }

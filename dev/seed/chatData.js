@@ -3,8 +3,10 @@ import { renderPicture } from './pictures.js';
 
 const MINUTES_PER_DAY = 24 * 60;
 const PHOTO_SIZE = { width: 640, height: 534 };
+const PHOTO_THUMBNAIL_SIZE = { width: 48, height: 40 };
 
 const readMedia = (fileName) => readFileSync(new URL(`media/${fileName}`, import.meta.url));
+const buildDataUri = (jpegBytes) => `data:image/jpeg;base64,${jpegBytes.toString('base64')}`;
 
 /** People who exist only in the chats. Each can sign in with `contact`. */
 export const CHAT_PEERS = {
@@ -42,10 +44,18 @@ export async function buildConversations() {
     durationMs: 14_000,
     waveform: '7931582269416921483158216941',
   };
-  const video = { kind: 'video', bytes: readMedia('birthday.mp4'), durationMs: 8000 };
+  const video = {
+    kind: 'video',
+    bytes: readMedia('birthday.mp4'),
+    durationMs: 8000,
+    thumbnail: buildDataUri(readMedia('birthday.jpg')),
+    width: 240,
+    height: 136,
+  };
   const renderPhoto = async (emojiName, tone) => ({
     kind: 'image',
     bytes: await renderPicture(emojiName, tone, PHOTO_SIZE),
+    thumbnail: buildDataUri(await renderPicture(emojiName, tone, PHOTO_THUMBNAIL_SIZE)),
     ...PHOTO_SIZE,
   });
 

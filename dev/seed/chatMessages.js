@@ -14,7 +14,13 @@ async function uploadAttachment(server, user, reference, { kind, bytes, ...media
   const path = buildMediaPath(user.uid, 'chat', fileName);
   const mediaUrl = await server.providers.mediaStore.upload(bytes, path);
   await server.call('registerChatAttachment', user, { ...reference, url: mediaUrl });
-  const emptyMedia = { width: null, height: null, durationMs: null, waveform: null };
+  const emptyMedia = {
+    width: null,
+    height: null,
+    durationMs: null,
+    waveform: null,
+    thumbnail: null,
+  };
   return { kind, mediaUrl, media: { ...emptyMedia, ...media, sizeBytes: bytes.length } };
 }
 

@@ -4,4 +4,5 @@ export * from './links.js';
 export * from './messageHistory.js';
 export * from './messageKinds.js';
 export * from './messageRows.js';
+export * from './videoMetadata.js';
 export * from './waveform.js';

@@ -5,6 +5,9 @@ import { MEGABYTE } from '../uploads/index.js';
 export const VIDEO_MAX_SECONDS = 60;
 export const VOICE_MAX_DURATION_MS = 10 * MINUTE_MS;
 
+/** The length of a thumbnail's data URI. firestore.rules repeats it. */
+export const THUMBNAIL_MAX_LENGTH = 16_000;
+
 /** firestore.rules repeats `maxBytes`. `pushBody` is all that a push says about a message. */
 export const MESSAGE_KINDS = {
   text: { label: 'Mensaje', pushBody: 'Te envió un mensaje.' },

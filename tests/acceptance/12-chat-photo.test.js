@@ -1,5 +1,5 @@
+import { Photo } from '@mapire/mobile/src/components/Photo';
 import { within } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 import { setUpApp } from '../support/app';
 import { createChat } from '../support/chat';
 import { openConversation, pickAsset } from '../support/chatScreens';
@@ -25,8 +25,8 @@ test('a photo sent in a private chat reaches the other user live', async () => {
   await senderPhone.type('Agrega un comentario', 'Mira quién llegó');
   await senderPhone.press('Enviar foto');
 
-  const photo = within(await receiverPhone.findLabel('Ver foto')).UNSAFE_getByType(Image);
-  const metadata = await fetchPhotoMetadata(photo.props.source);
+  const photo = within(await receiverPhone.findLabel('Ver foto')).UNSAFE_getByType(Photo);
+  const metadata = await fetchPhotoMetadata(photo.props.uri);
   expect(metadata).toMatchObject({ format: 'jpeg', width: 1280, height: 960 });
   expect(metadata.exif).toBeUndefined();
   expect(await receiverPhone.findText('Mira quién llegó')).toBeTruthy();

@@ -1,10 +1,9 @@
 import { MEGABYTE } from '@mapire/domain/uploads';
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { setUpApp } from '../support/app';
 import { createChat, getBlockRef, isFileStored, PHOTO_ATTACHMENT } from '../support/chat';
 import {
-  createVideoAsset,
   openConversation,
   pickAsset,
   recordVoiceNote,
@@ -16,6 +15,7 @@ import { receivePush, tapPush } from '../support/phone/mocks/notifications';
 import { system } from '../support/phone/mocks/system';
 import { countVideoPlayers, findVideoPlayer } from '../support/phone/mocks/video';
 import { stallRequests } from '../support/phone/network';
+import { createVideoAsset } from '../support/phone/videos';
 import { createCitizen } from '../support/users';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -55,12 +55,14 @@ test('a user finds a person by phone number and sends a first message', async ()
   expect(await phone.findLabel(/^Tú, .*, Enviado$/)).toBeOnTheScreen();
 });
 
-test('the tab badge counts unread messages, and clears before the server knows they are read', async () => {
+test('the tab badge clears before the server knows that its message is read', async () => {
   await chat.sendMessage(chat.peer, { body: 'Hola' });
   await phone.findLabel('Chat, pendientes: 1');
   phone.network.intercept(stallRequests('syncReadMarker'));
 
   await openConversation(phone);
+  const markerPath = `conversations/${chat.conversationId}/readMarkers/${chat.user.uid}`;
+  await waitFor(async () => expect(await server.getDocument(markerPath)).not.toBeNull());
   await phone.press('Volver');
 
   expect(await phone.findLabel(/^Luis Paredes, Hola/)).toBeOnTheScreen();
@@ -139,6 +141,7 @@ test('with the data saver on, a photo loads only on a tap', async () => {
   await phone.storage.setItem('device:store:settings', JSON.stringify(settings));
   await phone.restartApp();
   await receiveAndOpen({ attachment: PHOTO_ATTACHMENT });
+  await phone.findLabel(/^Descargar foto/);
   expect(phone.screen.queryByLabelText('Ver foto')).toBeNull();
 
   await phone.press('Descargar foto · 2 KB');
@@ -158,6 +161,12 @@ describe('a received voice note', () => {
   test('plays at the chosen speed', async () => {
     await phone.press('Velocidad: 1×');
     expect(getAudioPlayer()).toMatchObject({ uri: mediaUrl, playing: true, playbackRate: 1.5 });
+  });
+
+  test('cannot be played during a recording', async () => {
+    await phone.press('Grabar nota de voz');
+    await phone.findText('0:03');
+    expect(await phone.findLabel('Escuchar nota de voz')).toBeDisabled();
   });
 
   test('says so when it cannot be played', async () => {

@@ -1,4 +1,4 @@
-import { buildDeletionFields, MESSAGE_KINDS } from '@mapire/domain/chat';
+import { buildDeletionFields, MESSAGE_KINDS, THUMBNAIL_MAX_LENGTH } from '@mapire/domain/chat';
 import { DAY_MS } from '@mapire/domain/time';
 import {
   collection,
@@ -25,7 +25,15 @@ const CONVERSATION = {
   unreadMemberIds: MEMBER_IDS,
 };
 const MEDIA_URL = 'https://media.test/users/owner/chat/file.jpg';
-const MEDIA = { sizeBytes: 1000, width: 4, height: 3, durationMs: null, waveform: null };
+const MEDIA = {
+  sizeBytes: 1000,
+  width: 4,
+  height: 3,
+  durationMs: null,
+  waveform: null,
+  thumbnail: null,
+};
+const DATA_URI_PREFIX = 'data:image/jpeg;base64,';
 const QUOTE = { id: 'received', senderId: 'peer', kind: 'text', body: 'Hola' };
 
 const rules = setUpRules();
@@ -116,6 +124,15 @@ describe('sending', () => {
     const canSendSize = (sizeBytes) =>
       canSend({ kind, mediaUrl: MEDIA_URL, media: { ...MEDIA, sizeBytes } });
     expect([await canSendSize(maxBytes + 1), await canSendSize(maxBytes)]).toEqual([false, true]);
+  });
+
+  test.each([
+    [true, 'of THUMBNAIL_MAX_LENGTH', DATA_URI_PREFIX.padEnd(THUMBNAIL_MAX_LENGTH, 'A')],
+    [false, 'that is longer', DATA_URI_PREFIX.padEnd(THUMBNAIL_MAX_LENGTH + 1, 'A')],
+    [false, 'that is a URL', 'https://other.test/a.jpg'],
+  ])('canSend is %s for a thumbnail %s', async (expectedResult, _description, thumbnail) => {
+    const fields = { kind: 'video', mediaUrl: MEDIA_URL, media: { ...MEDIA, thumbnail } };
+    expect(await canSend(fields)).toBe(expectedResult);
   });
 
   test.each([

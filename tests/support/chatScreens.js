@@ -1,6 +1,5 @@
 import { MessageScroller } from '@mapire/mobile/src/screens/chat/components/messages/MessageScroller';
 import { waitFor } from '@testing-library/react-native';
-import { writeCacheFile } from './phone/mocks/fileSystem';
 import { system } from './phone/mocks/system';
 
 export async function openConversation(phone, peerName = 'Luis Paredes') {
@@ -21,10 +20,6 @@ export async function pickAsset(phone, asset) {
   system.openPicker = async () => ({ assets: [asset] });
   await phone.press('Adjuntar');
   await phone.press(asset.type === 'video' ? 'Elegir un video' : 'Elegir fotos');
-}
-
-export function createVideoAsset({ bytes = Buffer.from('video'), ...fields } = {}) {
-  return { uri: writeCacheFile(bytes, 'mp4'), type: 'video', duration: 8000, ...fields };
 }
 
 /** Records a note, up to the choice between sending and discarding it. */

@@ -9,6 +9,7 @@ import { loadBrowserFiles } from './files';
 import * as notifications from './notifications';
 import * as printing from './printing';
 import * as sharing from './sharing';
+import * as videos from './videos';
 
 async function putFile(url, { uri }, options) {
   return putWithFetch(url, await (await fetch(uri)).blob(), options);
@@ -27,6 +28,7 @@ export async function createBrowserDependencies() {
       notifications,
       printing,
       sharing,
+      videos,
     },
     putFile,
   });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { MEGABYTE } from '@mapire/domain/uploads';
-import { chooseFiles, clickButton, stallService } from '../../browser/pageActions.js';
+import { chooseFiles, clickButton, goOffline, stallService } from '../../browser/pageActions.js';
 import { renderPicture } from '../../seed/pictures.js';
 import {
   defineConversationScenario,
@@ -11,10 +11,18 @@ import {
 
 const VIDEO_BYTES = readFileSync(new URL('../../seed/media/birthday.mp4', import.meta.url));
 
-async function pickPhoto(page) {
-  const buffer = await renderPicture('droplet', 'info', { width: 640, height: 480 });
+async function renderPhotoFile(emojiName) {
+  const buffer = await renderPicture(emojiName, 'info', { width: 640, height: 480 });
+  return { name: `${emojiName}.jpg`, mimeType: 'image/jpeg', buffer };
+}
+
+async function pickPhotos(page, emojiNames) {
   await clickButton(page, 'Adjuntar');
-  await chooseFiles(page, 'Elegir fotos', [{ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }]);
+  await chooseFiles(page, 'Elegir fotos', await Promise.all(emojiNames.map(renderPhotoFile)));
+}
+
+async function pickPhoto(page) {
+  await pickPhotos(page, ['droplet']);
   await page.getByLabel('Agrega un comentario').fill('¡Llegó el agua!');
 }
 
@@ -43,6 +51,30 @@ export const scenarios = [
     name: 'chat-attach-video',
     expectedText: 'de tus datos',
     act: (page) => pickVideo(page, VIDEO_BYTES),
+  },
+  {
+    name: 'chat-attach-photos',
+    expectedText: 'Enviar 3 fotos',
+    act: (page) => pickPhotos(page, ['droplet', 'bucket', 'potable-water']),
+  },
+  {
+    name: 'chat-attach-discard',
+    expectedText: 'Sí, descartar',
+    async act(page) {
+      await pickPhoto(page);
+      await clickButton(page, 'Cerrar');
+    },
+  },
+  {
+    name: 'chat-attach-video-queued',
+    hasFailedRequests: true,
+    expectedText: 'En espera ·',
+    async act(page) {
+      await pickVideo(page, VIDEO_BYTES);
+      await page.getByText('de tus datos').waitFor();
+      await goOffline(page);
+      await clickButton(page, 'Enviar video');
+    },
   },
   {
     name: 'chat-attach-too-large',

@@ -9,6 +9,7 @@ export const CHAT_ERROR_MESSAGES = {
   contact_is_own: 'Ese dato es el tuyo. Escribe el de la otra persona.',
   abuse_reason_required: 'Elige un motivo.',
   video_too_long: 'El video dura más de {{maxSeconds}} segundos. Recórtalo o elige uno más corto.',
+  video_unreadable: 'No pudimos leer ese video. Elige otro o grábalo con la cámara.',
   microphone_permission_denied:
     'Mapire no tiene permiso para usar el micrófono. Actívalo en Ajustes o escribe tu mensaje.',
   recording_failed: 'No pudimos grabar. Revisa que otra app no esté usando el micrófono.',

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the user leaves a screen whose form `hasChanges`. */
-export function DiscardChangesSheet({ hasChanges }) {
+/** Asks before the user leaves a screen whose form `hasChanges`. `sheetProps` replace the texts. */
+export function DiscardChangesSheet({ hasChanges, ...sheetProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -19,6 +19,7 @@ export function DiscardChangesSheet({ hasChanges }) {
       confirmLabel={t('profile.discardChanges.confirm')}
       cancelLabel={t('profile.discardChanges.cancel')}
       onConfirm={() => navigation.dispatch(blockedAction)}
+      {...sheetProps}
     />
   );
 }

@@ -10,6 +10,7 @@ import * as photos from './photos';
 import * as printing from './printing';
 import * as sharing from './sharing';
 import * as systemApps from './systemApps';
+import * as thumbnails from './thumbnails';
 import * as videos from './videos';
 
 /** The phone's capabilities. Screens reach them through `useDependencies().device`. */
@@ -26,5 +27,6 @@ export const device = {
   printing,
   sharing,
   systemApps,
+  thumbnails,
   videos,
 };

@@ -51,6 +51,23 @@ export class File extends Entry {
     this.delete();
   }
 
+  open() {
+    const descriptor = fs.openSync(this.path, 'r+');
+    return {
+      size: this.size,
+      offset: 0,
+      readBytes(length) {
+        const bytes = Buffer.alloc(length);
+        this.offset += fs.readSync(descriptor, bytes, 0, length, this.offset);
+        return Uint8Array.from(bytes);
+      },
+      writeBytes(bytes) {
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
   base64() {
     return fs.promises.readFile(this.path, 'base64');
   }

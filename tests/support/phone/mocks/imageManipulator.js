@@ -14,17 +14,20 @@ async function renderImage(uri, size) {
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
 
-  async function saveAsync({ format, compress }) {
+  async function saveAsync({ format, compress, base64 }) {
     const bytes = await sharp(data, { raw: info })
       .toFormat(format, { quality: Math.round(compress * 100) })
       .toBuffer();
-    return { uri: writeCacheFile(bytes, format), width, height };
+    const file = { uri: writeCacheFile(bytes, format), width, height };
+    return base64 ? { ...file, base64: bytes.toString('base64') } : file;
   }
   return { width, height, saveAsync, release() {} };
 }
 
 export const ImageManipulator = {
-  manipulate(uri) {
+  /** `source` is a URI, or a frame of the expo-video mock. */
+  manipulate(source) {
+    const uri = source.uri ?? source;
     let size = {};
     const context = {
       resize(nextSize) {

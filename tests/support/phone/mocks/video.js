@@ -1,6 +1,7 @@
 // expo-video without a decoder. A test drives a player through the `simulate…` methods.
 import { act, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
+import { createPhotoAsset } from '../photos';
 
 const mountedPlayers = new Set();
 
@@ -27,12 +28,21 @@ class VideoPlayer {
     this.playing = true;
   }
 
+  /** Every video is 16:9. As on iOS, one that is still loading gives no thumbnail. */
+  async generateThumbnailsAsync(_times, { maxWidth }) {
+    if (this.status !== 'readyToPlay') return [];
+    const size = { width: maxWidth, height: (maxWidth * 9) / 16 };
+    return [await createPhotoAsset(size)];
+  }
+
+  callListeners(eventName, payload) {
+    [...this.listeners]
+      .filter((listener) => listener.eventName === eventName)
+      .forEach(({ callback }) => callback(payload));
+  }
+
   emitEvent(eventName, payload) {
-    return act(async () =>
-      [...this.listeners]
-        .filter((listener) => listener.eventName === eventName)
-        .forEach(({ callback }) => callback(payload)),
-    );
+    return act(async () => this.callListeners(eventName, payload));
   }
 
   /** `status` is "loading", "readyToPlay" or "error". */
@@ -56,6 +66,16 @@ class VideoPlayer {
     this.isReleased = true;
     mountedPlayers.delete(this);
   }
+}
+
+/** Unlike a mounted player, this one loads without a `simulate…` call. */
+export function createVideoPlayer(uri) {
+  const player = new VideoPlayer(uri);
+  setTimeout(() => {
+    player.status = 'readyToPlay';
+    player.callListeners('statusChange', { status: player.status });
+  });
+  return player;
 }
 
 export function useVideoPlayer(uri, setUpPlayer) {

@@ -1,4 +1,4 @@
-import { formatLongDate } from '@mapire/domain/formats';
+import { formatShortDate } from '@mapire/domain/formats';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card';
@@ -19,7 +19,7 @@ export const BlockedUserRow = memo(function BlockedUserRow({ block }) {
       <ListRow
         leading={<PeerAvatar fullName={block.fullName} />}
         title={block.fullName}
-        subtitle={t('chat.block.since', { date: formatLongDate(block.createdAt, now) })}
+        subtitle={t('chat.block.since', { date: formatShortDate(block.createdAt, now) })}
         trailing={
           <TextButton
             label={t('chat.block.unblock')}

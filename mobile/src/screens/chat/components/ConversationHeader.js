@@ -5,14 +5,14 @@ import { AppText } from '../../../components/AppText';
 import { Divider } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { SIZES, SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, SIZES, SPACING } from '../../../constants/theme';
 import { useIsOffline } from '../../../context/NetworkContext';
 import { useStoreValue } from '../../../context/StoreContext';
 import { chatStore } from '../../../stores/chatStore';
 import { useConversationContext } from '../ConversationContext';
 import { PeerAvatar } from './PeerAvatar';
 
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALES.bar };
 
 export function ConversationHeader({ messages }) {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import { Touchable } from '../../../components/Touchable';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { useStoreValue } from '../../../context/StoreContext';
 import { useUserId } from '../../../context/UserContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useNow } from '../../../hooks/useNow';
 import { useUnreadCount } from '../../../hooks/useUnreadMessageCount';
 import { chatStore, getDraft } from '../../../stores/chatStore';
@@ -45,6 +46,7 @@ function usePreview({ id, lastMessage, lastMessageAt }, { peerReadAt, hasUnreadM
 export const ConversationRow = memo(function ConversationRow({ conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const peer = getPeer(conversation, useUserId());
   const unreadCount = useUnreadCount([conversation]);
   const hasUnreadMessages = unreadCount > 0;
@@ -69,7 +71,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
       onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
       style={styles.row}
     >
-      <PeerAvatar fullName={peer.fullName} size={SIZES.control} />
+      {!hasLargeText && <PeerAvatar fullName={peer.fullName} size={SIZES.control} />}
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText
@@ -84,7 +86,6 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
             variant="badge"
             weight={hasUnreadMessages ? 'bold' : 'regular'}
             color={hasUnreadMessages ? 'primary' : 'textSecondary'}
-            maxFontSizeMultiplier={1.3}
           >
             {time}
           </AppText>

@@ -60,6 +60,7 @@ export function VoiceNote({ noteId, uri, durationMs, waveform, isOnPrimary = fal
   const playback = useStore(voicePlayer.store, (state) =>
     state.noteId === noteId ? state : IDLE_PLAYBACK,
   );
+  const isEnabled = useStore(voicePlayer.store, (state) => state.isEnabled);
   const { isBuffering, positionMs } = playback;
   const isActive = playback.isPlaying || isBuffering;
   const color = isOnPrimary ? 'onPrimary' : 'primary';
@@ -70,8 +71,9 @@ export function VoiceNote({ noteId, uri, durationMs, waveform, isOnPrimary = fal
         <Touchable
           aria-label={t(isActive ? 'chat.voice.pause' : 'chat.voice.play')}
           aria-busy={isBuffering}
+          disabled={!isEnabled}
           onPress={isActive ? voicePlayer.pausePlayback : () => voicePlayer.playNote(noteId, uri)}
-          style={styles.button}
+          style={[styles.button, !isEnabled && styles.disabled]}
         >
           {isBuffering ? (
             <ActivityIndicator aria-hidden color={colors[color]} />
@@ -96,6 +98,7 @@ export function VoiceNote({ noteId, uri, durationMs, waveform, isOnPrimary = fal
         weight="regular"
         color={isOnPrimary ? 'onPrimary' : 'textSecondary'}
         isNumeric
+
         style={styles.time}
       >
         {formatPlaybackTime((positionMs || durationMs) / SECOND_MS)}
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.45 },
   seekArea: { flex: 1 },
   rate: {
     width: SIZES.chip,

@@ -1,10 +1,10 @@
 import { VIDEO_MAX_SECONDS } from '@mapire/domain/chat';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { usePersistedStore, useSaveState } from '../../../context/StoreContext';
 import { useAction } from '../../../hooks/useAction';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { persistChatPhoto, persistChatVideo } from '../../../offline/chatAttachments';
+import { addThumbnail, persistChatPhoto, persistChatVideo } from '../../../offline/chatAttachments';
 import { chatStore } from '../../../stores/chatStore';
 import { useConversationContext } from '../ConversationContext';
 
@@ -40,15 +40,33 @@ export function useAttachmentPicker() {
   const saveChatState = useSaveState(chatStore);
   const sheet = useDisclosure();
   const [attachments, setAttachments] = useState([]);
+  const isDiscarded = useRef(false);
+
+  const deleteAttachmentFile = ({ file }) => device.files.deleteFile(file.name).catch(reportError);
+
+  async function prepareAttachment(kind, pickedFile) {
+    const attachment = await PERSIST_FILE_BY_KIND[kind](device, pickedFile);
+    // The message can be sent without a thumbnail.
+    return addThumbnail(device, attachment).catch((error) => {
+      reportError(error);
+      return attachment;
+    });
+  }
 
   const picking = useAction(
     async ({ kind, pickFiles }) => {
+      isDiscarded.current = false;
       // Android can kill the app behind a picker, so the destination is saved before one opens.
       await saveChatState({ openPicker: { conversationId, kind } });
       const files = await pickFiles(device).finally(() => saveChatState({ openPicker: null }));
+      if (files.length > 0) sheet.open();
       for (const file of files) {
-        sheet.open();
-        const attachment = await PERSIST_FILE_BY_KIND[kind](device, file);
+        const attachment = await prepareAttachment(kind, file);
+        // The user can close the sheet while a file is being prepared.
+        if (isDiscarded.current) {
+          await deleteAttachmentFile(attachment);
+          return;
+        }
         setAttachments((current) => [...current, attachment]);
       }
     },
@@ -72,7 +90,8 @@ export function useAttachmentPicker() {
   }
 
   function discardAttachments() {
-    attachments.forEach(({ file }) => device.files.deleteFile(file.name).catch(reportError));
+    isDiscarded.current = true;
+    attachments.forEach(deleteAttachmentFile);
     releaseAttachments();
   }
 

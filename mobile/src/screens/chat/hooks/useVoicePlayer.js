@@ -13,7 +13,7 @@ const PLAYER_OPTIONS = { updateInterval: 200 };
 export const IDLE_PLAYBACK = { noteId: null, isPlaying: false, isBuffering: false, positionMs: 0 };
 
 function createVoicePlayer(player, { enablePlayback }) {
-  const store = createStore(() => ({ ...IDLE_PLAYBACK, rate: PLAYBACK_RATES[0] }));
+  const store = createStore(() => ({ ...IDLE_PLAYBACK, rate: PLAYBACK_RATES[0], isEnabled: true }));
 
   function pausePlayback() {
     player.pause();
@@ -42,7 +42,8 @@ function createVoicePlayer(player, { enablePlayback }) {
   }
 
   const seekTo = (positionMs) => player.seekTo(positionMs / SECOND_MS);
-  return { store, playNote, pausePlayback, selectNextRate, seekTo, applyStatus };
+  const setEnabled = (isEnabled) => store.setState({ isEnabled });
+  return { store, playNote, pausePlayback, selectNextRate, seekTo, setEnabled, applyStatus };
 }
 
 /**

@@ -36,6 +36,12 @@ export function useVoiceRecorder() {
     setRecording({ durationMs: 0, samples: [] });
   });
 
+  // Playing a note changes the audio mode, which on iOS stops the recorder.
+  useEffect(() => {
+    voicePlayer.setEnabled(!isRecording);
+    return () => voicePlayer.setEnabled(true);
+  }, [isRecording, voicePlayer]);
+
   const finishRecording = useEffectEvent(() => stopping.run());
 
   useEffect(() => {

@@ -16,8 +16,16 @@ export const PREVIEW_HEIGHT = 240;
 function PickedFiles({ attachments }) {
   const { files } = useDependencies().device;
   const uris = attachments.map(({ file }) => files.getFileUri(file.name));
-  if (attachments[0].kind === 'video') {
-    return <VideoPlayer uri={uris[0]} fullscreenOrientation="default" style={styles.preview} />;
+  const [{ kind, media }] = attachments;
+  if (kind === 'video') {
+    return (
+      <VideoPlayer
+        uri={uris[0]}
+        posterUri={media.thumbnail}
+        fullscreenOrientation="default"
+        style={styles.preview}
+      />
+    );
   }
   if (uris.length > 1) return <PhotoStrip uris={uris} />;
   return <Photo uri={uris[0]} contentFit="contain" style={styles.preview} />;

@@ -3,12 +3,14 @@ import { formatFileSize } from '@mapire/domain/media';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { RowGroup } from '../../../../components/Card';
+import { ConfirmPanel } from '../../../../components/ConfirmSheet';
 import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { IconText } from '../../../../components/IconText';
 import { ListRow } from '../../../../components/ListRow';
-import { Sheet } from '../../../../components/Sheet';
+import { SheetModal, SheetPanel } from '../../../../components/Sheet';
 import { Skeleton, SkeletonBlock } from '../../../../components/Skeleton';
 import { useCanUploadMedia } from '../../../../hooks/useCapabilities';
+import { useDisclosure } from '../../../../hooks/useDisclosure';
 import { ATTACHMENT_SOURCES } from '../../hooks/useAttachmentPicker';
 import { AttachmentPreview, PREVIEW_HEIGHT } from './AttachmentPreview';
 
@@ -68,16 +70,32 @@ function SheetContent({ draft, picker }) {
 export function AttachmentSheet({ draft, picker }) {
   const { t } = useTranslation();
   const { sheet, picking, attachments, discardAttachments } = picker;
-  const titleKey = attachments[0]?.kind ?? 'title';
+  const confirmation = useDisclosure();
+  if (!sheet.isOpen) return null;
 
+  const count = attachments.length;
+  if (confirmation.isOpen) {
+    return (
+      <SheetModal onClose={confirmation.close}>
+        <ConfirmPanel
+          onClose={confirmation.close}
+          title={t('chat.attachments.discardTitle')}
+          message={t('chat.attachments.discardMessage')}
+          confirmLabel={t('chat.discardConfirm')}
+          onConfirm={discardAttachments}
+        />
+      </SheetModal>
+    );
+  }
+
+  const titleKey = attachments[0]?.kind ?? 'title';
+  const closeSheet = count > 0 ? confirmation.open : discardAttachments;
   return (
-    <Sheet
-      isOpen={sheet.isOpen}
-      onClose={discardAttachments}
-      title={t(`chat.attachments.${titleKey}`, { count: attachments.length })}
-    >
-      <ErrorBanner error={picking.error} />
-      <SheetContent draft={draft} picker={picker} />
-    </Sheet>
+    <SheetModal onClose={closeSheet}>
+      <SheetPanel onClose={closeSheet} title={t(`chat.attachments.${titleKey}`, { count })}>
+        <ErrorBanner error={picking.error} />
+        <SheetContent draft={draft} picker={picker} />
+      </SheetPanel>
+    </SheetModal>
   );
 }

@@ -1,12 +1,11 @@
 import { encodeLiveWaveform } from '@mapire/domain/chat';
 import { formatPlaybackTime } from '@mapire/domain/media';
 import { SECOND_MS } from '@mapire/domain/time';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
-import { ConfirmSheet } from '../../../../components/ConfirmSheet';
+import { DiscardChangesSheet } from '../../../../components/DiscardChangesSheet';
 import { Icon } from '../../../../components/Icon';
 import { RADII, SIZES, SPACING } from '../../../../constants/theme';
 import { useDependencies } from '../../../../context/DependenciesContext';
@@ -20,6 +19,8 @@ import { ComposerRow } from './ComposerRow';
 function RecordingMeter({ durationMs, samples }) {
   const { t } = useTranslation();
   const colors = useColors();
+  // The screen timeout would send the app to the background, which ends the recording.
+  useKeepAwake('voiceRecording', { suppressDeactivateWarnings: true });
   return (
     <View
       accessible
@@ -33,25 +34,6 @@ function RecordingMeter({ durationMs, samples }) {
       </AppText>
       <Waveform waveform={encodeLiveWaveform(samples)} color="error" />
     </View>
-  );
-}
-
-/** While it is mounted, leaving the screen asks first. */
-function LeaveConfirmation() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [navigationAction, setNavigationAction] = useState(null);
-  usePreventRemove(true, ({ data }) => setNavigationAction(data.action));
-
-  return (
-    <ConfirmSheet
-      isOpen={navigationAction !== null}
-      onClose={() => setNavigationAction(null)}
-      title={t('chat.voice.leaveTitle')}
-      message={t('chat.voice.leaveMessage')}
-      confirmLabel={t('chat.voice.leaveConfirm')}
-      onConfirm={() => navigation.dispatch(navigationAction)}
-    />
   );
 }
 
@@ -85,7 +67,13 @@ export function VoiceBar({ draft, recorder }) {
       >
         {note ? <VoiceNote {...note} noteId={note.uri} /> : <RecordingMeter {...recording} />}
       </ComposerRow>
-      <LeaveConfirmation />
+      <DiscardChangesSheet
+        hasChanges
+        title={t('chat.voice.leaveTitle')}
+        message={t('chat.voice.leaveMessage')}
+        confirmLabel={t('chat.discardConfirm')}
+        cancelLabel={t('common.cancel')}
+      />
     </>
   );
 }

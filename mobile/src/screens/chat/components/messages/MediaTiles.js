@@ -1,9 +1,9 @@
 import { formatFileSize, formatPlaybackTime } from '@mapire/domain/media';
 import { SECOND_MS } from '@mapire/domain/time';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
-import { BrandBackground } from '../../../../components/BrandBackground';
 import { Icon } from '../../../../components/Icon';
 import { Photo } from '../../../../components/Photo';
 import { Touchable } from '../../../../components/Touchable';
@@ -17,50 +17,80 @@ import { useConversationContext } from '../../ConversationContext';
 
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 10;
+const BLUR_RADII_BY_KIND = { image: 4, video: 0 };
 
-// The size is known before the photo loads, so the list does not move when it does.
+// The size is known before the file loads, so the list does not move when it does.
 function getAspectRatio({ width, height }) {
   return Math.min(Math.max(width / height || 1, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+}
+
+/** A button that centres `children` over the message's thumbnail. */
+function MediaTile({ message, children, ...touchableProps }) {
+  const { id, kind, media } = message;
+  const backgroundColor = useColors().surfaceMuted;
+  return (
+    <Touchable
+      {...touchableProps}
+      style={[styles.tile, { aspectRatio: getAspectRatio(media), backgroundColor }]}
+    >
+      <Image
+        source={media.thumbnail}
+        recyclingKey={id}
+        alt=""
+        blurRadius={BLUR_RADII_BY_KIND[kind]}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </Touchable>
+  );
+}
+
+function TileLabel({ icon, text, style }) {
+  return (
+    <View style={[styles.label, style]}>
+      <Icon name={icon} size="xs" color={BRAND_COLORS.white} />
+      <AppText variant="badge" color={BRAND_COLORS.white}>
+        {text}
+      </AppText>
+    </View>
+  );
 }
 
 /** With the data saver on, a received photo shows its size and downloads on a tap. */
 export function PhotoTile({ message, isOwn, onLongPress }) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { openOverlay } = useConversationContext();
   const saveChatState = useSaveState(chatStore);
   const isDataSaverOn = useStoreValue(settingsStore, (state) => state.isDataSaverOn);
   const isDownloaded = useStoreValue(chatStore, (state) =>
     state.downloadedPhotoIds.includes(message.id),
   );
-  const tileStyle = [styles.tile, { aspectRatio: getAspectRatio(message.media) }];
-  const size = formatFileSize(message.media.sizeBytes);
 
   if (isDataSaverOn && !isOwn && !isDownloaded) {
+    const label = t('chat.message.downloadPhoto', {
+      size: formatFileSize(message.media.sizeBytes),
+    });
     return (
-      <Touchable
-        aria-label={t('chat.message.downloadPhoto', { size })}
+      <MediaTile
+        message={message}
+        aria-label={label}
         onPress={() => saveChatState((state) => addDownloadedPhoto(state, message.id))}
         onLongPress={onLongPress}
       >
-        <View style={[tileStyle, { backgroundColor: colors.surfaceMuted }]}>
-          <Icon name="arrow-down-circle" size={SIZES.control} color="primary" />
-          <AppText variant="label" isCentered>
-            {t('chat.message.downloadPhoto', { size })}
-          </AppText>
-        </View>
-      </Touchable>
+        <TileLabel icon="arrow-down-circle" text={label} style={styles.downloadLabel} />
+      </MediaTile>
     );
   }
   return (
-    <Touchable
+    <MediaTile
+      message={message}
       aria-label={t('chat.message.viewPhoto')}
       disabled={!message.mediaUrl}
       onPress={() => openOverlay('photo', message)}
       onLongPress={onLongPress}
     >
-      <Photo uri={message.mediaUrl} style={tileStyle} />
-    </Touchable>
+      <Photo uri={message.mediaUrl} style={[StyleSheet.absoluteFill, styles.photo]} />
+    </MediaTile>
   );
 }
 
@@ -70,22 +100,23 @@ export function VideoTile({ message, onLongPress }) {
   const { openOverlay } = useConversationContext();
   const { durationMs, sizeBytes } = message.media;
   const size = formatFileSize(sizeBytes);
-  const facts = [durationMs && formatPlaybackTime(durationMs / SECOND_MS), size];
+  const labelParts = [durationMs && formatPlaybackTime(durationMs / SECOND_MS), size];
 
   return (
-    <Touchable
+    <MediaTile
+      message={message}
       aria-label={t('chat.message.viewVideo', { size })}
       disabled={!message.mediaUrl}
       onPress={() => openOverlay('video', message)}
       onLongPress={onLongPress}
     >
-      <BrandBackground style={[styles.tile, styles.videoTile]}>
-        <PlayBadge size={SIZES.control} isHighlighted />
-        <AppText variant="label" color={BRAND_COLORS.white} maxFontSizeMultiplier={1.4}>
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
-      </BrandBackground>
-    </Touchable>
+      <PlayBadge size={SIZES.control} />
+      <TileLabel
+        icon="videocam"
+        text={labelParts.filter(Boolean).join(' · ')}
+        style={styles.videoLabel}
+      />
+    </MediaTile>
   );
 }
 
@@ -93,8 +124,19 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    overflow: 'hidden',
     borderRadius: RADII.input,
   },
-  videoTile: { aspectRatio: MAX_ASPECT_RATIO },
+  photo: { backgroundColor: 'transparent' },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.pill,
+    backgroundColor: BRAND_COLORS.scrim,
+  },
+  downloadLabel: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  videoLabel: { position: 'absolute', top: SPACING.sm, left: SPACING.sm },
 });

@@ -3,16 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Touchable } from '../../../../components/Touchable';
-import { BRAND_COLORS, ICON_SIZES, RADII, SPACING } from '../../../../constants/theme';
+import {
+  BRAND_COLORS,
+  ICON_SIZES,
+  MAX_FONT_SCALES,
+  RADII,
+  SPACING,
+} from '../../../../constants/theme';
 import { useConversationContext } from '../../ConversationContext';
 import { DeliveryMark } from '../DeliveryMark';
 
 const AVERAGE_CHARACTER_WIDTH = 5.5;
-const MAX_FONT_SCALE = 1.3;
 
 /** Reserves the stamp's width after a text: on its last line when it fits there, else below. */
 export function StampSpacer({ row }) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.badge);
   const timeWidth = formatTime(row.shownAt).length * AVERAGE_CHARACTER_WIDTH * fontScale;
   const markWidth = row.status ? SPACING.xs + ICON_SIZES.xs : 0;
   return <View style={{ width: SPACING.sm + timeWidth + markWidth, height: SPACING.xs }} />;
@@ -39,12 +44,7 @@ export function MessageStamp({ row, color, isOverMedia, onPress }) {
       onPress={onPress}
       style={[styles.stamp, isOverMedia && styles.overMedia]}
     >
-      <AppText
-        variant="badge"
-        weight="regular"
-        color={contentColor}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <AppText variant="badge" weight="regular" color={contentColor}>
         {time}
       </AppText>
       <DeliveryMark status={status} size="xs" color={contentColor} />

@@ -2,16 +2,18 @@ import { translateRefusal } from '@mapire/domain/errors';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner';
 import { useWriteQueue } from '../../../../context/UserContext';
+import { useConversationContext } from '../../ConversationContext';
 import { useMessageRemoval } from '../../hooks/useMessageRemoval';
 
 export function RefusalNotice({ message }) {
   const { t } = useTranslation();
   const writeQueue = useWriteQueue();
-  const { editMessage, removeMessage } = useMessageRemoval(message);
+  const { canSend, openOverlay } = useConversationContext();
+  const { editMessage } = useMessageRemoval(message);
   const actions = [
     { label: t('common.retry'), onPress: () => writeQueue.retryItem(message.id) },
-    message.kind === 'text' && { label: t('common.edit'), onPress: editMessage },
-    { label: t('common.discard'), onPress: removeMessage },
+    canSend && message.kind === 'text' && { label: t('common.edit'), onPress: editMessage },
+    { label: t('common.discard'), onPress: () => openOverlay('deleteMessage', message) },
   ];
 
   return (

@@ -7,13 +7,13 @@ import { IconButton } from '../../../../components/IconButton';
 import { RADII, SPACING } from '../../../../constants/theme';
 import { useColors } from '../../../../context/ThemeContext';
 import { useWriteQueue } from '../../../../context/UserContext';
-import { useMessageRemoval } from '../../hooks/useMessageRemoval';
+import { useConversationContext } from '../../ConversationContext';
 
 /** The progress and the Cancel button of an own bubble whose file has not been uploaded. */
 export function UploadProgress({ message }) {
   const { t } = useTranslation();
   const backgroundColor = useColors().onPrimary;
-  const { removeMessage } = useMessageRemoval(message);
+  const { openOverlay } = useConversationContext();
   const progress = useStore(useWriteQueue().store, (state) => state.uploadProgressById[message.id]);
   const percent = Math.round(100 * (progress ?? 0));
   const labelKey = progress === undefined ? 'uploadWaiting' : 'uploadProgress';
@@ -36,7 +36,7 @@ export function UploadProgress({ message }) {
         icon="close-circle"
         label={t('chat.message.cancelSending')}
         color="onPrimary"
-        onPress={removeMessage}
+        onPress={() => openOverlay('deleteMessage', message)}
       />
     </View>
   );

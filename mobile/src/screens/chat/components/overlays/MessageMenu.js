@@ -15,7 +15,6 @@ export function MessageMenu({ message, onClose }) {
   const { peer, canSend, startReply, openOverlay } = useConversationContext();
   const writeQueue = useWriteQueue();
   const showToast = useShowToast();
-  const { removeMessage } = useMessageRemoval(message);
   const isReceived = message.senderId === peer.id;
   const isSent = message.sentAt !== null;
 
@@ -48,7 +47,7 @@ export function MessageMenu({ message, onClose }) {
       icon: 'close-circle-outline',
       tone: 'error',
       title: t('chat.message.cancelSending'),
-      onPress: removeMessage,
+      onPress: () => openOverlay('deleteMessage', message),
     },
     {
       isShown: isSent && !isReceived,
@@ -73,15 +72,18 @@ export function MessageMenu({ message, onClose }) {
   );
 }
 
+/** Confirms the deletion of a sent message, or the cancellation of an unsent one. */
 export function DeleteMessagePanel({ message, onClose }) {
   const { t } = useTranslation();
   const { removeMessage } = useMessageRemoval(message);
+  const isSent = message.sentAt !== null;
   return (
     <ConfirmPanel
       onClose={onClose}
-      title={t('chat.message.deleteTitle')}
-      message={t('chat.message.deleteMessage')}
-      confirmLabel={t('chat.message.deleteConfirm')}
+      title={t(isSent ? 'chat.message.deleteTitle' : 'chat.message.discardTitle')}
+      message={t(isSent ? 'chat.message.deleteMessage' : 'chat.message.discardMessage')}
+      confirmLabel={t(isSent ? 'chat.message.deleteConfirm' : 'chat.discardConfirm')}
+      cancelLabel={t('chat.message.keep')}
       onConfirm={removeMessage}
     >
       <Quote message={message} />
