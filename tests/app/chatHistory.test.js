@@ -1,6 +1,8 @@
 import { buildDeletionFields } from '@mapire/domain/chat';
 import * as messageBubbleModule from '@mapire/mobile/src/screens/chat/components/messages/MessageBubble';
-import { waitFor } from '@testing-library/react-native';
+import { MessageScroller } from '@mapire/mobile/src/screens/chat/components/messages/MessageScroller';
+import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { setUpApp } from '../support/app';
 import { createChat } from '../support/chat';
 import { listShownTexts, openConversation, waitForEmptyQueue } from '../support/chatScreens';
@@ -8,6 +10,24 @@ import { StreamingXMLHttpRequest } from '../support/phone/StreamingXMLHttpReques
 
 const { server, launchSignedInPhone } = setUpApp();
 const renderBubble = jest.spyOn(messageBubbleModule, 'MessageBubble');
+
+const SCROLL_EVENT_AT_TOP = {
+  contentOffset: { x: 0, y: 0 },
+  contentSize: { width: 390, height: 1800 },
+  layoutMeasurement: { width: 390, height: 844 },
+};
+
+function getMessageList({ screen }) {
+  return within(screen.UNSAFE_getByType(MessageScroller)).UNSAFE_getByType(ScrollView);
+}
+
+// FlashList ignores scroll events for 100 ms after a page is added, so the event is repeated.
+function scrollToTop(phone) {
+  return waitFor(() => {
+    fireEvent.scroll(getMessageList(phone), { nativeEvent: SCROLL_EVENT_AT_TOP });
+    expect(phone.screen.queryByLabelText('Ir al último mensaje')).not.toBeNull();
+  });
+}
 
 async function launchWithHistory(messageCount) {
   const chat = await createChat(server);
@@ -46,13 +66,37 @@ test('a conversation of 5,000 messages opens with at most 40 document reads', as
   expect(readCount).toBeLessThanOrEqual(40);
 });
 
+test('a conversation opens at its first unread message', async () => {
+  const { chat, phone } = await launchWithHistory(3);
+  for (const body of ['Uno', 'Dos']) await chat.sendMessage(chat.peer, { body });
+
+  await openConversation(phone);
+
+  expect(listShownTexts(phone)[getMessageList(phone).props.initialScrollIndex]).toBe('Uno');
+});
+
+test('offline, a conversation says that it lacks the message that the list shows', async () => {
+  const { chat, phone } = await launchWithHistory(3);
+  await openConversation(phone);
+  await phone.press('Volver');
+  await waitFor(() => expect(phone.screen.queryByLabelText('Mensaje')).toBeNull());
+  await chat.sendMessage(chat.peer, { body: 'Nuevo' });
+  await phone.findLabel(/^Luis Paredes, 1 mensaje sin leer/);
+  await phone.goOffline();
+
+  await openConversation(phone);
+
+  expect(await phone.findText('Hay mensajes sin descargar')).toBeOnTheScreen();
+});
+
 describe('in a conversation of 60 messages', () => {
   let chat;
   let phone;
   beforeEach(async () => {
     ({ chat, phone } = await launchWithHistory(60));
     await openConversation(phone);
-    await phone.findText('Mensaje 60');
+    // The list mounts its rows in batches, from the newest to the oldest of the page.
+    await phone.findText('Mensaje 36');
   });
 
   test('paging reaches the first message, with each one once', async () => {
@@ -68,6 +112,17 @@ describe('in a conversation of 60 messages', () => {
     await loadOlderPage(phone, 50);
     await chat.sendMessage(chat.peer, { body: 'Nuevo' });
     await waitFor(() => expect(listShownTexts(phone)).toHaveLength(51));
+  });
+
+  test('a message that arrives while older ones are on screen stays unread', async () => {
+    await loadOlderPage(phone, 50);
+    await scrollToTop(phone);
+
+    await chat.sendMessage(chat.peer, { body: 'Nuevo' });
+    await phone.findLabel('Ir al último mensaje, 1 mensaje sin leer');
+    await waitForEmptyQueue(phone);
+
+    expect((await chat.getConversation()).unreadMemberIds).toEqual([chat.user.uid]);
   });
 
   test('a deletion reaches a message on an older page', async () => {

@@ -61,7 +61,7 @@ const SEEDED_CHAT_SCENARIOS = [
     async act(page) {
       await page
         .getByLabel('Ver foto')
-        .locator('img')
+        .locator('img[src^="http"]')
         .evaluate((image) => image.decode());
       await goOffline(page);
       await sendText(page, 'Te aviso apenas vengan');
@@ -158,7 +158,7 @@ export const scenarios = [
     login: 'citizen',
     path: '/chat',
     hasFailedRequests: true,
-    expectedText: 'Reintentar',
+    expectedText: 'aún no se ha descargado',
     async prepare({ page }) {
       await page.getByText('Luis Paredes').waitFor();
       await goOffline(page);

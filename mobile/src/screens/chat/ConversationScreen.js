@@ -1,17 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { CONVERSATION_LIST_QUERY_KEY, defineConversationQuery } from '../../api/chat';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useListedDocument } from '../../hooks/useListedDocument';
 import { Conversation } from './components/Conversation';
 import { MessagesSkeleton } from './components/Skeletons';
-import { useConversation } from './hooks/useConversation';
 import { useMessageHistory } from './hooks/useMessageHistory';
 
 export function ConversationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { conversationId } = route.params;
-  const conversationQuery = useConversation(conversationId);
+  const conversationQuery = useListedDocument(
+    defineConversationQuery(conversationId),
+    CONVERSATION_LIST_QUERY_KEY,
+    conversationId,
+  );
   const history = useMessageHistory(conversationId);
 
   if (conversationQuery.data) {

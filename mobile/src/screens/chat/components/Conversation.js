@@ -9,7 +9,6 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { chatStore, updateDraft } from '../../../stores/chatStore';
 import { ConversationContext } from '../ConversationContext';
 import { useMessagesWithQueue } from '../hooks/useMessagesWithQueue';
-import { useReadMarker } from '../hooks/useReadMarker';
 import { useVoicePlayer } from '../hooks/useVoicePlayer';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { Composer } from './composer/Composer';
@@ -28,7 +27,6 @@ export function Conversation({ conversation, history }) {
   const { id: peerId, fullName } = getPeer(conversation, userId);
   const isBlocked = Boolean(useLiveQuery(defineBlockQuery(userId, peerId)).data);
   const messages = useMessagesWithQueue(conversationId, history.data);
-  useReadMarker(conversation, messages);
 
   const contextValue = useMemo(
     () => ({

@@ -17,15 +17,20 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 /**
  * Returns the server's messages as `data`, newest first. The newest page is live and saved on the
  * phone. `usePagedQuery` drops its later pages when an item arrives, which would make the list
- * jump, so this hook keeps every message that it has loaded.
+ * jump, so this hook keeps every message that it has loaded. `firstPageEndAt` is the newest `sentAt`
+ * of the server's first answer, and null until that arrives.
  */
 export function useMessageHistory(conversationId) {
   const { backend } = useDependencies();
   const [loadedMessages, setLoadedMessages] = useState([]);
   const [firstMessageId, setFirstMessageId] = useState(null);
+  const [firstPageEndAt, setFirstPageEndAt] = useState(null);
 
   const newestPage = useLiveQuery(defineNewestMessagesQuery(conversationId), {
-    onServerData: (page) => setLoadedMessages((loaded) => mergeNewestPage(loaded, page)),
+    onServerData(page) {
+      setLoadedMessages((loaded) => mergeNewestPage(loaded, page));
+      setFirstPageEndAt((current) => current ?? page[0]?.sentAt ?? 0);
+    },
   });
 
   // The older pages have no listener, and a deletion is the only change that a message allows.
@@ -48,5 +53,5 @@ export function useMessageHistory(conversationId) {
   const hasOlderPage =
     loadedMessages.length >= MESSAGE_PAGE_SIZE && oldestMessage.id !== firstMessageId;
 
-  return { ...newestPage, data, hasOlderPage, olderPage };
+  return { ...newestPage, data, firstPageEndAt, hasOlderPage, olderPage };
 }

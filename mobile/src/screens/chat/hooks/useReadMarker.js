@@ -1,24 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useUserId, useWriteQueue } from '../../../context/UserContext';
 import { buildReadMarkerWrite } from '../../../offline/writes/chatWrites';
 
-/** Queues a read marker for the newest received message while the user can see the screen. */
-export function useReadMarker({ id: conversationId, readAtByMemberId }, messages) {
+/**
+ * Returns `markRowsShown()`, for when the list reaches its end. The read marker of the newest
+ * received message is then queued as soon as the user can see the screen.
+ */
+export function useReadMarker({ id: conversationId, readAtByMemberId }, rows) {
   const { reportError } = useDependencies();
   const userId = useUserId();
   const writeQueue = useWriteQueue();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
   const isVisible = useIsFocused() && isForeground;
-  const newestReceivedAt = messages.find(({ senderId }) => senderId !== userId)?.sentAt;
-  const hasUnreadMessage = newestReceivedAt > readAtByMemberId[userId];
+  const [newestShownAt, setNewestShownAt] = useState(0);
+  const needsMarker = isVisible && newestShownAt > readAtByMemberId[userId];
 
   useEffect(() => {
-    if (!isVisible || !hasUnreadMessage) return;
+    if (!needsMarker) return;
     writeQueue
-      .enqueueWrites([buildReadMarkerWrite(conversationId, newestReceivedAt)])
+      .enqueueWrites([buildReadMarkerWrite(conversationId, newestShownAt)])
       .catch(reportError);
-  }, [conversationId, hasUnreadMessage, isVisible, newestReceivedAt, reportError, writeQueue]);
+  }, [conversationId, needsMarker, newestShownAt, reportError, writeQueue]);
+
+  return () => setNewestShownAt(rows.findLast(({ isOwn }) => !isOwn)?.message.sentAt ?? 0);
 }
