@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { translateError } from '@mapire/domain/errors';
 import { getOrderStatusBadge } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../hooks/useCallable.js';
+import { showErrorNotification } from '../../../utils/showErrorNotification.js';
 
 /** Moves `order` to `status`. The outcome is a notification, because the card leaves its column. */
 export function StatusButton({ order, status, ...buttonProps }) {
@@ -14,13 +14,7 @@ export function StatusButton({ order, status, ...buttonProps }) {
       notifications.show({
         message: t('orders.statusSaved', { number: order.number, status: label }),
       }),
-    onError: (error) =>
-      notifications.show({
-        color: 'var(--mapire-error)',
-        title: order.number,
-        message: translateError(t, error),
-        autoClose: false,
-      }),
+    onError: (error) => showErrorNotification(order.number, error),
   });
 
   return (

@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
-import { translateError } from '@mapire/domain/errors';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../hooks/useCallable.js';
+import { showErrorNotification } from '../../../utils/showErrorNotification.js';
 
 export function RetryPaymentButton({ payment: { id, title } }) {
   const { t } = useTranslation();
@@ -12,12 +12,7 @@ export function RetryPaymentButton({ payment: { id, title } }) {
         title,
         message: t(isSettled ? 'payments.settled' : 'payments.stillPending'),
       }),
-    onError: (error) =>
-      notifications.show({
-        color: 'var(--mapire-error)',
-        title,
-        message: translateError(t, error),
-      }),
+    onError: (error) => showErrorNotification(title, error),
   });
 
   return (
