@@ -87,6 +87,16 @@ describe('the form of a product with a stock of 10', () => {
     expect(await page.getByLabel('Nombre').inputValue()).toBe('Lámpara');
   });
 
+  test('stays open while its save is pending', async () => {
+    await page.route('**/saveProduct', () => {});
+    await clickButton(page, 'Guardar');
+    await page.getByRole('button', { name: 'Guardar', disabled: true }).waitFor();
+
+    await clickButton(page.getByRole('dialog'), 'Cerrar');
+
+    expect(await page.getByRole('dialog').isVisible()).toBe(true);
+  });
+
   test('says when a file is not an image', async () => {
     const file = { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
     await chooseFiles(page, 'Subir foto', [file]);

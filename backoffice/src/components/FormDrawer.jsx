@@ -30,7 +30,13 @@ export function FormDrawer({
   const [isDiscardDialogOpen, discardDialog] = useDisclosure();
   const isUploading = useIsUploading();
   const hasUnsavedChanges = isDirty || isUploading;
-  const requestClose = hasUnsavedChanges ? discardDialog.open : onClose;
+
+  function requestClose() {
+    // A save cannot be discarded once sent, and its success would close the next form.
+    if (mutation.isPending) return;
+    if (hasUnsavedChanges) discardDialog.open();
+    else onClose();
+  }
 
   // Mantine's `closeOnEscape` would also fire for an Escape in a dialog over the drawer.
   function closeOnEscape({ key, target }) {
@@ -72,7 +78,13 @@ export function FormDrawer({
             )}
             <Group gap="sm">
               {secondaryAction}
-              <Button variant="default" size="md" ml="auto" onClick={requestClose}>
+              <Button
+                variant="default"
+                size="md"
+                ml="auto"
+                disabled={mutation.isPending}
+                onClick={requestClose}
+              >
                 {t('common.cancel')}
               </Button>
               <Button type="submit" size="md" loading={mutation.isPending} disabled={isUploading}>
