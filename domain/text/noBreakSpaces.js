@@ -1,8 +1,8 @@
 const NO_BREAK_SPACE = '\u00a0';
 
-// A prefix and the start of its value ("Bs. 1", "•••• 4"), or a digit and its unit ("5 a. m.").
+// The prefix of a number ("Bs. ", "hace "), or a digit and its unit ("5 a. m.").
 const VALUE_WITH_UNIT =
-  /(Bs\.|Ref\.|••••) [$\d]|\d ([ap]\. m\.|([KMG]B|min|[dhms])(?![\wáéíóúü]))/g;
+  /(Bs\.|Ref\.|••••|hace) (?=[$\d])|\d ([ap]\. m\.|([KMG]B|min|[dhms])(?![\wáéíóúü]))/g;
 
 /** For display only: keeps each number on the line of its currency or unit. */
 export function insertNoBreakSpaces(text) {

@@ -11,7 +11,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SPACING.lg,
     bottom: SPACING.lg,
-    paddingRight: SPACING.xl,
+    paddingHorizontal: SPACING.lg + SPACING.xs,
     borderRadius: RADII.pill,
     boxShadow: FLOATING_SHADOW,
   },

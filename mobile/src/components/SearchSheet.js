@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/theme';
@@ -13,6 +13,12 @@ import { Sheet } from './Sheet';
 function SearchableOptions({ searchLabel, searchOptions, value, onSelect }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const listRef = useRef(null);
+
+  function changeQuery(text) {
+    setQuery(text);
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }
 
   const renderOption = ({ item: option }) => (
     <ListRow
@@ -30,10 +36,11 @@ function SearchableOptions({ searchLabel, searchOptions, value, onSelect }) {
       <SearchField
         label={searchLabel}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         style={styles.search}
       />
       <FlashList
+        ref={listRef}
         data={searchOptions(query)}
         keyExtractor={(option) => option.value}
         renderItem={renderOption}

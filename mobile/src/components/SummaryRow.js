@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_FONT_SCALES, SPACING } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 
 // Keeps a label and its amount on one line, so that a footer leaves room for the content.
@@ -7,6 +8,7 @@ const SCALE_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALES.control };
 
 /** A label and its value, with an optional `caption` under them. `isTotal` emphasises both. */
 export function SummaryRow({ label, caption, value, valueColor, isTotal = false }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible>
       <View style={styles.line}>
@@ -14,7 +16,7 @@ export function SummaryRow({ label, caption, value, valueColor, isTotal = false 
           {...SCALE_PROPS}
           weight={isTotal ? 'semibold' : 'regular'}
           color={isTotal ? 'text' : 'textSecondary'}
-          style={styles.label}
+          style={hasLargeText ? styles.wideLabel : styles.narrowLabel}
         >
           {label}
         </AppText>
@@ -40,6 +42,8 @@ export function SummaryRow({ label, caption, value, valueColor, isTotal = false 
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  label: { flexShrink: 1 },
+  // A long label wraps before it pushes the value to the next line.
+  narrowLabel: { maxWidth: '55%' },
+  wideLabel: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -1,18 +1,21 @@
 import { getCategory } from '@mapire/domain/reports';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
-import { SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme';
 
 const BASIC_SERVICES = getCategory({ category: 'services' }).subcategories;
+const MIN_SINGLE_ROW_WIDTH = 280;
 
 export function QuickReportTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
 
   function renderTile({ id, icon, tone }) {
     const service = t(`home.quickReport.services.${id}`);
@@ -21,10 +24,14 @@ export function QuickReportTiles() {
         key={id}
         aria-label={t('home.quickReport.label', { service: service.toLowerCase() })}
         onPress={() => navigation.navigate('NewReport', { category: 'services', subcategory: id })}
-        style={styles.tile}
+        style={[styles.tile, { flexBasis }]}
       >
         <Icon name={icon} size="lg" color={tone} />
-        <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        >
           {service}
         </AppText>
       </Card>
@@ -45,9 +52,9 @@ export function QuickReportTiles() {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: 0,

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { Touchable } from '../../../components/Touchable';
 import { AREA_TILES } from '../../../constants/areaTiles';
-import { SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme';
 
 const SERVICES = [
   { routeName: 'Reports', ...AREA_TILES.reports },
@@ -16,24 +16,31 @@ const SERVICES = [
 ];
 
 const MAX_TILE_SIZE = 60;
+const LONGEST_LABEL_WIDTH = 56;
 
 export function ServiceTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const rowWidth = useWindowDimensions().width - 2 * SPACING.lg;
-  const tileSize = Math.min(MAX_TILE_SIZE, rowWidth / SERVICES.length - SPACING.sm);
+  const { width, fontScale } = useWindowDimensions();
+  const columnWidth = (width - 2 * SPACING.lg) / SERVICES.length;
+  const tileSize = Math.min(MAX_TILE_SIZE, columnWidth - SPACING.sm);
+  const isWrapped = LONGEST_LABEL_WIDTH * fontScale > columnWidth;
 
   return (
-    <View style={styles.tiles}>
+    <View style={isWrapped ? styles.grid : styles.row}>
       {SERVICES.map(({ routeName, icon, tone }) => (
         <Touchable
           key={routeName}
           aria-label={t(`home.services.${routeName}`)}
           onPress={() => navigation.navigate(routeName)}
-          style={styles.tile}
+          style={[styles.tile, isWrapped && styles.gridTile]}
         >
           <IconTile icon={icon} tone={tone} size={tileSize} />
-          <AppText variant="caption" weight="semibold" maxFontSizeMultiplier={1.1}>
+          <AppText
+            variant="caption"
+            weight="semibold"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          >
             {t(`home.services.${routeName}`)}
           </AppText>
         </Touchable>
@@ -43,6 +50,8 @@ export function ServiceTiles() {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: SPACING.md },
+  gridTile: { width: '33%' },
   tile: { alignItems: 'center', gap: SPACING.xs },
 });
