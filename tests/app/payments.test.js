@@ -92,6 +92,15 @@ describe('a top-up', () => {
     expect(await phone.findText('Estamos confirmando tu pago')).toBeOnTheScreen();
   });
 
+  test('has its notification marked read by its receipt', async () => {
+    await sendCardTopup(TOPUP.vesCents);
+    await phone.press('Recargas');
+    await phone.press(/Pagado/);
+    await waitFor(async () =>
+      expect(await server.listDocuments('notifications')).toMatchObject([{ isRead: true }]),
+    );
+  });
+
   test('that was declined is filled in again from its receipt', async () => {
     await sendCardTopup(TOPUP.vesCents, 'declined');
     await phone.press('Recargas');

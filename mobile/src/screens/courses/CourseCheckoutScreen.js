@@ -4,6 +4,7 @@ import { PendingPaymentBanner } from '../../components/payment/PendingPaymentBan
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { CheckoutForm } from './components/CheckoutForm';
 import { CourseLoader } from './components/CourseLoader';
 import { PurchaseConfirmation } from './components/PurchaseConfirmation';
@@ -39,6 +40,7 @@ function Checkout({ header, course, enrolment }) {
 
 export function CourseCheckoutScreen({ route }) {
   const { t } = useTranslation();
+  useMarkReadWhileFocused(`/courses/${route.params.courseId}`);
   const header = <ScreenHeader title={t('courses.checkout.title')} />;
   return (
     <CourseLoader courseId={route.params.courseId} header={header}>

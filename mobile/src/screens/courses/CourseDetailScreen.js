@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { CertificateCard } from './components/CertificateCard';
 import { CompletedCourseAction } from './components/CompletedCourseAction';
 import { CourseLoader } from './components/CourseLoader';
@@ -73,6 +74,7 @@ function EnrolledCourse({ header, course, enrolment, onRefresh }) {
 
 export function CourseDetailScreen({ route }) {
   const { t } = useTranslation();
+  useMarkReadWhileFocused(`/courses/${route.params.courseId}`);
   const header = <ScreenHeader title={t('courses.detailTitle')} />;
   return (
     <CourseLoader courseId={route.params.courseId} header={header}>

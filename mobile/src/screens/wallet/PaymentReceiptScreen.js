@@ -9,6 +9,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { Receipt } from './components/Receipt';
 import { ShareReceiptButton } from './components/ShareReceiptButton';
 
@@ -29,8 +30,10 @@ function getFormRoute({ kind, amountVesCents, details: { providerId, accountNumb
 }
 
 export function PaymentReceiptScreen({ navigation, route }) {
+  const { paymentId } = route.params;
   const { t } = useTranslation();
-  const paymentQuery = useServicePaymentQuery(route.params.paymentId);
+  const paymentQuery = useServicePaymentQuery(paymentId);
+  useMarkReadWhileFocused(`/payments/${paymentId}`);
   const payment = paymentQuery.data;
   const stage = payment && getServicePaymentStage(payment);
 
