@@ -55,7 +55,7 @@ function ChoiceField({ control, name, label, labelsByValue }) {
   }));
   return (
     <Field label={label}>
-      <ChipGroup isStretched label={label} options={options} value={value} onChange={onChange} />
+      <ChipGroup label={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
