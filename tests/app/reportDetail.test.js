@@ -149,6 +149,11 @@ describe('"¿Se resolvió?"', () => {
 
   const getReport = () => server.getDocument(`reports/${report.id}`);
 
+  test('is recalled on the card of a report that has no answer', async () => {
+    await phone.press('Volver');
+    expect(await phone.findText('Confírmanos si se resolvió')).toBeOnTheScreen();
+  });
+
   test('"Sí" confirms the fix', async () => {
     await phone.press('Sí');
     await phone.findText(/Confirmaste que se resolvió/);

@@ -57,7 +57,7 @@ export const reports = {
     },
     sent: {
       title: 'Reporte enviado',
-      message: 'Ya lo tiene el equipo de atención. Puedes seguir cada avance en Reportes.',
+      message: 'Ya lo tiene el equipo de atención.',
     },
     offlineMessage: 'Tu reporte no se pierde.',
     numberLabel: 'Tu número de reporte',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 
 export function HelpHeader() {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function HelpHeader() {
         />
       }
     >
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
         {t('help.assistantNote')}
       </AppText>
     </ScreenHeader>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { RADII, SIZES, SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '../../../constants/theme';
 import { useColors } from '../../../context/ThemeContext';
 
 /** A chip that writes a question for the user. */
@@ -12,7 +12,12 @@ export function PromptChip({ icon, label, onPress }) {
     <Touchable aria-label={label} onPress={onPress} style={styles.touchTarget}>
       <View style={[styles.chip, { backgroundColor: colors.primaryTint }]}>
         {icon && <Icon name={icon} size="sm" color="primary" />}
-        <AppText variant="label" color="primary" style={styles.label}>
+        <AppText
+          variant="label"
+          color="primary"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

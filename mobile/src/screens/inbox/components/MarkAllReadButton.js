@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/TextButton';
-import { SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme';
 import { useMarkNotificationsRead } from '../../../hooks/useMarkNotificationsRead';
 import { useUnreadNotifications } from '../../../hooks/useUnreadNotifications';
 
@@ -17,7 +17,7 @@ export function MarkAllReadButton() {
       aria-label={t('inbox.markAllReadLabel')}
       // The write can wait offline for hours, and what arrives meanwhile has not been seen.
       onPress={() => markRead({ createdUntil: newestCreatedAt })}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
       style={styles.button}
     />
   );

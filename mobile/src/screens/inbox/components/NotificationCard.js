@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { AREA_TILES } from '../../../constants/areaTiles';
 import { SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useMarkNotificationsRead } from '../../../hooks/useMarkNotificationsRead';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
@@ -23,6 +24,7 @@ export const NotificationCard = memo(function NotificationCard({
   const { t } = useTranslation();
   const markRead = useMarkNotificationsRead();
   const openDeepLink = useOpenDeepLink();
+  const hasLargeText = useHasLargeText();
   const dateTime = formatDateTime(createdAt, useNow());
   const { icon, tone } = AREA_TILES[group];
 
@@ -38,7 +40,9 @@ export const NotificationCard = memo(function NotificationCard({
       onPress={openNotification}
       style={styles.card}
     >
-      <IconTile icon={isRead ? `${icon}-outline` : icon} tone={isRead ? 'neutral' : tone} />
+      {!hasLargeText && (
+        <IconTile icon={isRead ? `${icon}-outline` : icon} tone={isRead ? 'neutral' : tone} />
+      )}
       <View style={styles.texts}>
         <AppText variant="rowTitle" weight={isRead ? 'semibold' : 'bold'}>
           {title}

@@ -29,7 +29,7 @@ function AddPhotoTile({ source, icon, isBusy, onPress }) {
       ) : (
         <Icon name={icon} size="lg" color="primary" />
       )}
-      <AppText variant="badge" color="primary" maxFontSizeMultiplier={1.4}>
+      <AppText variant="badge" color="primary">
         {t(`reportForm.photos.${source}`)}
       </AppText>
     </Touchable>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconText } from '../../../../components/IconText';
-import { SPACING } from '../../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../../constants/theme';
 
 const APPEARANCES = {
   saved: { icon: 'checkmark', color: 'textSecondary', labelKey: 'reportForm.saved' },
@@ -13,7 +13,12 @@ export function SaveIndicator({ status }) {
   if (!status) return null;
   const { icon, color, labelKey } = APPEARANCES[status];
   return (
-    <IconText icon={icon} color={color} maxFontSizeMultiplier={1.2} style={styles.indicator}>
+    <IconText
+      icon={icon}
+      color={color}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+      style={styles.indicator}
+    >
       {t(labelKey)}
     </IconText>
   );
