@@ -64,8 +64,8 @@ export const reports = {
     viewReport: 'Ver mi reporte',
     viewReports: 'Ver mis reportes',
     goHome: 'Ir al inicio',
-    pushPrompt: 'Entérate de cada avance de tu reporte.',
   },
+  pushPrompt: 'Entérate de cada avance de tu reporte.',
   detail: {
     fallbackTitle: 'Reporte',
     share: 'Compartir reporte',

@@ -65,7 +65,7 @@ export function ReportConfirmationScreen({ navigation, route }) {
         >
           {report && <ReportTicket report={report} isSending={stage === 'sending'} />}
         </EmptyState>
-        {stage !== 'refused' && <PushPrompt message={t('reports.confirmation.pushPrompt')} />}
+        {stage !== 'refused' && <PushPrompt message={t('reports.pushPrompt')} />}
       </ScrollContent>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { CardHeader } from '../../components/CardHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { IconText } from '../../components/IconText';
+import { PushPrompt } from '../../components/PushPrompt';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -48,6 +49,7 @@ function ReportContent({ report, eventsQuery, onTimelineLayout }) {
       {report.isOpen && <OutageSummary report={report} />}
       {report.status === 'resolved' && <Resolution report={report} />}
       <ReportTimeline report={report} eventsQuery={eventsQuery} onLayout={onTimelineLayout} />
+      {report.status === 'submitted' && <PushPrompt message={t('reports.pushPrompt')} />}
       {report.status === 'rejected' && <ReportAgainRow report={report} />}
       <ReportSummary report={report} />
       {getCommentRefusalReason(report) === 'report_awaiting_note' && (
