@@ -1,5 +1,6 @@
 import { Select } from '@mantine/core';
 import { createPrefixSearch } from '@mapire/domain/text';
+import { useState } from 'react';
 import { FilterPill } from './FilterPill.jsx';
 
 /** The `filter` of a Mantine Select, which ignores accents. */
@@ -9,15 +10,20 @@ export function filterOptions({ options, search }) {
   );
 }
 
-/** A pill-shaped filter whose search ignores accents. */
+/** A pill-shaped filter whose search ignores accents. Enter picks the first match. */
 export function FilterSelect({ label, ...selectProps }) {
+  const [isTyping, setIsTyping] = useState(false);
   return (
     <FilterPill
       component={Select}
       label={label}
       isActive={Boolean(selectProps.value)}
       searchable
-      selectFirstOptionOnChange
+      selectFirstOptionOnChange={isTyping}
+      onInput={() => setIsTyping(true)}
+      onDropdownClose={() => setIsTyping(false)}
+      checkIconPosition="right"
+      maxDropdownHeight={300}
       filter={filterOptions}
       comboboxProps={{ width: 240, position: 'bottom-start', shadow: 'md' }}
       {...selectProps}

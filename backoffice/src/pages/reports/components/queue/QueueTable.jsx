@@ -53,7 +53,7 @@ export function QueueTable({
     <PagedTable
       query={queueQuery}
       columns={columns}
-      horizontalSpacing="xs"
+      horizontalSpacing={hasOpenReports ? 'xs' : 'md'}
       highlightedId={openReportId}
       onRowClick={({ record }) => onOpenReport(record.id)}
       selectedRecords={hasOpenReports ? selectedReports : undefined}
