@@ -7,15 +7,12 @@ import { QueryContent } from './QueryContent.jsx';
 
 export function Pagination({ query }) {
   const { t } = useTranslation();
-  const { data, offset, totalCount = 0, hasNextPage } = query;
+  const { data, offset, totalCount, hasNextPage } = query;
   const lastPosition = offset + data.length;
-  // The page is live and the count is polled, so the page decides wherever it can.
   const range = {
     first: formatInteger(offset + 1),
     last: formatInteger(lastPosition),
-    total: hasNextPage
-      ? formatCount(Math.max(totalCount, lastPosition + 1))
-      : formatInteger(lastPosition),
+    total: formatCount(totalCount),
   };
 
   return (

@@ -24,6 +24,16 @@ export function usePagedQuery(definition) {
     buildSource: (db) => buildPageQuery(buildSource(db), pageSize + 1, cursors.at(-1)),
   });
   const data = page.data?.slice(0, pageSize);
+  const offset = cursors.length * pageSize;
+  const hasNextPage = page.data?.length > pageSize;
+  const polledCount = useCount(definition);
+
+  // The page is live and the count is polled, so the page decides wherever it can.
+  function getTotalCount() {
+    if (!page.data) return polledCount;
+    const seenCount = offset + page.data.length;
+    return hasNextPage ? Math.max(polledCount ?? 0, seenCount) : seenCount;
+  }
 
   // React repeats a render that sets its own state, so the outdated page is never committed.
   if (position.queryHash !== queryHash) setCursors([]);
@@ -32,9 +42,9 @@ export function usePagedQuery(definition) {
   return {
     ...page,
     data,
-    totalCount: useCount(definition),
-    offset: cursors.length * pageSize,
-    hasNextPage: page.data?.length > pageSize,
+    totalCount: getTotalCount(),
+    offset,
+    hasNextPage,
     showNextPage: () => setCursors([...cursors, getCursor(data.at(-1))]),
     showPreviousPage,
   };
