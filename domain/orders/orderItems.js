@@ -1,4 +1,4 @@
-import { calculateUsdPrice } from '../catalogue/products.js';
+import { calculateUsdPrice, getThumbnailUrl } from '../catalogue/products.js';
 
 /** Returns an order's `items`: a copy of each product, with its `qty`, as it is at the purchase. */
 export function buildOrderItems({ products, merchants }, lineTotalsUsdCents) {
@@ -8,7 +8,7 @@ export function buildOrderItems({ products, merchants }, lineTotalsUsdCents) {
     return {
       productId: id,
       name,
-      imageUrl: product.images[0] ?? null,
+      imageUrl: getThumbnailUrl(product),
       merchantId,
       merchantName: merchants.find((merchant) => merchant.id === merchantId).name,
       qty,

@@ -7,7 +7,7 @@ import { removeRates, selectOption } from '../paymentSteps.js';
 const MARKET = { login: 'citizen', path: '/market' };
 const EMPTY_CATALOGUE = { ...MARKET, ...defineEmptyCollectionSteps('products') };
 const openProduct = (productId) => ({ login: 'citizen', path: `/products/${productId}` });
-const searchMarket = (page, text) => page.getByLabel('Buscar productos y servicios').fill(text);
+const searchMarket = (page, text) => page.getByLabel('Buscar en el Mercado').fill(text);
 
 async function disconnectAfterLoad({ page }) {
   await page.getByText('Bs. 285.231,12').last().waitFor();

@@ -1,7 +1,7 @@
 export const market = {
   title: 'Mercado',
   orders: 'Mis pedidos',
-  search: 'Buscar productos y servicios',
+  search: 'Buscar en el Mercado',
   filterLabel: 'Categoría',
   browse: 'Ir al Mercado',
   showAll: 'Ver todo el Mercado',

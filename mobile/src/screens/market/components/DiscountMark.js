@@ -12,7 +12,6 @@ export function DiscountMark({ discountPct }) {
       <AppText
         variant="badge"
         color={BRAND_COLORS.white}
-        maxFontSizeMultiplier={1.3}
         aria-label={t('market.marks.discountLabel', { discountPct })}
       >
         {t('market.marks.discount', { discountPct })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { RADII, SPACING } from '../../../constants/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '../../../constants/theme';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useColors } from '../../../context/ThemeContext';
 
@@ -30,7 +30,7 @@ export function QuantityStepper({ name, qty, maxQty, onChange }) {
         weight="bold"
         aria-label={t('market.quantity.label', { qty })}
         aria-live="polite"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
         isCentered
         isNumeric
         style={styles.qty}

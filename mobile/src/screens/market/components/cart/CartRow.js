@@ -1,4 +1,4 @@
-import { getMaxQty } from '@mapire/domain/catalogue';
+import { getMaxQty, getThumbnailUrl } from '@mapire/domain/catalogue';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Touchable } from '../../../../components/Touchable';
 import { RADII, SPACING } from '../../../../constants/theme';
 import { useCartActions } from '../../../../hooks/useCart';
 import { useDisclosure } from '../../../../hooks/useDisclosure';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useMarketNavigation } from '../../hooks/useMarketNavigation';
 import { ProductPrice } from '../ProductPrice';
 import { QuantityStepper } from '../QuantityStepper';
@@ -29,20 +30,21 @@ export const CartRow = memo(function CartRow({
   const { openProduct } = useMarketNavigation();
   const { setQty, removeItems } = useCartActions();
   const removeSheet = useDisclosure();
+  const hasPhoto = !useHasLargeText();
   const { id, name } = product;
   const maxQty = getMaxQty(product);
 
   return (
     <View style={styles.row}>
       <Touchable onPress={() => openProduct(id)} style={styles.product}>
-        <Photo uri={product.images[0]} style={styles.photo} />
+        {hasPhoto && <Photo uri={getThumbnailUrl(product)} style={styles.photo} />}
         <View style={styles.texts}>
           <AppText>{name}</AppText>
           <ProductPrice product={product} usdToVes={usdToVes} hasUnitLabel={qty > 1} />
         </View>
       </Touchable>
       {maxQty > 0 && (
-        <View style={styles.controls}>
+        <View style={[styles.controls, hasPhoto && styles.indentedControls]}>
           <QuantityStepper
             name={name}
             qty={qty}
@@ -78,10 +80,6 @@ const styles = StyleSheet.create({
   product: { flexDirection: 'row', gap: SPACING.md },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADII.input },
   texts: { flex: 1, gap: SPACING.xs },
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingLeft: PHOTO_SIZE + SPACING.md,
-  },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  indentedControls: { paddingLeft: PHOTO_SIZE + SPACING.md },
 });

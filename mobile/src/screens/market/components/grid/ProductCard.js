@@ -1,4 +1,4 @@
-import { getAvailability, isService } from '@mapire/domain/catalogue';
+import { getAvailability, getThumbnailUrl, isService } from '@mapire/domain/catalogue';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,10 @@ export const ProductCard = memo(function ProductCard({ product, usdToVes }) {
 
   return (
     <Card onPress={() => openProduct(product.id)} style={styles.card}>
-      <Photo uri={product.images[0]} style={[styles.photo, isSoldOut && styles.soldOutPhoto]} />
+      <Photo
+        uri={getThumbnailUrl(product)}
+        style={[styles.photo, isSoldOut && styles.soldOutPhoto]}
+      />
       <View style={styles.texts}>
         <AppText variant="label" weight="regular" numberOfLines={2}>
           {product.name}

@@ -37,7 +37,7 @@ export function ProductDetail({ product, rateQuery, onRefresh }) {
     <>
       <ProductToolbar title={product.name} isOverPhoto={isGalleryVisible} />
       <ScrollContent onRefresh={onRefresh} onScroll={handleScroll} contentStyle={styles.content}>
-        <ProductGallery images={product.images} height={galleryHeight} />
+        <ProductGallery product={product} height={galleryHeight} />
         <View style={[styles.sheet, { backgroundColor: colors.background }]}>
           <View style={styles.summary}>
             <View style={styles.merchantRow}>

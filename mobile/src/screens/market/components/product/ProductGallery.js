@@ -27,8 +27,8 @@ function PageDots({ count, currentIndex }) {
   );
 }
 
-/** Swipes through `images`; a tap opens the full-screen viewer. */
-export function ProductGallery({ images, height }) {
+/** Swipes through the product's photos; a tap opens the full-screen viewer. */
+export function ProductGallery({ product: { images, thumbnails }, height }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
@@ -40,7 +40,7 @@ export function ProductGallery({ images, height }) {
       aria-label={t('common.photoPosition', { position: index + 1, total: images.length })}
       onPress={() => setViewerIndex(index)}
     >
-      <Photo uri={uri} style={{ width, height }} />
+      <Photo uri={uri} placeholderUri={thumbnails[index]} style={{ width, height }} />
     </Touchable>
   );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { IconButton } from '../../../../components/IconButton';
-import { SPACING } from '../../../../constants/theme';
+import { MAX_FONT_SCALES, SPACING } from '../../../../constants/theme';
 import { useColors } from '../../../../context/ThemeContext';
 import { CartButton } from '../CartButton';
 
@@ -31,7 +31,7 @@ export function ProductToolbar({ title, isOverPhoto }) {
         <AppText
           variant="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
           style={styles.title}
         >
           {title}
