@@ -9,10 +9,12 @@ import { MAX_ITEM_QTY, MAX_ORDER_LINES, mergeOrderLines } from './orderLines.js'
 import { ORDER_PROGRESS_STEPS } from './statuses.js';
 
 const instalmentIndexSchema = z.int().min(1).max(MAX_INSTALMENT_COUNT);
+// People copy "Fila 4" whole from the ticket, and `formatSeat` adds that word again.
 const seatPartSchema = singleLineTextSchema
   .toUpperCase()
+  .overwrite((text) => text.replace(/^(SECTOR|FILA|ASIENTO|PUESTO|SILLA)\b[\s:#]*/, ''))
   .min(1, 'seat_part_required')
-  .max(12, 'seat_part_too_long');
+  .max(24, 'seat_part_too_long');
 
 // An order's wallet share is `walletUsedUsdCents`, so its payment is always by card.
 const cardChoiceSchema = paymentChoiceSchema.refine(({ method }) => method === 'card');

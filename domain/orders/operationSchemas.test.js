@@ -1,4 +1,4 @@
-import { placeOrderSchema } from './operationSchemas.js';
+import { placeOrderSchema, stadiumSeatSchema } from './operationSchemas.js';
 
 const LINE = { productId: 'laptop', qty: 1 };
 const INPUT = {
@@ -19,6 +19,15 @@ function listInvalidPaths(overrides) {
 test('merges duplicate lines', () => {
   const { items } = placeOrderSchema.parse({ ...INPUT, items: [LINE, { ...LINE, qty: 2 }] });
   expect(items).toEqual([{ productId: 'laptop', qty: 3 }]);
+});
+
+test.each([
+  ['a3', 'A3'],
+  ['Sector A3', 'A3'],
+  ['sector: Preferencia central', 'PREFERENCIA CENTRAL'],
+  ['Sillas VIP', 'SILLAS VIP'],
+])('parses the sector %j as %s', (sector, expectedSector) => {
+  expect(stadiumSeatSchema.shape.sector.parse(sector)).toBe(expectedSector);
 });
 
 describe.each([-1, 1.5, 1e21, NaN, '1', null, undefined])('rejects %p', (value) => {

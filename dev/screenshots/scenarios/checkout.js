@@ -1,4 +1,5 @@
 import { clickButton, goOffline, stallService } from '../../browser/pageActions.js';
+import { defineEmptyCollectionSteps } from '../contentSteps.js';
 import { removeProvider, removeRates, selectOption } from '../paymentSteps.js';
 
 async function buyNow(page) {
@@ -47,6 +48,19 @@ function defineUnloadedCheckout(name, cutConnection, scenario) {
       await cutConnection(page);
       await clickButton(page, 'Comprar ahora');
     },
+  };
+}
+
+/** The `prepare` and `cleanUp` of a checkout whose game ends after the seat was chosen. */
+function defineGameOverSteps() {
+  let merchant;
+  return {
+    async prepare({ page, server }) {
+      merchant = await server.db.doc('merchants/la-tribuna').get();
+      await selectOption(page, 'Estadio');
+      await merchant.ref.update({ games: [] });
+    },
+    cleanUp: () => merchant.ref.set(merchant.data()),
   };
 }
 
@@ -122,6 +136,14 @@ export const scenarios = [
       await selectOption(page, 'Estadio');
       await clickButton(page, 'Indica tu asiento');
     },
+  }),
+  defineCheckout('game-over', 'hot-dog', {
+    ...defineGameOverSteps(),
+    expectedText: 'solo mientras hay juego',
+  }),
+  defineCheckout('empty', 'coffee', {
+    ...defineEmptyCollectionSteps('products'),
+    expectedText: 'No hay nada que pagar',
   }),
   defineCheckout('service', 'haircut', { expectedText: 'no llevan delivery' }),
   defineCheckout('overdue', 'laptop', {

@@ -9,6 +9,7 @@ export const checkout = {
   earlierOrderFound: 'Tu compra anterior sí nos llegó. Este es ese pedido.',
   destination: {
     title: '¿Cómo lo recibes?',
+    chooseAnother: '{{cause}} Elige otra forma de recibirlo.',
     hints: {
       delivery: 'Gratis',
       pickup_one: '1 tienda',
@@ -31,7 +32,6 @@ export const checkout = {
   },
   store: {
     title: 'Tiendas de {{merchantName}}',
-    search: 'Buscar tienda',
     forService: 'Servicio en {{storeName}}',
   },
   seat: {
@@ -73,6 +73,7 @@ export const checkout = {
   },
   code: {
     label: 'Código de descuento',
+    placeholder: 'Escríbelo o pégalo aquí',
     apply: 'Aplicar',
     validating: 'Revisando…',
     saving: 'Ahorras {{amount}}',

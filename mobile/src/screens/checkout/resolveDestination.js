@@ -6,15 +6,14 @@ import {
 } from '@mapire/domain/orders';
 
 /**
- * Returns where the order goes. A chosen fulfilment or store that is no longer offered gives way
- * to the first one that is. `isComplete` is false while the address or the seat is missing.
+ * Returns where the order goes. `errorReason` is set when the chosen fulfilment is no longer
+ * offered, and `isComplete` is false while the address or the seat is missing.
  */
 export function resolveDestination(cart, choices, { deliveryAddress, stadiumSeat }) {
   const offeredFulfilments = Object.keys(FULFILMENT_LABELS).filter(
     (name) => !getFulfilmentRefusalReason(name, cart),
   );
-  const fulfilment =
-    offeredFulfilments.find((name) => name === choices.fulfilment) ?? offeredFulfilments[0];
+  const fulfilment = choices.fulfilment ?? offeredFulfilments[0];
   const isCompleteByFulfilment = {
     delivery: deliveryAddress !== null && isZoneCovered(cart.coverage, deliveryAddress.zone),
     pickup: true,
@@ -26,6 +25,7 @@ export function resolveDestination(cart, choices, { deliveryAddress, stadiumSeat
     fulfilment,
     deliveryAddress,
     stadiumSeat,
+    errorReason: getFulfilmentRefusalReason(fulfilment, cart),
     isComplete: isCompleteByFulfilment[fulfilment],
     storeChoices: listMerchantsNeedingStore(fulfilment, cart).map((merchant) => ({
       merchant,

@@ -3,7 +3,8 @@ import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/Field';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
-import { SPACING } from '../../../constants/theme';
+import { FONTS, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 
 const INPUT_WIDTH = 132;
 
@@ -13,6 +14,7 @@ const INPUT_WIDTH = 132;
  */
 export function AmountOption({ amount, onChange, label, inputMode, error, children, ...rowProps }) {
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <SwitchRow
@@ -32,7 +34,8 @@ export function AmountOption({ amount, onChange, label, inputMode, error, childr
               inputMode={inputMode}
               enterKeyHint="done"
               selectTextOnFocus
-              style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
+              style={{ width: hasLargeText ? '100%' : INPUT_WIDTH * fontScale }}
+              inputStyle={styles.input}
             />
           </View>
           <FieldError message={error} />
@@ -52,5 +55,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  input: { maxWidth: '100%' },
+  input: { fontFamily: FONTS.semibold, textAlign: 'right' },
 });

@@ -36,11 +36,12 @@ export function ConfirmBar({ checkout }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const canPayByCard = useCanPayByCard();
-  const { cart, quote, discount, request, paymentSheet } = checkout;
+  const { cart, destination, quote, discount, request, paymentSheet } = checkout;
   const canPay = cart.usdToVes && !isOffline && (canPayByCard || quote.totals.cardUsdCents === 0);
-  const isValid = quote.errorCount === 0 && !cart.unavailableProduct;
+  const isValid = quote.errorCount === 0 && !destination.errorReason && !cart.unavailableProduct;
   // A field with an error can be scrolled out of view, so the count is repeated beside the button.
-  const errorCount = quote.errorCount + (discount.errorMessage ? 1 : 0);
+  const errorCount =
+    quote.errorCount + [destination.errorReason, discount.errorMessage].filter(Boolean).length;
 
   return (
     <>

@@ -55,31 +55,17 @@ function FulfilmentHints({ cart }) {
   ));
 }
 
-export function DestinationFields({ checkout }) {
+function DestinationRows({ checkout }) {
   const { t } = useTranslation();
   const { cart, choices, destination, destinationSheet: sheet, updateChoices } = checkout;
   const { fulfilment, deliveryAddress, stadiumSeat } = destination;
   const isDelivery = fulfilment === 'delivery';
-  const isStadium = fulfilment === 'stadium';
-  const storeCount = cart.merchants.flatMap(({ stores }) => stores).length;
-  const options = destination.offeredFulfilments.map((value) => ({
-    value,
-    icon: FULFILMENT_ICONS[value],
-    title: FULFILMENT_LABELS[value],
-    subtitle: t(`checkout.destination.hints.${value}`, { count: storeCount }),
-  }));
 
   return (
     <>
-      <OptionCards
-        label={t('checkout.destination.title')}
-        options={options}
-        value={fulfilment}
-        onChange={(value) => updateChoices({ fulfilment: value })}
-      />
       <RowGroup>
         {isDelivery && <AddressRow deliveryAddress={deliveryAddress} onPress={sheet.open} />}
-        {isStadium && <SeatRow stadiumSeat={stadiumSeat} onPress={sheet.open} />}
+        {fulfilment === 'stadium' && <SeatRow stadiumSeat={stadiumSeat} onPress={sheet.open} />}
         {destination.storeChoices.map(({ merchant, store }) => (
           <StoreRow
             key={merchant.id}
@@ -96,13 +82,51 @@ export function DestinationFields({ checkout }) {
         <FieldError message={t('errors.zone_not_covered')} />
       )}
       <FulfilmentHints cart={cart} />
+    </>
+  );
+}
+
+export function DestinationFields({ checkout }) {
+  const { t } = useTranslation();
+  const { cart, destination, destinationSheet: sheet, updateChoices } = checkout;
+  const { fulfilment, errorReason } = destination;
+  const storeCount = cart.merchants.flatMap(({ stores }) => stores).length;
+  const options = destination.offeredFulfilments.map((value) => ({
+    value,
+    icon: FULFILMENT_ICONS[value],
+    title: FULFILMENT_LABELS[value],
+    subtitle: t(`checkout.destination.hints.${value}`, { count: storeCount }),
+  }));
+  const hasOtherOption = options.some(({ value }) => value !== fulfilment);
+
+  return (
+    <>
+      {hasOtherOption && (
+        <OptionCards
+          label={t('checkout.destination.title')}
+          options={options}
+          value={fulfilment}
+          onChange={(value) => updateChoices({ fulfilment: value })}
+        />
+      )}
+      {errorReason ? (
+        <FieldError
+          message={t('checkout.destination.chooseAnother', { cause: t(`errors.${errorReason}`) })}
+        />
+      ) : (
+        <DestinationRows checkout={checkout} />
+      )}
       <AddressSheet
-        isOpen={isDelivery && sheet.isOpen}
+        isOpen={fulfilment === 'delivery' && sheet.isOpen}
         onClose={sheet.close}
-        savedAddress={deliveryAddress}
+        savedAddress={destination.deliveryAddress}
         coverage={cart.coverage}
       />
-      <SeatSheet isOpen={isStadium && sheet.isOpen} onClose={sheet.close} savedSeat={stadiumSeat} />
+      <SeatSheet
+        isOpen={fulfilment === 'stadium' && sheet.isOpen}
+        onClose={sheet.close}
+        savedSeat={destination.stadiumSeat}
+      />
     </>
   );
 }

@@ -30,15 +30,16 @@ export function DiscountCodeField({ discount, totals }) {
     <TextField
       label={t('checkout.code.label')}
       labelNote={t('common.optional')}
+      placeholder={t('checkout.code.placeholder')}
       value={discount.text}
       onChangeText={discount.changeText}
-      onSubmitEditing={applyCode}
+      onSubmitEditing={discount.hasUnappliedText ? applyCode : undefined}
       error={discount.errorMessage}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="done"
-      trailing={<TextButton label={applyLabel} onPress={applyCode} />}
+      trailing={discount.hasUnappliedText && <TextButton label={applyLabel} onPress={applyCode} />}
     />
   );
 }

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { IconText } from '../../../components/IconText';
+import { NextInstalmentCard } from '../../../components/orders/NextInstalmentCard';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useColor } from '../../../context/ThemeContext';
 import { AmountOption } from './AmountOption';
@@ -45,7 +46,12 @@ export function FinancingFields({ checkout: { cart, choices, quote, updateChoice
 
   if (!cart.products.some(({ financingEligible }) => financingEligible)) return null;
   if (refusalReason) {
-    return <IconText icon="information-circle-outline">{t(`errors.${refusalReason}`)}</IconText>;
+    return (
+      <>
+        <IconText icon="information-circle-outline">{t(`errors.${refusalReason}`)}</IconText>
+        {refusalReason === 'financing_overdue' && <NextInstalmentCard />}
+      </>
+    );
   }
 
   return (
@@ -62,6 +68,7 @@ export function FinancingFields({ checkout: { cart, choices, quote, updateChoice
         <View>
           <AppText aria-hidden>{t('checkout.financing.count')}</AppText>
           <ChipGroup
+            isStretched
             label={t('checkout.financing.count')}
             options={COUNT_OPTIONS}
             value={choices.instalmentCount}

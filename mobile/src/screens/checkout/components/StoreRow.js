@@ -1,12 +1,21 @@
-import { createPrefixSearch } from '@mapire/domain/text';
 import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { SearchSheet } from '../../../components/SearchSheet';
+import { Sheet } from '../../../components/Sheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 
-function buildSearchEntry({ id, name, address }) {
-  return { name, context: address, value: { value: id, title: name, subtitle: address } };
+function StoreOption({ store, isSelected, onPress }) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      title={store.name}
+      subtitle={store.address}
+      trailing={isSelected && <Icon name="checkmark-circle" color="primary" />}
+      onPress={onPress}
+    />
+  );
 }
 
 /** The chosen `store` of `merchant`. It opens the list of stores when there are several. */
@@ -14,6 +23,11 @@ export function StoreRow({ merchant, store, isForService, onChange }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const storeName = `${merchant.name}, ${store.name}`;
+
+  function selectStore(storeId) {
+    onChange(storeId);
+    sheet.close();
+  }
 
   return (
     <>
@@ -24,15 +38,22 @@ export function StoreRow({ merchant, store, isForService, onChange }) {
         actionLabel={t('common.change')}
         onPress={merchant.stores.length > 1 ? sheet.open : undefined}
       />
-      <SearchSheet
+      <Sheet
         title={t('checkout.store.title', { merchantName: merchant.name })}
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        searchLabel={t('checkout.store.search')}
-        searchOptions={createPrefixSearch(() => merchant.stores.map(buildSearchEntry))}
-        value={store.id}
-        onChange={onChange}
-      />
+      >
+        <RowGroup>
+          {merchant.stores.map((option) => (
+            <StoreOption
+              key={option.id}
+              store={option}
+              isSelected={option.id === store.id}
+              onPress={() => selectStore(option.id)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
     </>
   );
 }

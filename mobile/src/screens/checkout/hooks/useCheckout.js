@@ -45,29 +45,29 @@ export function useCheckout(directPurchase) {
   const cartQuery = useCheckoutCart(directPurchase);
   const savedDestinations = useStoreValue(checkoutStore, (state) => state);
   const [choices, setChoices] = useState(INITIAL_CHOICES);
-  const [submittedCart, setSubmittedCart] = useState(null);
+  const [confirmedCart, setConfirmedCart] = useState(null);
   const discount = useDiscountCode();
   const destinationSheet = useDisclosure();
   const paymentSheet = useDisclosure();
   const request = usePlaceOrderRequest({
     onPlaced: paymentSheet.close,
     onRefusal({ reason }) {
-      // The sheet shows a new total itself. Every other refusal is corrected on the form.
-      if (reason !== 'price_changed') paymentSheet.close();
+      paymentSheet.close();
       if (reason.startsWith('discount_code_')) discount.remove();
     },
   });
 
-  // The order lowers the stock and the wallet before its reply arrives, which must not reprice it.
   const isLocked = request.isSending || request.isUnconfirmed || request.isAccepted;
-  const cart = isLocked && submittedCart ? submittedCart : cartQuery.data;
+  // Live data must not change a confirmed order: the sheet hides the form, and the order itself
+  // lowers the stock and the wallet. The server refuses it if its terms no longer hold.
+  const isConfirmed = confirmedCart !== null && (paymentSheet.isOpen || isLocked);
+  const cart = isConfirmed ? confirmedCart : cartQuery.data;
   if (!cart) return { cartQuery, checkout: null };
 
   const destination = resolveDestination(cart, choices, savedDestinations);
   const quote = buildQuote(cart, choices, discount.appliedCode);
 
   function placeOrder(paymentChoice) {
-    setSubmittedCart(cart);
     request.send({
       ...buildOrderInput(cart, destination, quote, discount.appliedCode),
       paymentChoice,
@@ -75,11 +75,17 @@ export function useCheckout(directPurchase) {
     });
   }
 
+  function startPayment() {
+    setConfirmedCart(cart);
+    request.clearError();
+    if (quote.totals.cardUsdCents > 0) paymentSheet.open();
+    else placeOrder(null);
+  }
+
   function confirmOrder() {
     if (!destination.isComplete) destinationSheet.open();
     else if (discount.hasUnappliedText) discount.apply(quote.totals.subtotalUsdCents);
-    else if (quote.totals.cardUsdCents > 0) paymentSheet.open();
-    else placeOrder(null);
+    else startPayment();
   }
 
   return {
