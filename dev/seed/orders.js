@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { ORDER_PROGRESS_STEPS } from '@mapire/domain/orders';
-import { DAY_MS, HOUR_MS } from '@mapire/domain/time';
+import { DAY_MS, getCaracasDate, getCaracasDayStart, HOUR_MS } from '@mapire/domain/time';
 import { ORDER_DATA_BY_LOGIN } from './orderData.js';
 import { changeOrderStatus, payInstalment, placeOrder } from './placeOrder.js';
 
 const MAX_STEP_DURATION_MS = 2 * HOUR_MS;
+
+/** An order of an earlier day is placed at 09:00, so that its steps fall in business hours. */
+function getPlacementTime(ageMs) {
+  const time = Date.now() - ageMs;
+  return ageMs < DAY_MS ? time : getCaracasDayStart(getCaracasDate(time)) + 9 * HOUR_MS;
+}
 
 /** Places one entry of ORDER_DATA_BY_LOGIN and takes it through its history. */
 async function seedOrder(server, { buyer, staff }, entry) {
@@ -16,7 +22,7 @@ async function seedOrder(server, { buyer, staff }, entry) {
     paidInstalmentCount = 0,
     ...choices
   } = entry;
-  const placedAt = Date.now() - ageMs;
+  const placedAt = getPlacementTime(ageMs);
   const getStepTime = (step) => placedAt + step * Math.min(ageMs / 5, MAX_STEP_DURATION_MS);
   const items = Object.entries(qtyByProductId).map(([productId, qty]) => ({ productId, qty }));
   const { id: orderId } = await placeOrder(server, buyer, { ...choices, items, now: placedAt });

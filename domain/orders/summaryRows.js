@@ -4,27 +4,28 @@ import { formatRate, formatUsd, formatUsdReference, formatVes } from '../money/i
 // Checkout, the order, its receipt and the back office show the same rows. A row is
 // `{ label, value, caption?, valueColor? }`, and its label is unique within its list.
 
-/** Returns the rows that lead from the subtotal to the total. */
+/** Returns the rows that lead from the subtotal to the total, or none when nothing lies between. */
 export function listBreakdownRows(order) {
   const { subtotalUsdCents, discountCode, discountUsdCents, pointsRedeemed, fulfilment } = order;
   const buildSavingRow = (label, value) => ({ label, value, valueColor: 'success' });
-  return [
-    { label: 'Subtotal', value: formatUsd(subtotalUsdCents) },
+  const savingRows = [
     discountCode && buildSavingRow(`Código ${discountCode}`, formatUsd(-discountUsdCents)),
     pointsRedeemed > 0 &&
       buildSavingRow(`Puntos (${formatInteger(pointsRedeemed)})`, formatUsd(-pointsRedeemed)),
     fulfilment === 'delivery' && buildSavingRow('Delivery', 'Gratis'),
   ].filter(Boolean);
+  if (savingRows.length === 0) return [];
+  return [{ label: 'Subtotal', value: formatUsd(subtotalUsdCents) }, ...savingRows];
 }
 
-/** "Ref. $90,00 a Bs. 950,7704" */
+/** "Ref. $90,00 a la tasa de Bs. 950,7704" */
 export function formatConversion(usdCents, usdToVes) {
-  return `${formatUsdReference(usdCents)} a ${formatRate(usdToVes)}`;
+  return `${formatUsdReference(usdCents)} a la tasa de ${formatRate(usdToVes)}`;
 }
 
 function formatPaymentLabel({ financed }, instalmentIndex, methodName) {
   if (instalmentIndex) return `Cuota ${instalmentIndex} con ${methodName}`;
-  return `${financed ? 'Inicial' : 'Pago'} con ${methodName}`;
+  return financed ? `Inicial con ${methodName}` : `Con ${methodName}`;
 }
 
 /** Returns a row for each amount that the buyer has paid. */
@@ -53,7 +54,7 @@ export function listRefundRows(refund) {
       value: formatVes(vesCents),
     })),
     walletUsdCents > 0 && { label: 'A la billetera', value: formatUsd(walletUsdCents) },
-    points > 0 && { label: 'Puntos canjeados', value: formatInteger(points) },
+    points > 0 && { label: 'Puntos', value: `+${formatInteger(points)}` },
     reversedCashbackUsdCents > 0 && {
       label: 'Cashback anulado',
       value: formatUsd(-reversedCashbackUsdCents),

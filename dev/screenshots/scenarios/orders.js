@@ -108,4 +108,12 @@ export const scenarios = [
     isLoading: true,
     expectedText: 'Pedido',
   },
+  {
+    ...LIST,
+    ...UNREACHABLE,
+    name: 'order-error',
+    path: '/orders/unknown',
+    expectedText: 'Esto no cargó',
+    prepare: ({ page }) => goOffline(page),
+  },
 ];

@@ -1,11 +1,12 @@
 import { clickButton, goOffline } from '../../browser/pageActions.js';
+import { UNREACHABLE } from '../networkSteps.js';
 import { removeRates, selectOption } from '../paymentSteps.js';
 
 const WALLET = { login: 'citizen', path: '/wallet' };
 const CONVERTER = { login: 'citizen', path: '/rate' };
-const LOADING = { stalledServices: ['firestore'], isLoading: true };
+const LOADING = { ...UNREACHABLE, isLoading: true };
 const LOAD_ERROR = {
-  stalledServices: ['firestore'],
+  ...UNREACHABLE,
   expectedText: 'Reintentar',
   prepare: ({ page }) => goOffline(page),
 };

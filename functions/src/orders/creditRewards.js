@@ -21,7 +21,7 @@ export function creditRewards(wallet, order) {
       id: `${order.id}_cashback_${order.payments.length}`,
       type: 'cashback',
       refId: order.id,
-      title: 'Cashback',
+      title: amountUsdCents > 0 ? 'Cashback' : 'Puntos ganados',
       amountUsdCents,
       pointsDelta,
     });

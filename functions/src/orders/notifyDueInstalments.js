@@ -1,8 +1,8 @@
 import { readDocument } from '@mapire/domain/documents';
+import { buildOrderLink } from '@mapire/domain/orders';
 import { forEachDocument } from '../core/forEachDocument.js';
 import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
-import { buildOrderLink } from './orderDocuments.js';
 
 /**
  * Applies `changes` to each due instalment whose `timeField` has passed, and notifies its owner.

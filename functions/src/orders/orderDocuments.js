@@ -1,6 +1,6 @@
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
-import { formatOrderTitle } from '@mapire/domain/orders';
+import { buildOrderLink, formatOrderTitle } from '@mapire/domain/orders';
 
 export function getOrderRef({ db }, orderId) {
   return db.doc(`orders/${orderId}`);
@@ -8,10 +8,6 @@ export function getOrderRef({ db }, orderId) {
 
 export function getInstalmentRef({ db }, orderId, index) {
   return db.doc(`orders/${orderId}/instalments/${index}`);
-}
-
-export function buildOrderLink(orderId) {
-  return `/orders/${orderId}`;
 }
 
 /** Returns the fields with which a wallet transaction or a payment points to `order`. */

@@ -1,5 +1,6 @@
 import {
   buildInstalmentSchedule,
+  buildOrderLink,
   formatOrderTitle,
   getInstalmentOverdueTime,
   getInstalmentReminderTime,
@@ -7,7 +8,7 @@ import {
 } from '@mapire/domain/orders';
 import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
-import { buildOrderLink, getInstalmentRef, updateOrder } from './orderDocuments.js';
+import { getInstalmentRef, updateOrder } from './orderDocuments.js';
 
 const PUSH_BODIES_BY_STATUS = {
   paid: 'Pago aprobado. Te avisamos cuando empiecen a prepararlo.',

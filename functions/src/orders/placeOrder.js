@@ -47,7 +47,7 @@ function reserveWalletShare(wallet, order) {
     id: `${order.id}_spend`,
     type: 'spend',
     refId: order.id,
-    title: 'Compra',
+    title: order.walletUsedUsdCents > 0 ? 'Compra' : 'Canje de puntos',
     amountUsdCents: -order.walletUsedUsdCents,
     pointsDelta: -order.pointsRedeemed,
   });

@@ -39,7 +39,7 @@ function addRefundEntries(wallet, order, refund) {
       ...entry,
       id: `${order.id}_cashback_reversal`,
       type: 'cashback',
-      title: 'Cashback anulado',
+      title: refund.reversedCashbackUsdCents > 0 ? 'Cashback anulado' : 'Puntos anulados',
       amountUsdCents: -refund.reversedCashbackUsdCents,
       pointsDelta: -refund.reversedPoints,
     });

@@ -1,5 +1,6 @@
 import { COVERAGE_PATH, MARKET_FILTERS } from '@mapire/domain/catalogue';
 import { collection, doc, documentId, orderBy, query, where } from 'firebase/firestore';
+import { fetchSource } from './firestore';
 
 export const PRODUCT_LISTS_QUERY_KEY = ['products', 'list'];
 
@@ -60,6 +61,10 @@ export function defineProductQuery(productId) {
 /** Takes 1 to 30 distinct IDs. */
 export function defineProductsQuery(productIds) {
   return { ...defineDocumentsQuery('products', productIds), isPersisted: false };
+}
+
+export function fetchProducts({ db }, productIds) {
+  return fetchSource(defineProductsQuery(productIds).buildSource(db));
 }
 
 /** Takes 1 to 30 distinct IDs. */

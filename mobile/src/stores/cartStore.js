@@ -33,6 +33,20 @@ export function putCartItem(cart, product, qty) {
     : { items: [...cart.items, item] };
 }
 
+/**
+ * Adds the `orderItems` that the cart lacks. `products` are their current documents. The order's
+ * price counts as the accepted one, so the cart flags a price that has changed since.
+ */
+export function addOrderItems(cart, orderItems, products) {
+  const newItems = products
+    .filter(({ id }) => !findCartItem(cart, id))
+    .map((product) => {
+      const { qty, unitPriceUsdCents } = orderItems.find((item) => item.productId === product.id);
+      return { product, qty, acceptedPriceUsdCents: unitPriceUsdCents };
+    });
+  return { items: [...cart.items, ...newItems] };
+}
+
 export function removeCartItems({ items }, productIds) {
   return { items: items.filter(({ product }) => !productIds.includes(product.id)) };
 }

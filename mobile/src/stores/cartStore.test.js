@@ -1,4 +1,10 @@
-import { acceptCartPrices, cartStore, putCartItem, refreshCartProducts } from './cartStore';
+import {
+  acceptCartPrices,
+  addOrderItems,
+  cartStore,
+  putCartItem,
+  refreshCartProducts,
+} from './cartStore';
 
 const COFFEE = { id: 'coffee', priceUsdCents: 650, discountPct: 0, active: true };
 const CHEESE = { id: 'cheese', priceUsdCents: 720, discountPct: 0, active: true };
@@ -29,6 +35,20 @@ test('a refresh marks a product that the server no longer has as inactive', () =
 
 test('a refresh leaves alone a product that its query did not ask for', () => {
   expect(refreshCartProducts(CART, ['cheese'], [CHEESE])).toEqual(CART);
+});
+
+describe("adding an order's items", () => {
+  const ORDER_ITEMS = [{ productId: 'coffee', qty: 5, unitPriceUsdCents: 600 }];
+
+  test('takes the quantity and the accepted price from the order', () => {
+    expect(addOrderItems(cartStore.initialState, ORDER_ITEMS, [COFFEE]).items).toEqual([
+      { product: COFFEE, qty: 5, acceptedPriceUsdCents: 600 },
+    ]);
+  });
+
+  test('leaves alone a product that is already in the cart', () => {
+    expect(addOrderItems(CART, ORDER_ITEMS, [COFFEE])).toEqual(CART);
+  });
 });
 
 test('accepting the prices takes the current price of each line', () => {

@@ -1,7 +1,7 @@
 import { COVERAGE_PATH } from '@mapire/domain/catalogue';
 import { DAY_MS } from '@mapire/domain/time';
 import { seedDiscountCode, seedProduct, seedStadiumMerchant } from '../../support/catalogue.js';
-import { buildWalletChoice, fundWallet, seedRate } from '../../support/money.js';
+import { buildWalletChoice, fundWallet, listWalletEntries, seedRate } from '../../support/money.js';
 import { seedShop } from '../../support/orders.js';
 import { setUpServer } from '../../support/server.js';
 
@@ -58,6 +58,13 @@ describe('payment', () => {
     expect(shop.listPushes()).toHaveLength(1);
   });
 
+  test('redeemed points are not listed as a second purchase', async () => {
+    await fundWallet(server, shop.citizen, { points: 200 });
+    await shop.placeOrder({ pointsRedeemed: 200 });
+    const entries = await listWalletEntries(server, shop.citizen);
+    expect(entries.find(({ pointsDelta }) => pointsDelta < 0).title).toBe('Canje de puntos');
+  });
+
   test('a repeated request returns the first order, even after the price has changed', async () => {
     const input = await shop.buildOrderInput();
     const { orderId } = await callPlaceOrder(input);
@@ -65,6 +72,15 @@ describe('payment', () => {
     expect(await callPlaceOrder(input)).toMatchObject({ orderId });
     expect(await shop.getBalances()).toMatchObject({ stock: 9, chargedVesCents: 40000 });
   });
+});
+
+test("an item keeps its product's thumbnail", async () => {
+  await updateProduct({
+    images: ['https://media.test/a.jpg'],
+    thumbnails: ['https://media.test/a-small.jpg'],
+  });
+  const { items } = await shop.placeOrder();
+  expect(items[0].imageUrl).toBe('https://media.test/a-small.jpg');
 });
 
 describe('a refusal changes nothing', () => {

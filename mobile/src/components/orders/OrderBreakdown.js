@@ -2,6 +2,7 @@ import { formatUsd, formatVes } from '@mapire/domain/money';
 import { listBreakdownRows } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Card, Divider } from '../Card';
 import { ListRow } from '../ListRow';
@@ -11,13 +12,14 @@ import { SummaryRows } from './SummaryRows';
 
 function ItemRow({ item, onOpen }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       leading={<ItemPhoto item={item} />}
       title={item.name}
       subtitle={`${t('orders.unitCount', { count: item.qty })} · ${item.merchantName}`}
       trailing={
-        <AppText weight="semibold" isNumeric>
+        <AppText weight="semibold" isNumeric style={hasLargeText && styles.wrappedAmount}>
           {formatUsd(item.lineTotalUsdCents)}
         </AppText>
       }
@@ -51,4 +53,5 @@ export function OrderBreakdown({ order, paymentRows, onOpenItem }) {
 
 const styles = StyleSheet.create({
   itemRow: { paddingHorizontal: 0, paddingVertical: 0 },
+  wrappedAmount: { width: '100%', textAlign: 'right' },
 });

@@ -2,11 +2,12 @@ import { formatLongDate, formatWeekdayDate } from '@mapire/domain/formats';
 import { formatRate } from '@mapire/domain/money';
 import { getCaracasDayStart } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNow } from '../../hooks/useNow';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 
-function describeRate(t, { rate, isStale, now }) {
+function describeRate(t, { rate, isStale, isNarrowWindow, now }) {
   if (!rate) {
     return {
       icon: 'alert-circle-outline',
@@ -21,7 +22,8 @@ function describeRate(t, { rate, isStale, now }) {
     const subtitle = t('rates.staleDate', { date: formatLongDate(dayStart, now) });
     return { icon: 'time-outline', tone: 'warning', title, subtitle };
   }
-  const subtitle = t('rates.currentDate', { date: formatWeekdayDate(dayStart, now) });
+  const formatDate = isNarrowWindow ? formatLongDate : formatWeekdayDate;
+  const subtitle = t('rates.currentDate', { date: formatDate(dayStart, now) });
   return { icon: 'trending-up', tone: 'success', title, subtitle };
 }
 
@@ -29,9 +31,10 @@ function describeRate(t, { rate, isStale, now }) {
 export function RateSummary({ rate, isStale, onPress }) {
   const { t } = useTranslation();
   const now = useNow();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <RowGroup>
-      <ListRow {...describeRate(t, { rate, isStale, now })} onPress={onPress} />
+      <ListRow {...describeRate(t, { rate, isStale, isNarrowWindow, now })} onPress={onPress} />
     </RowGroup>
   );
 }

@@ -3,7 +3,7 @@ import { convertUsdToVes, formatUsd, formatVes } from '@mapire/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BRAND_COLORS, RADII, SPACING, TEXT_STYLES } from '../../constants/theme';
+import { BRAND_COLORS, MAX_FONT_SCALES, RADII, SPACING, TEXT_STYLES } from '../../constants/theme';
 import { useStoreValue } from '../../context/StoreContext';
 import { useRate } from '../../hooks/useRate';
 import { useWallet } from '../../hooks/useWallet';
@@ -21,7 +21,12 @@ function PointsPill({ points, isHidden }) {
   return (
     <View style={styles.pointsPill}>
       <Icon name="star" size="xs" color={BRAND_COLORS.dark} />
-      <AppText variant="label" weight="bold" color={BRAND_COLORS.dark}>
+      <AppText
+        variant="label"
+        weight="bold"
+        color={BRAND_COLORS.dark}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+      >
         {t('wallet.points', { count: isHidden ? 0 : points, amount })}
       </AppText>
     </View>
@@ -37,7 +42,11 @@ function Balance({ balanceUsdCents, isHidden }) {
       <AppText variant="display" color={BRAND_COLORS.white}>
         {isHidden ? t('wallet.hiddenAmount') : formatUsd(balanceUsdCents)}
       </AppText>
-      <AppText color={BRAND_COLORS.textOnBrand} isNumeric>
+      <AppText
+        color={BRAND_COLORS.textOnBrand}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
+        isNumeric
+      >
         {isHidden ? t('wallet.balanceHidden') : vesText}
       </AppText>
     </>
@@ -61,7 +70,9 @@ export function WalletCard({ isStatic = false }) {
     <>
       <View style={styles.header}>
         <View style={styles.title}>
-          <AppText color={BRAND_COLORS.textOnBrand}>{t('wallet.cardTitle')}</AppText>
+          <AppText color={BRAND_COLORS.textOnBrand} maxFontSizeMultiplier={MAX_FONT_SCALES.bar}>
+            {t('wallet.cardTitle')}
+          </AppText>
           {!isStatic && <Icon name="chevron-forward" size="xs" color={BRAND_COLORS.textOnBrand} />}
         </View>
         {wallet && <PointsPill points={wallet.points} isHidden={isHidden} />}

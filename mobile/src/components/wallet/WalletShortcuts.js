@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BRAND_COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -12,14 +13,13 @@ const ICONS_BY_ROUTE = {
   Orders: 'cube-outline',
 };
 
-// On a narrower screen the label goes under its icon.
-const MIN_INLINE_WIDTH = 360;
+// The three labels share one line.
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 export function WalletShortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrowWindow();
 
   return (
     <View style={styles.row}>
@@ -31,7 +31,11 @@ export function WalletShortcuts() {
           style={[styles.shortcut, isStacked && styles.stackedShortcut]}
         >
           <Icon name={icon} size="sm" color={BRAND_COLORS.white} />
-          <AppText variant="label" color={BRAND_COLORS.white} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="label"
+            color={BRAND_COLORS.white}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {t(`wallet.shortcuts.${routeName}`)}
           </AppText>
         </Touchable>

@@ -10,7 +10,7 @@ export const cart = {
   priceRose: 'Subió de {{previousPrice}} a {{price}}.',
   priceFell: 'Bajó de {{previousPrice}} a {{price}}.',
   availability: {
-    sold_out: 'Se agotó después de que lo agregaste.',
+    sold_out: 'Se agotó por ahora.',
     unavailable: 'Ya no está a la venta.',
     insufficient_stock_one: 'Solo queda 1.',
     insufficient_stock_other: 'Solo quedan {{count}}.',

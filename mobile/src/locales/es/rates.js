@@ -16,5 +16,5 @@ export const rates = {
     ves: { label: 'Bolívares', symbol: 'Bs.' },
     commonAmounts: 'Montos frecuentes',
   },
-  history: { title: 'Últimas tasas', upcoming: 'Todavía no rige' },
+  history: { title: 'Últimas tasas', current: 'Vigente', upcoming: 'Todavía no rige' },
 };

@@ -1,4 +1,4 @@
-import { formatOrderTitle } from '@mapire/domain/orders';
+import { buildOrderLink, formatOrderTitle } from '@mapire/domain/orders';
 import { MINUTE_MS, SECOND_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { useRate } from '../../hooks/useRate';
 import { useServerNow } from '../../hooks/useServerNow';
 import { OrderContent } from './components/OrderContent';
@@ -19,13 +20,15 @@ import { useOrder } from './hooks/useOrder';
 
 export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const orderQuery = useOrder(route.params.orderId);
+  const { orderId } = route.params;
+  const orderQuery = useOrder(orderId);
   const order = orderQuery.data;
   const isUnpaid = order?.status === 'pending_payment';
   const now = useServerNow(isUnpaid ? SECOND_MS : MINUTE_MS);
   const { usdToVes } = useRate();
   const paymentSheet = useDisclosure();
   const isDeclined = isUnpaid && getOrderStage(order, now) === 'declined';
+  useMarkReadWhileFocused(buildOrderLink(orderId));
 
   function renderOrder() {
     if (!order) {

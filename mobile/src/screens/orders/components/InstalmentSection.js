@@ -1,9 +1,5 @@
 import { formatUsd } from '@mapire/domain/money';
-import {
-  calculateOwedAmount,
-  isInstalmentOverdue,
-  isInstalmentUnpaid,
-} from '@mapire/domain/orders';
+import { isInstalmentOverdue, isInstalmentUnpaid } from '@mapire/domain/orders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +7,6 @@ import { defineInstalmentsQuery } from '../../../api/orders';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
-import { IconText } from '../../../components/IconText';
 import { ListRow } from '../../../components/ListRow';
 import { describeInstalment } from '../../../components/orders/describeInstalment';
 import { PaymentUnavailableBanner } from '../../../components/payment/PaymentUnavailableBanner';
@@ -19,7 +14,9 @@ import { QueryContent } from '../../../components/QueryContent';
 import { Section } from '../../../components/Section';
 import { SkeletonRowGroup } from '../../../components/Skeleton';
 import { SIZES } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
+import { InstalmentProgress } from './InstalmentProgress';
 import { PayInstalmentSheet } from './PayInstalmentSheet';
 
 const COLLAPSED_ROW_COUNT = 2;
@@ -33,10 +30,11 @@ function selectCollapsedRows(instalments) {
 export function InstalmentSection({ order, usdToVes, now }) {
   const { t } = useTranslation();
   const instalmentsQuery = useLiveQuery(defineInstalmentsQuery(order.userId, order.id));
+  const isNarrowWindow = useIsNarrowWindow();
   const [isExpanded, setIsExpanded] = useState(false);
   const [instalmentToPay, setInstalmentToPay] = useState(null);
   const nextInstalment = instalmentsQuery.data?.find(isInstalmentUnpaid);
-  const owedUsdCents = calculateOwedAmount(order);
+  const isOverdue = Boolean(nextInstalment) && isInstalmentOverdue(nextInstalment, now);
 
   const toggleAction = order.instalmentCount > COLLAPSED_ROW_COUNT && {
     label: isExpanded
@@ -47,7 +45,7 @@ export function InstalmentSection({ order, usdToVes, now }) {
 
   const payButton = (
     <Button
-      variant="secondary"
+      variant={isOverdue ? 'primary' : 'secondary'}
       label={t('orders.instalments.pay')}
       isDisabled={!usdToVes}
       onPress={() => setInstalmentToPay(nextInstalment)}
@@ -60,25 +58,30 @@ export function InstalmentSection({ order, usdToVes, now }) {
 
   function renderRow(instalment) {
     const { index, amountUsdCents } = instalment;
+    const { icon, ...rowProps } = {
+      ...describeInstalment(t, instalment, now),
+      ...(instalment === nextInstalment && nextRowProps),
+    };
     return (
       <ListRow
         key={index}
         title={t('orders.instalments.rowTitle', { index, amount: formatUsd(amountUsdCents) })}
-        {...describeInstalment(t, instalment, now)}
-        {...(instalment === nextInstalment && nextRowProps)}
+        icon={isNarrowWindow ? undefined : icon}
+        {...rowProps}
       />
     );
   }
 
   return (
     <Section title={t('orders.instalments.title')} action={toggleAction}>
-      {nextInstalment && isInstalmentOverdue(nextInstalment, now) && (
+      {isOverdue && (
         <Banner tone="error" icon="alert-circle-outline" message={t('errors.financing_overdue')} />
       )}
       {nextInstalment && <PaymentUnavailableBanner />}
       <QueryContent query={instalmentsQuery} skeleton={<SkeletonRowGroup count={1} />} isCompact>
         {(instalments) => (
           <RowGroup>
+            <InstalmentProgress order={order} />
             {(isExpanded ? instalments : selectCollapsedRows(instalments)).map(renderRow)}
           </RowGroup>
         )}
@@ -89,11 +92,6 @@ export function InstalmentSection({ order, usdToVes, now }) {
         usdToVes={usdToVes}
         onClose={() => setInstalmentToPay(null)}
       />
-      <IconText icon="information-circle-outline">
-        {owedUsdCents > 0
-          ? t('orders.instalments.owed', { amount: formatUsd(owedUsdCents) })
-          : t('orders.instalments.allPaid')}
-      </IconText>
     </Section>
   );
 }

@@ -17,11 +17,13 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ItemPhoto } from '../../../components/orders/ItemPhoto';
 import { SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useNow } from '../../../hooks/useNow';
 
 export const OrderCard = memo(function OrderCard({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const day = formatRelativeDay(order.createdAt, useNow());
   const badge = getOrderStatusBadge(order);
   const itemNames = formatItemNames(order);
@@ -33,7 +35,7 @@ export const OrderCard = memo(function OrderCard({ order }) {
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
     >
       <View style={styles.header}>
-        <ItemPhoto item={order.items[0]} />
+        {!hasLargeText && <ItemPhoto item={order.items[0]} />}
         <View style={styles.texts}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {itemNames}

@@ -1,3 +1,4 @@
+import { formatDateTime } from '@mapire/domain/formats';
 import {
   canCancelOrder,
   isOrderPaid,
@@ -14,6 +15,7 @@ import { RewardsBanner } from '../../../components/orders/RewardsBanner';
 import { PushPrompt } from '../../../components/PushPrompt';
 import { Section } from '../../../components/Section';
 import { useIsSuspended } from '../../../hooks/useIsSuspended';
+import { BuyAgainButton } from './BuyAgainButton';
 import { CancelOrderButton } from './CancelOrderButton';
 import { InstalmentSection } from './InstalmentSection';
 import { RefundSection } from './RefundSection';
@@ -46,11 +48,17 @@ export function OrderContent({ order, usdToVes, now }) {
               subtitle={subtitle}
             />
           ))}
+          <ListRow
+            icon="time-outline"
+            title={formatDateTime(order.createdAt, now)}
+            subtitle={t('orders.purchaseDate')}
+          />
         </RowGroup>
       </Section>
       {isPaid && <RewardsBanner order={order} />}
       {isPaid && order.isOpen && <PushPrompt message={t('orders.pushPrompt')} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}
+      {!order.isOpen && !isSuspended && <BuyAgainButton order={order} />}
     </>
   );
 }

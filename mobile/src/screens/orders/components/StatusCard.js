@@ -9,7 +9,7 @@ import {
 } from '@mapire/domain/orders';
 import { SECOND_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card, Divider } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
@@ -17,7 +17,11 @@ import { PendingPaymentBanner } from '../../../components/payment/PendingPayment
 import { StepProgress } from '../../../components/StepProgress';
 import { SummaryRow } from '../../../components/SummaryRow';
 import { SIZES, SPACING } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { getOrderStage } from '../getOrderStage';
+
+// The window width, at a font scale of 1, in which the four step labels fit on one line.
+const MIN_LABELLED_STEPS_WIDTH = 300;
 
 const APPEARANCES_BY_STAGE = {
   confirming: { icon: 'hourglass', tone: 'warning' },
@@ -35,7 +39,13 @@ const APPEARANCES_BY_STAGE = {
 };
 
 function ProgressSteps({ order }) {
+  const { width, fontScale } = useWindowDimensions();
   const currentIndex = ORDER_PROGRESS_STEPS.indexOf(order.status);
+  if (width / fontScale < MIN_LABELLED_STEPS_WIDTH) {
+    const stepCount = ORDER_PROGRESS_STEPS.length;
+    return <StepProgress stepCount={stepCount} completedCount={currentIndex + 1} color="success" />;
+  }
+
   return (
     <View aria-hidden style={styles.steps}>
       {ORDER_PROGRESS_STEPS.map((status, index) => (
@@ -78,6 +88,7 @@ function Countdown({ order, now }) {
 
 export function StatusCard({ order, now }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const stage = getOrderStage(order, now);
   const message = t(`orders.stages.${stage}.message`, {
     number: order.number,
@@ -89,7 +100,7 @@ export function StatusCard({ order, now }) {
   return (
     <Card>
       <View style={styles.header}>
-        <IconTile {...APPEARANCES_BY_STAGE[stage]} size={SIZES.touchTarget} />
+        {!hasLargeText && <IconTile {...APPEARANCES_BY_STAGE[stage]} size={SIZES.touchTarget} />}
         <View style={styles.texts}>
           <AppText variant="heading" role="heading" aria-live="polite">
             {t(`orders.stages.${stage}.title`)}

@@ -7,10 +7,12 @@ import {
 } from '@mapire/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { TextField } from '../../../components/TextField';
+import { FONTS, MAX_FONT_SCALES, TEXT_STYLES } from '../../../constants/theme';
 
 const CONVERTERS_BY_CURRENCY = { usd: convertUsdToVes, ves: convertVesToUsd };
 const COMMON_USD_AMOUNTS = ['1', '5', '10', '20'];
@@ -45,11 +47,14 @@ export function ConverterFields({ usdToVes }) {
           onChangeText={(text) => setEntry({ currency, text })}
           inputMode="decimal"
           selectTextOnFocus
+          inputStyle={styles.input}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.display}
           maxLength={MAX_TEXT_LENGTH}
           trailing={<Badge tone="primary" label={t(`rates.converter.${currency}.symbol`)} />}
         />
       ))}
       <ChipGroup
+        isStretched
         label={t('rates.converter.commonAmounts')}
         options={COMMON_USD_AMOUNTS.map((value) => ({ value, label: `$${value}` }))}
         value={entry.currency === 'usd' ? entry.text : null}
@@ -58,3 +63,7 @@ export function ConverterFields({ usdToVes }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { fontFamily: FONTS.bold, fontSize: TEXT_STYLES.title.fontSize },
+});

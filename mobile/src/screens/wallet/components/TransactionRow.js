@@ -5,19 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
+import { AmountLines } from '../../../components/wallet/AmountLines';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useColors } from '../../../context/ThemeContext';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useNow } from '../../../hooks/useNow';
 import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
 import { listAmountLines } from '../listAmountLines';
 
-const ICONS_BY_TYPE = {
+const APPEARANCES_BY_TYPE = {
   cashback: { icon: 'arrow-down', tone: 'success' },
   spend: { icon: 'bag-handle', tone: 'primary' },
   topup: { icon: 'phone-portrait', tone: 'info' },
   bill: { icon: 'receipt', tone: 'warning' },
   refund: { icon: 'return-up-back', tone: 'success' },
 };
+
+function getAppearance({ type, amountUsdCents, pointsDelta }) {
+  const isPointsOnly = pointsDelta !== 0 && amountUsdCents === 0;
+  return isPointsOnly ? { icon: 'star', tone: 'warning' } : APPEARANCES_BY_TYPE[type];
+}
 
 function DayHeading({ instant }) {
   const now = useNow();
@@ -30,25 +37,6 @@ function DayHeading({ instant }) {
   );
 }
 
-function Amounts({ transaction, isHidden }) {
-  const { t } = useTranslation();
-  const [mainLine, ...otherLines] = isHidden
-    ? [t('wallet.hiddenAmount')]
-    : listAmountLines(t, transaction);
-  return (
-    <View style={styles.amounts}>
-      <AppText weight="semibold" color={mainLine.startsWith('+') ? 'success' : 'text'} isNumeric>
-        {mainLine}
-      </AppText>
-      {otherLines.map((line) => (
-        <AppText key={line} variant="caption" color="textSecondary" isNumeric>
-          {line}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
 /** A transaction that opens its source. The rows of one day join into one card. */
 export const TransactionRow = memo(function TransactionRow({
   transaction,
@@ -56,8 +44,13 @@ export const TransactionRow = memo(function TransactionRow({
   isLastOfDay,
   isAmountHidden,
 }) {
+  const { t } = useTranslation();
   const colors = useColors();
   const openDeepLink = useOpenDeepLink();
+  const isNarrowWindow = useIsNarrowWindow();
+  const { icon, tone } = getAppearance(transaction);
+  const lines = isAmountHidden ? [t('wallet.hiddenAmount')] : listAmountLines(t, transaction);
+  const isCredit = lines[0].startsWith('+');
 
   return (
     <View>
@@ -71,10 +64,11 @@ export const TransactionRow = memo(function TransactionRow({
         ]}
       >
         <ListRow
-          {...ICONS_BY_TYPE[transaction.type]}
+          icon={isNarrowWindow ? undefined : icon}
+          tone={tone}
           title={transaction.title}
           subtitle={transaction.subtitle}
-          trailing={<Amounts transaction={transaction} isHidden={isAmountHidden} />}
+          trailing={<AmountLines lines={lines} color={isCredit ? 'success' : 'text'} />}
           onPress={() => openDeepLink(transaction.deepLink)}
         />
       </View>
@@ -91,5 +85,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.card,
   },
   lastFrame: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  amounts: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end' },
 });
