@@ -16,12 +16,19 @@ export function ProductPrice({ product, usdToVes, isLarge = false, hasUnitLabel 
 
   return (
     <View style={styles.price}>
-      <AppText variant={isLarge ? 'display' : 'body'} weight="extrabold" isNumeric>
-        {usdToVes
-          ? formatVes(calculateVesPrice({ priceUsdCents, discountPct, usdToVes }))
-          : formatUsd(usdCents)}
-        {hasUnitLabel && <AppText {...detailProps}>{` ${t('market.perUnit')}`}</AppText>}
-      </AppText>
+      <View style={styles.amountRow}>
+        <AppText
+          variant={isLarge ? 'display' : 'body'}
+          weight="extrabold"
+          isNumeric
+          style={styles.amount}
+        >
+          {usdToVes
+            ? formatVes(calculateVesPrice({ priceUsdCents, discountPct, usdToVes }))
+            : formatUsd(usdCents)}
+        </AppText>
+        {hasUnitLabel && <AppText {...detailProps}>{t('market.perUnit')}</AppText>}
+      </View>
       <View style={styles.details}>
         {usdToVes && <AppText {...detailProps}>{formatUsdReference(usdCents)}</AppText>}
         {discountPct > 0 && (
@@ -41,6 +48,13 @@ export function ProductPrice({ product, usdToVes, isLarge = false, hasUnitLabel 
 
 const styles = StyleSheet.create({
   price: { gap: SPACING.xxs },
+  amountRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  amount: { flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   listPrice: { textDecorationLine: 'line-through' },
 });
