@@ -154,7 +154,7 @@ describe('a suspended user', () => {
     await phone.press(/^Pagar/);
     await payWithNewCard(phone);
 
-    expect(await phone.findText(/^Te faltan \$175,00/)).toBeOnTheScreen();
+    expect(await phone.findText('Llevas 1 de 6 cuotas')).toBeOnTheScreen();
   });
 });
 
