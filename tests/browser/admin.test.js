@@ -74,16 +74,30 @@ test('an admin reads a reported message and suspends its sender', async () => {
   expect(await server.getDocument(`accounts/${citizen.uid}`)).toMatchObject({ isSuspended: true });
 });
 
-test('a rejected appeal leaves the list of open ones', async () => {
+describe('an appeal', () => {
   const text = 'Me robaron el teléfono.';
-  await callAccountAction(server, admin, 'suspendAccount', citizen);
-  await server.call('appealSuspension', citizen, { text });
-  const page = await openBackOffice(admin, '/accounts');
-  await getRow(page, text).click();
-  await clickButton(page, 'Mantener suspensión');
-  await confirmWithJustification(page, 'Sí, mantenerla');
 
-  await expect(page.getByText('No hay solicitudes')).toAppear();
+  beforeEach(() => callAccountAction(server, admin, 'suspendAccount', citizen));
+
+  test('leaves the list once it is rejected', async () => {
+    await server.call('appealSuspension', citizen, { text });
+    const page = await openBackOffice(admin, '/accounts');
+    await getRow(page, text).click();
+    await clickButton(page, 'Mantener suspensión');
+    await confirmWithJustification(page, 'Sí, mantenerla');
+
+    await expect(page.getByText('No hay solicitudes')).toAppear();
+  });
+
+  test('opens in the panel that was already showing its account', async () => {
+    const page = await openBackOffice(admin, '/accounts');
+    await getRow(page, 'Wilmer Acosta').click();
+    await expect(page.getByRole('button', { name: 'Reactivar cuenta' })).toAppear();
+    await server.call('appealSuspension', citizen, { text });
+    await getRow(page, text).click();
+
+    await expect(page.getByRole('button', { name: 'Mantener suspensión' })).toAppear();
+  });
 });
 
 test('an admin releases a disputed cédula', async () => {

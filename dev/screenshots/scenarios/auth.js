@@ -61,6 +61,16 @@ export const scenarios = [
     },
   },
   {
+    name: 'verify-code-offline',
+    hasFailedRequests: true,
+    expectedText: 'No pudimos conectarnos',
+    async prepare({ page }) {
+      await requestCode(page, 'rosa.diaz@correo.com');
+      await goOffline(page);
+      await page.getByLabel('Código de 6 dígitos').fill('482913');
+    },
+  },
+  {
     name: 'create-profile',
     isMain: true,
     expectedText: 'Cuéntanos quién eres',

@@ -38,6 +38,9 @@ export const scenarios = [
     await clickButton(page, 'Liberar cédula');
     await clickButton(page, 'Sí, liberar');
   }),
+  defineScenario('/accounts', 'accounts-appeal', 'Mantener suspensión', ({ page }) =>
+    clickRow(page, 'Me robaron el teléfono'),
+  ),
   defineScenario('/accounts', 'accounts-not-found', 'Ninguna cuenta', ({ page }) =>
     findAccount(page, '30.111.999'),
   ),

@@ -14,21 +14,29 @@ export default function AccountsPage() {
   const { t } = useTranslation();
   // Not in the URL, because the browser's history would keep the cédula.
   const [selection, setSelection] = useState(null);
+  // A new key remounts the panel, which loads the account again even if it was already open.
+  const openAccount = (userId, nationalId) =>
+    setSelection({ userId, nationalId, panelKey: crypto.randomUUID() });
   const search = useCallable('findAccount', {
-    onSuccess: ({ userId }, { identifier }) =>
-      setSelection({ userId, nationalId: parseNationalId(identifier) }),
+    onSuccess: ({ userId }, { identifier }) => openAccount(userId, parseNationalId(identifier)),
   });
   const findAccount = (identifier) => search.mutate({ identifier });
-  const selectionProps = {
-    openUserId: selection?.userId,
-    onOpenAccount: (userId) => setSelection({ userId }),
-  };
+  const selectionProps = { openUserId: selection?.userId, onOpenAccount: openAccount };
+
+  const panel = selection && (
+    <AccountPanel
+      key={selection.panelKey}
+      userId={selection.userId}
+      nationalId={selection.nationalId}
+      onClose={() => setSelection(null)}
+    />
+  );
 
   return (
     <Page
       title={t('admin.accounts.title')}
       actions={<AccountSearchForm isBusy={search.isPending} onSearch={findAccount} />}
-      panel={selection && <AccountPanel {...selection} onClose={() => setSelection(null)} />}
+      panel={panel}
     >
       <ErrorAlert error={search.error} />
       <Title order={2}>{t('admin.disputes.title')}</Title>

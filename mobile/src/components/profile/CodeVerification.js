@@ -50,19 +50,22 @@ export function CodeVerification({ verifyCode }) {
     if (digits.length === OTP_LENGTH) verification.run(digits);
   }
 
+  // A connection failure says nothing about the code, so it does not mark the field.
+  const isRefused = Boolean(getRefusal(verification.error));
+  const footer = (
+    <>
+      {!isRefused && <ErrorBanner error={verification.error} />}
+      <Button
+        label={t('auth.code.submit')}
+        isBusy={verification.isPending}
+        isDisabled={code.length < OTP_LENGTH}
+        onPress={() => verification.run(code)}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={<ScreenHeader />}
-      offlineMessage={t('auth.offlineMessage')}
-      footer={
-        <Button
-          label={t('auth.code.submit')}
-          isBusy={verification.isPending}
-          isDisabled={code.length < OTP_LENGTH}
-          onPress={() => verification.run(code)}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader />} offlineMessage={t('auth.offlineMessage')} footer={footer}>
       <ScrollContent contentStyle={styles.content}>
         <View style={styles.introduction}>
           <AppText variant="title" role="heading">
@@ -78,7 +81,11 @@ export function CodeVerification({ verifyCode }) {
             style={styles.changeContact}
           />
         </View>
-        <OtpField value={code} onChange={handleCodeChange} error={verification.errorMessage} />
+        <OtpField
+          value={code}
+          onChange={handleCodeChange}
+          error={isRefused && verification.errorMessage}
+        />
         <ResendCodeButton
           resendAt={resendAt}
           isBusy={otpRequest.isPending}

@@ -46,10 +46,10 @@ export const auth = {
   suspended: {
     title: 'Tu cuenta está suspendida',
     message:
-      'Por ahora no puedes reportar, comprar ni chatear. Conservas tu saldo y lo que tenías por enviar.',
+      'Por ahora no puedes reportar, comprar ni chatear. Tu saldo y lo que tenías por enviar siguen guardados.',
     offlineMessage: 'Necesitas señal para saber si ya la reactivaron.',
     reason: 'Motivo:',
-    orders: 'Tus pedidos y cuotas',
+    orders: 'Mis pedidos y cuotas',
   },
   appeal: {
     title: 'Pedir una revisión',
