@@ -16,6 +16,8 @@ const NEW_TEXTS = [
   'El técnico pide $180 por la reparación, con repuestos',
   'Una nueva sale en $420, pero tiene un año de garantía',
   'Yo voto por la nueva, esa bomba ya no da para más',
+  'Si no puedes ir, mándame una autorización firmada',
+  'Es a las diez de la mañana, en el salón de fiestas',
   'Avísame si vas',
 ];
 

@@ -224,6 +224,13 @@ describe('deleteChatData', () => {
     expect(await server.listDocuments('notifications')).toEqual([]);
   });
 
+  test("removes the user's pending syncs", async () => {
+    const pendingSyncPath = `users/${user.uid}/pendingMessageSyncs/message`;
+    await server.db.doc(pendingSyncPath).set({ userId: user.uid });
+    await deleteDataOf(user);
+    expect(await server.getDocument(pendingSyncPath)).toBeNull();
+  });
+
   test('removes a conversation once both members are deleted', async () => {
     await deleteDataOf(user);
     await deleteDataOf(peer);

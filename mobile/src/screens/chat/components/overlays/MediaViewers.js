@@ -34,6 +34,7 @@ export function MessageVideoViewer({ message, onClose }) {
       <VideoPlayer
         key={message.mediaUrl}
         uri={message.mediaUrl}
+        posterUri={message.media.thumbnail}
         shouldAutoplay
         fullscreenOrientation="default"
         style={playerStyle}
