@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { listUnreadIds, seedNotification } from '../support/notifications';
+import { stallRequests } from '../support/phone/network';
 import { seedReport, WATER_REPORT } from '../support/reports';
 import { createCitizen } from '../support/users';
 
@@ -37,6 +38,21 @@ test('a notification opens its screen and becomes read', async () => {
 test('opening a report from Home marks only its notification as read', async () => {
   await phone.press(/^Sin agua, L58/);
   await waitFor(async () => expect(await listUnreadIds(server)).toEqual(['chat', 'payment']));
+});
+
+test('an open report queues one read marker while its notification changes', async () => {
+  const [report] = await server.listDocuments('reports');
+  const listQueueKeys = async () =>
+    (await phone.storage.getAllKeys()).filter((key) => key.includes(':queue:'));
+  phone.network.intercept(stallRequests('markNotificationsRead'));
+  await phone.press(/^Sin agua, L58/);
+  await waitFor(async () => expect(await listQueueKeys()).not.toEqual([]));
+
+  await server.db.doc(`notifications/${report.id}_submitted`).update({ pushDueAt: new Date() });
+  await server.db.doc(`reports/${report.id}`).update({ description: 'Descripción posterior' });
+
+  await phone.findText('Descripción posterior');
+  expect(await listQueueKeys()).toHaveLength(1);
 });
 
 test('a filter lists only its group', async () => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { defineNewestUnreadQuery } from '../api/inbox';
 import { useUserId } from '../context/UserContext';
 import { useLiveQuery } from './useLiveQuery';
@@ -6,9 +7,11 @@ import { useMarkNotificationsRead } from './useMarkNotificationsRead';
 /** Marks the notifications that open `deepLink` as read, because the calling screen shows their news. */
 export function useMarkReadWhileFocused(deepLink) {
   const markRead = useMarkNotificationsRead();
-  useLiveQuery(defineNewestUnreadQuery(useUserId(), deepLink), {
-    onServerData([newestUnread]) {
-      if (newestUnread) markRead({ deepLink, createdUntil: newestUnread.createdAt });
-    },
-  });
+  const [newestUnread] = useLiveQuery(defineNewestUnreadQuery(useUserId(), deepLink)).data ?? [];
+  // Sending its push updates a notification twice, but never its createdAt.
+  const createdUntil = newestUnread?.createdAt;
+
+  useEffect(() => {
+    if (createdUntil) markRead({ deepLink, createdUntil });
+  }, [createdUntil, deepLink, markRead]);
 }
