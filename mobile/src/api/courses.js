@@ -3,8 +3,8 @@ import { collection, doc, documentId, limit, orderBy, query, where } from 'fireb
 import { callFunction } from './backend';
 import { buildPageQuery } from './firestore';
 
-// A row of either list reads one more document: its enrolment or its course.
-const PAGE_SIZE = 12;
+// A row costs up to three reads: its course, its enrolment and the rule's session check.
+const PAGE_SIZE = 10;
 
 export const COURSE_LISTS_QUERY_KEY = ['courses', 'list'];
 export const ENROLMENT_LISTS_QUERY_KEY = ['enrolments', 'list'];
