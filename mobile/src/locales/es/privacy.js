@@ -9,7 +9,7 @@ export const privacy = {
       title: 'Tus reportes',
       paragraphs: [
         'Los ves tú y el equipo que atiende reportes: el texto, las fotos, el lugar y tus comentarios. Un borrador lo ves solo tú.',
-        'Tus vecinos ven únicamente cuántos reportes hay de una falla de agua, luz, gas o telecomunicaciones en la parroquia, y solo si son 3 o más.',
+        'Tus vecinos ven únicamente cuántos reportes hay de una falla de agua, luz, gas, teléfono o internet en la parroquia, y solo si son 3 o más.',
       ],
     },
     identity: {
