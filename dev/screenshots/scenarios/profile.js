@@ -190,7 +190,7 @@ const feedbackScenarios = [
     ...FEEDBACK,
     name: 'profile-feedback-refused',
     hasFailedRequests: true,
-    expectedText: 'No pudimos enviar tu comentario',
+    expectedText: 'Tu comentario no se envió',
     async prepare({ page }) {
       await refuseCalls(page, 'sendFeedback', 'request_refused');
       await sendFeedback(page);

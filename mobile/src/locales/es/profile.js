@@ -12,7 +12,7 @@ export const profile = {
   reportHelp: 'Preguntas sobre reportes',
   version: 'Mapire {{version}}',
   refusedWrites: {
-    feedback: 'No pudimos enviar tu comentario.',
+    feedback: 'Tu comentario no se envió.',
     userSettings: 'No pudimos guardar un ajuste.',
   },
   discardChanges: {
