@@ -210,7 +210,8 @@ service cloud.firestore {
         let message = getAfter(/databases/$(database)/documents/conversations/$(pendingSync.conversationId)/messages/$(messageId)).data;
         return hasExactKeys(pendingSync, ['userId', 'conversationId'])
           && pendingSync.userId == userId
-          && message.senderId == userId;
+          && message.senderId == userId
+          && request.time in [message.sentAt, message.get('deletedAt', null)];
       }
 
       allow create, update: if isUser(userId)
