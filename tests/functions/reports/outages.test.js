@@ -78,6 +78,17 @@ describe('the stored totals', () => {
     expect(await getStoredOutage()).toMatchObject({ reportCount: 9 });
   });
 
+  test('are stored for more outages than one batch holds', async () => {
+    const outageIds = Array.from({ length: 30 }, (_, index) => `outage${index}`);
+    const requests = server.db.collection('recountRequests');
+    await Promise.all(outageIds.map((outageId) => requests.add({ outageId })));
+
+    await server.runJob('recountReports');
+
+    const storedIds = (await server.listDocuments('outages')).map(({ id }) => id);
+    expect(storedIds).toEqual(expect.arrayContaining(outageIds));
+  });
+
   test('leave no recount request behind', async () => {
     await server.runJob('recountReports');
     expect(await server.listDocuments('recountRequests')).toEqual([]);
