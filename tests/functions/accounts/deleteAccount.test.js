@@ -1,6 +1,5 @@
 import { DELETED_USER_ID, formatPhoneNumber } from '@mapire/domain/accounts';
 import { DAY_MS } from '@mapire/domain/time';
-import { buildMediaPath } from '@mapire/domain/uploads';
 import { callAccountAction } from '../../../dev/seed/adminActions.js';
 import { openChat, sendChatMessage } from '../../../dev/seed/chatMessages.js';
 import { createUser } from '../../../dev/seed/createUser.js';
@@ -8,6 +7,7 @@ import { buildFeedback } from '../../../dev/seed/feedback.js';
 import { seedAbuseReport } from '../../support/abuseReports.js';
 import { seedDiscountCode } from '../../support/catalogue.js';
 import { findDocumentsHolding } from '../../support/findDocumentsHolding.js';
+import { isMediaFileStored, uploadMediaFile } from '../../support/mediaFiles.js';
 import { buildCardChoice, fundWallet, getVerifiedWallet } from '../../support/money.js';
 import { FINANCING, LAPTOP_FIELDS, seedShop } from '../../support/orders.js';
 import { buildDraft, changeReportStatus, seedReport, WATER_REPORT } from '../../support/reports.js';
@@ -19,10 +19,11 @@ import {
   INDIGENOUS_PROFILE,
 } from '../../support/users.js';
 
+jest.mock('firebase-functions/logger');
+
 const server = setUpServer();
 
 const PRIVATE_TEXT = 'Vivo sola en el apartamento 4-B.';
-const FILE_BYTES = Buffer.from('file');
 
 let shop;
 let citizen;
@@ -34,12 +35,6 @@ beforeEach(async () => {
 const deleteAccount = ({ forfeitedUsdCents = 0, ...overrides } = {}) =>
   server.call('deleteAccount', citizen, { forfeitedUsdCents }, overrides);
 const finishDeletions = () => server.runJob('finishAccountDeletions', { now: Date.now() + DAY_MS });
-const fetchStatusCode = async (url) => (await fetch(url)).status;
-
-function uploadFile(area, fileName) {
-  const path = buildMediaPath(citizen.uid, area, fileName);
-  return server.providers.mediaStore.upload(FILE_BYTES, path);
-}
 
 async function deliverOrder(options) {
   const order = await shop.placeOrder(options);
@@ -62,7 +57,7 @@ async function sendTopup(cardBehaviour) {
 
 async function seedReportWithPhoto(user = citizen, values = {}) {
   const { id: reportId } = await seedReport(server, user, values);
-  const photoUrl = await uploadFile('reports', 'photo.jpg');
+  const photoUrl = await uploadMediaFile(server, citizen, 'reports');
   await server.call('attachReportPhoto', user, { reportId, photoUrl });
   return { reportId, photoUrl };
 }
@@ -87,10 +82,10 @@ async function seedActivity() {
   await seedAbuseReport(server, citizen, peer);
   const { mediaUrl } = await seedAbuseReport(server, peer, citizen, {
     body: PRIVATE_TEXT,
-    attachment: { kind: 'image', bytes: FILE_BYTES },
+    attachment: { kind: 'image', bytes: Buffer.from('photo') },
   });
 
-  const certificateUrl = await uploadFile('certificates', 'certificate.pdf');
+  const certificateUrl = await uploadMediaFile(server, citizen, 'certificates');
   await Promise.all([
     db.doc('reports/draft').set(buildDraft(userId)),
     db.doc('enrolments/enrolment').set({ userId, certificateUrl }),
@@ -136,7 +131,7 @@ describe('after deletion', () => {
     await deleteAccount({ forfeitedUsdCents: LAPTOP_FIELDS.priceUsdCents });
 
     expect(await findDocumentsHolding(server.db, personalTexts)).toEqual([]);
-    expect(await Promise.all(fileUrls.map(fetchStatusCode))).toEqual([404, 404, 404]);
+    expect(await Promise.all(fileUrls.map(isMediaFileStored))).toEqual([false, false, false]);
   });
 
   test('the session is refused and the Auth user is gone', async () => {
@@ -207,17 +202,24 @@ test('a suspended user can delete the account', async () => {
   expect(await server.getDocument(`users/${citizen.uid}`)).toBeNull();
 });
 
+test("a suspended user's appeal is erased with the account", async () => {
+  await callAccountAction(server, await createStaff(server, 'admin'), 'suspendAccount', citizen);
+  await server.call('appealSuspension', citizen, { text: PRIVATE_TEXT });
+  await deleteAccount();
+  expect(await findDocumentsHolding(server.db, [PRIVATE_TEXT])).toEqual([]);
+});
+
 describe('finishAccountDeletions', () => {
   const failingProviders = { mediaStore: { remove: () => Promise.reject(new Error('timeout')) } };
 
   test('completes a deletion that failed half-way', async () => {
     const { photoUrl } = await seedReportWithPhoto();
     await deleteAccount({ providers: failingProviders });
-    expect(await fetchStatusCode(photoUrl)).toBe(200);
+    expect(await isMediaFileStored(photoUrl)).toBe(true);
 
     await finishDeletions();
 
-    expect(await fetchStatusCode(photoUrl)).toBe(404);
+    expect(await isMediaFileStored(photoUrl)).toBe(false);
     expect(await server.getDocument(`accounts/${citizen.uid}`)).toBeNull();
   });
 

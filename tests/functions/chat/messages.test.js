@@ -1,7 +1,8 @@
 import { buildDeletionFields } from '@mapire/domain/chat';
 import { deleteChatData } from '@mapire/functions/src/chat/deleteChatData.js';
 import { markChatRead, writeChatMessage } from '../../../dev/seed/chatMessages.js';
-import { createChat, isFileStored, PHOTO_ATTACHMENT } from '../../support/chat.js';
+import { createChat, PHOTO_ATTACHMENT } from '../../support/chat.js';
+import { isMediaFileStored } from '../../support/mediaFiles.js';
 import { setUpServer } from '../../support/server.js';
 import { createCitizen } from '../../support/users.js';
 
@@ -98,21 +99,21 @@ describe('syncMessage', () => {
   test('removes the file of a deleted message', async () => {
     const photo = await sendPhoto(user);
     await deleteMessage(user, photo);
-    expect(await isFileStored(photo.mediaUrl)).toBe(false);
+    expect(await isMediaFileStored(photo.mediaUrl)).toBe(false);
   });
 
   test('removes the file of a message that was cancelled after its upload', async () => {
     const photo = await sendPhoto(user);
     await getMessageRef(photo).delete();
     await server.call('syncMessage', user, photo);
-    expect(await isFileStored(photo.mediaUrl)).toBe(false);
+    expect(await isMediaFileStored(photo.mediaUrl)).toBe(false);
   });
 
   test("does not let the recipient remove the sender's file", async () => {
     const photo = await sendPhoto(user);
     await getMessageRef(photo).delete();
     await server.call('syncMessage', peer, photo);
-    expect(await isFileStored(photo.mediaUrl)).toBe(true);
+    expect(await isMediaFileStored(photo.mediaUrl)).toBe(true);
   });
 });
 
@@ -128,9 +129,13 @@ describe('syncPendingMessages', () => {
       .set({ userId: user.uid, conversationId: chat.conversationId });
   });
 
-  test("pushes once when the sender's own call arrives later", async () => {
+  test('pushes the message', async () => {
     await server.runJob('syncPendingMessages');
     expect(listPushes(peer)).toHaveLength(1);
+  });
+
+  test("leaves nothing to push when the sender's own call arrives later", async () => {
+    await server.runJob('syncPendingMessages');
     await server.call('syncMessage', user, photo);
     expect(listPushes(peer)).toHaveLength(1);
   });
@@ -145,7 +150,7 @@ describe('syncPendingMessages', () => {
     const mediaStore = { remove: () => Promise.reject(new Error('remove timed out')) };
     await server.runJob('syncPendingMessages', { providers: { mediaStore } });
     await server.runJob('syncPendingMessages');
-    expect(await isFileStored(photo.mediaUrl)).toBe(false);
+    expect(await isMediaFileStored(photo.mediaUrl)).toBe(false);
   });
 });
 
@@ -188,7 +193,7 @@ describe('reportAbuse', () => {
     const photo = await sendPhoto(peer);
     await reportMessage(user, photo);
     await deleteMessage(peer, photo);
-    expect(await isFileStored(photo.mediaUrl)).toBe(true);
+    expect(await isMediaFileStored(photo.mediaUrl)).toBe(true);
   });
 });
 
@@ -205,7 +210,7 @@ describe('deleteChatData', () => {
   test("removes the user's files", async () => {
     const { mediaUrl } = await sendPhoto(user);
     await deleteDataOf(user);
-    expect(await isFileStored(mediaUrl)).toBe(false);
+    expect(await isMediaFileStored(mediaUrl)).toBe(false);
   });
 
   test("erases the user's name and preview from the conversation", async () => {

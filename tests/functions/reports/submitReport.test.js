@@ -6,7 +6,11 @@ import {
   THIRD_PARTY_MODE,
 } from '../../support/reports.js';
 import { repeatInParallel, setUpServer } from '../../support/server.js';
-import { createCitizen, createStaff, INDIGENOUS_PROFILE } from '../../support/users.js';
+import {
+  createCitizen,
+  createUserWithoutProfile,
+  INDIGENOUS_PROFILE,
+} from '../../support/users.js';
 
 const server = setUpServer();
 
@@ -108,7 +112,7 @@ test("refuses another user's draft", async () => {
 });
 
 test('refuses an account without a profile', async () => {
-  const account = await createStaff(server);
+  const account = await createUserWithoutProfile(server);
   await writeDraft({}, account);
   await expect(submitDraft(account)).toBeRefusedWith('profile_required');
 });
