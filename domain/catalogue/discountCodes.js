@@ -53,7 +53,10 @@ export function getDiscountCodeStatus({ active, validFrom, validTo, usesCount, m
  * Refuses unless `discountCode`, a document or null, applies to a purchase of `subtotalUsdCents`
  * by a user who has already used it `userUseCount` times.
  */
-export function assertDiscountCodeApplies(discountCode, { subtotalUsdCents, userUseCount, now }) {
+export function requireApplicableDiscountCode(
+  discountCode,
+  { subtotalUsdCents, userUseCount, now },
+) {
   if (!discountCode) throw new RefusalError('discount_code_not_found', 'the code does not exist');
   const { code, perUserLimit, minTotalUsdCents } = discountCode;
 

@@ -1,5 +1,5 @@
 import { getRefusal } from '../errors/index.js';
-import { assertDiscountCodeApplies, discountCodeTextSchema } from './discountCodes.js';
+import { requireApplicableDiscountCode, discountCodeTextSchema } from './discountCodes.js';
 
 const CODE = {
   code: 'AHORRA10',
@@ -16,7 +16,7 @@ const PURCHASE = { subtotalUsdCents: 2000, userUseCount: 0, now: '2027-01-09T12:
 
 function findRefusal(discountCode, purchaseOverrides) {
   try {
-    assertDiscountCodeApplies(discountCode, { ...PURCHASE, ...purchaseOverrides });
+    requireApplicableDiscountCode(discountCode, { ...PURCHASE, ...purchaseOverrides });
     return null;
   } catch (error) {
     return getRefusal(error) ?? error;

@@ -1,3 +1,4 @@
+export * from './courseLink.js';
 export * from './courseProgress.js';
 export * from './courseSchemas.js';
 export * from './enrolments.js';

@@ -23,7 +23,7 @@ export function getDownPaymentRefusalReason({
   return downPaymentUsdCents > totalUsdCents - instalmentCount ? 'down_payment_too_high' : null;
 }
 
-export function assertDownPaymentAllowed(terms) {
+export function requireAllowedDownPayment(terms) {
   const refusalReason = getDownPaymentRefusalReason(terms);
   if (!refusalReason) return;
   const { totalUsdCents, downPaymentUsdCents, instalmentCount } = terms;
@@ -45,7 +45,7 @@ function addMonths({ year, monthIndex, day }, monthCount) {
 /** Returns `{ index, dueDate, amountUsdCents }` for each month after the Caracas date of `paidAt`. */
 export function buildInstalmentSchedule({ paidAt, ...terms }) {
   const { totalUsdCents, downPaymentUsdCents, instalmentCount } = terms;
-  assertDownPaymentAllowed(terms);
+  requireAllowedDownPayment(terms);
 
   const financedUsdCents = totalUsdCents - downPaymentUsdCents;
   const equalUsdCents = Math.floor(financedUsdCents / instalmentCount);

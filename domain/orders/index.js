@@ -4,6 +4,7 @@ export * from './operationSchemas.js';
 export * from './orderItems.js';
 export * from './orderLabels.js';
 export * from './orderLines.js';
+export * from './orderLink.js';
 export * from './orderNumber.js';
 export * from './orderTotals.js';
 export * from './refunds.js';

@@ -7,11 +7,6 @@ export function formatOrderTitle({ number }) {
   return `Pedido ${number}`;
 }
 
-/** Returns the app's path of an order. */
-export function buildOrderLink(orderId) {
-  return `/orders/${orderId}`;
-}
-
 /** "Café molido" or "Café molido y 2 más", whose suffix does not break across lines. */
 export function formatItemNames({ items: [firstItem, ...otherItems] }) {
   return otherItems.length > 0

@@ -30,7 +30,6 @@ export const ACCOUNT_ERROR_MESSAGES = {
   deletion_open_payment: 'Tienes un pago sin terminar. Espera a que lo confirmemos.',
   deletion_staff_role: 'Tu cuenta es del equipo de Mapire. Pide que te quiten los roles primero.',
   deletion_balance_changed: 'Acabas de recibir saldo. Revisa cuánto perderías y confirma de nuevo.',
-  text_too_short: 'Cuéntanos un poco más: al menos 10 caracteres.',
   state_required: 'Elige tu estado.',
   indigenous_people_required: 'Elige tu pueblo.',
   community_required: 'Escribe el nombre de la comunidad.',

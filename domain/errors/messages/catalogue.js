@@ -15,8 +15,6 @@ export const CATALOGUE_ERROR_MESSAGES = {
   percentage_invalid: 'Escribe un porcentaje entre 0 y 100.',
   price_out_of_range: 'Escribe un monto entre $0,01 y $50.000,00.',
   number_too_large: 'Ese número es demasiado grande.',
-  revision_conflict:
-    'No guardamos tus cambios: esto se modificó mientras lo editabas. Ciérralo y ábrelo de nuevo para ver lo último.',
   merchant_not_found: 'No encontramos ese comercio. Elige otro.',
   stadium_partner_required: 'Solo un comercio aliado del estadio puede entregar al asiento.',
   stadium_service_invalid: 'Un servicio se canjea en la tienda: no se entrega al asiento.',

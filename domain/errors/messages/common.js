@@ -7,9 +7,12 @@ export const COMMON_ERROR_MESSAGES = {
   profile_required: 'Completa tu perfil para continuar.',
   rate_limited: 'Hiciste muchos intentos seguidos. Espera {{retryDelay}} y prueba otra vez.',
   provider_not_configured: 'Este servicio todavía no está disponible.',
+  revision_conflict:
+    'No guardamos tus cambios: esto se modificó mientras lo editabas. Ciérralo y ábrelo de nuevo para ver lo último.',
   field_required: 'Completa este dato.',
   field_invalid: 'Revisa este dato.',
   integer_invalid: 'Escribe un número entero, sin signos ni decimales.',
+  text_too_short: 'Cuéntanos un poco más: al menos 10 caracteres.',
   text_too_long: 'El texto es demasiado largo. Acórtalo un poco.',
   storage_full: 'No pudimos guardar en tu teléfono. Libera espacio e intenta de nuevo.',
   media_url_invalid: 'No pudimos verificar el archivo. Vuelve a adjuntarlo.',

@@ -85,8 +85,8 @@ export function findFaqAnswer(question) {
   const [best, runnerUp] = rankedFaqs.filter(({ score }) => score > minScore);
   if (!best) {
     // A question can be declined by mistake, so the FAQs whose keywords it has are offered first.
-    const closeFaqs = rankedFaqs.filter(({ id }) => getKeywordBonus(analysis.terms, id) > 0);
-    return { faqId: null, suggestions: selectSuggestions(closeFaqs, STARTER_FAQ_IDS) };
+    const matchingFaqs = rankedFaqs.filter(({ id }) => getKeywordBonus(analysis.terms, id) > 0);
+    return { faqId: null, suggestions: selectSuggestions(matchingFaqs, STARTER_FAQ_IDS) };
   }
 
   const alternatives = runnerUp?.score > best.score / 2 ? [runnerUp] : [];

@@ -5,7 +5,7 @@ export function getConversationRef({ db }, conversationId) {
   return db.doc(`conversations/${conversationId}`);
 }
 
-export function buildDeepLink(conversationId) {
+export function buildConversationLink(conversationId) {
   return `/chat/${conversationId}`;
 }
 

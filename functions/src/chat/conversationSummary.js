@@ -51,6 +51,7 @@ export async function calculateSummary(transaction, conversationRef, memberIds) 
     unreadMemberIds: readStates
       .filter(({ unreadCount }) => unreadCount > 0)
       .map(({ readerId }) => readerId),
+    // The app compares this to choose between its list's copy and its own saved one.
     updatedAt: FieldValue.serverTimestamp(),
   };
 }

@@ -1,7 +1,7 @@
 import { getPeer } from '@mapire/domain/chat';
 import { eraseMatches } from '../core/eraseMatches.js';
 import { requireProvider } from '../providers/requireProvider.js';
-import { buildDeepLink } from './chatDocuments.js';
+import { buildConversationLink } from './chatDocuments.js';
 import { calculateSummary } from './conversationSummary.js';
 
 async function eraseMember(context, conversation, userId) {
@@ -20,7 +20,9 @@ async function eraseMember(context, conversation, userId) {
   await conversation.ref.collection('readMarkers').doc(userId).delete();
   // The peer's notifications and block hold the user's name.
   await eraseMatches(
-    context.db.collection('notifications').where('deepLink', '==', buildDeepLink(conversation.id)),
+    context.db
+      .collection('notifications')
+      .where('deepLink', '==', buildConversationLink(conversation.id)),
   );
   await context.db.doc(`users/${peer.id}/blocks/${userId}`).delete();
 

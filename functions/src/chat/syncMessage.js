@@ -5,7 +5,7 @@ import { createNotification } from '../notifications/createNotification.js';
 import { sendPush } from '../notifications/sendPush.js';
 import { requireProvider } from '../providers/requireProvider.js';
 import {
-  buildDeepLink,
+  buildConversationLink,
   getAttachmentRef,
   getConversationRef,
   getMessageRef,
@@ -50,7 +50,7 @@ async function recordMessage(transaction, context) {
       group: 'chat',
       title: conversation.namesByMemberId[caller.uid],
       body: MESSAGE_KINDS[message.kind].pushBody,
-      deepLink: buildDeepLink(conversation.id),
+      deepLink: buildConversationLink(conversation.id),
     });
   }
   return message;

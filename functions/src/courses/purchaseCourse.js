@@ -1,4 +1,4 @@
-import { purchaseCourseSchema } from '@mapire/domain/courses';
+import { buildCourseLink, purchaseCourseSchema } from '@mapire/domain/courses';
 import { RefusalError } from '@mapire/domain/errors';
 import { convertUsdToVes } from '@mapire/domain/money';
 import { createPayment } from '../payments/createPayment.js';
@@ -49,7 +49,7 @@ export const purchaseCourse = {
         details: { courseId: course.id },
         title: 'Curso',
         subtitle: course.title,
-        deepLink: `/courses/${course.id}`,
+        deepLink: buildCourseLink(course.id),
       });
       return { paymentId };
     });

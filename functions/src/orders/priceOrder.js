@@ -1,6 +1,6 @@
 import { RefusalError } from '@mapire/domain/errors';
 import {
-  assertDownPaymentAllowed,
+  requireAllowedDownPayment,
   buildOrderItems,
   calculateCartAmounts,
   calculateCashbackPct,
@@ -14,7 +14,7 @@ function requireFinancingAllowed({ input, now }, { products, nextInstalment }, t
   const refusalReason = getFinancingRefusalReason(cart);
   if (refusalReason)
     throw new RefusalError(refusalReason, 'financing is not offered for this cart');
-  assertDownPaymentAllowed({ ...input.financing, totalUsdCents });
+  requireAllowedDownPayment({ ...input.financing, totalUsdCents });
 }
 
 function calculateConfirmedTotals(context, cart) {

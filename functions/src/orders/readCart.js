@@ -1,4 +1,4 @@
-import { assertDiscountCodeApplies, COVERAGE_PATH } from '@mapire/domain/catalogue';
+import { requireApplicableDiscountCode, COVERAGE_PATH } from '@mapire/domain/catalogue';
 import { readDocument, readDocuments } from '@mapire/domain/documents';
 import { calculateCartAmounts, UNPAID_INSTALMENT_STATUSES } from '@mapire/domain/orders';
 import { consumeRateLimit } from '../core/rateLimit.js';
@@ -49,7 +49,7 @@ export async function readCart(transaction, context) {
   const { discountCode, userUseCount } = requestedCode;
   if (input.discountCode) {
     const { subtotalUsdCents } = calculateCartAmounts({ items: products });
-    assertDiscountCodeApplies(discountCode, { subtotalUsdCents, userUseCount, now });
+    requireApplicableDiscountCode(discountCode, { subtotalUsdCents, userUseCount, now });
   }
   const merchants = await getMerchants(context, products);
   return { products, merchants, discountCode, usdToVes, coverage, nextInstalment };

@@ -1,4 +1,4 @@
-import { assertDiscountCodeApplies } from '@mapire/domain/catalogue';
+import { requireApplicableDiscountCode } from '@mapire/domain/catalogue';
 import { validateDiscountCodeSchema } from '@mapire/domain/orders';
 import { DISCOUNT_CODE_RATE_LIMIT, readDiscountCode } from './discountCodeUses.js';
 
@@ -11,7 +11,7 @@ export const validateDiscountCode = {
     const { db, input, now } = context;
     const { subtotalUsdCents } = input;
     const { discountCode, userUseCount } = await readDiscountCode(db, context, input.code);
-    assertDiscountCodeApplies(discountCode, { subtotalUsdCents, userUseCount, now });
+    requireApplicableDiscountCode(discountCode, { subtotalUsdCents, userUseCount, now });
 
     const { code, pctOff, amountOffUsdCents } = discountCode;
     return { code, pctOff, amountOffUsdCents };

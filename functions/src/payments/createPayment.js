@@ -1,4 +1,5 @@
 import { RefusalError } from '@mapire/domain/errors';
+import { buildPaymentLink } from '@mapire/domain/payments';
 import { requireProvider } from '../providers/requireProvider.js';
 import { openWallet } from '../wallet/wallet.js';
 import { buildChargeEntry } from './paymentDocuments.js';
@@ -37,7 +38,7 @@ export async function createPayment(transaction, context, { paymentChoice, ...fi
   const payment = {
     orderId: null,
     details: {},
-    deepLink: `/payments/${paymentRef.id}`,
+    deepLink: buildPaymentLink(paymentRef.id),
     ...fields,
     userId: caller.uid,
     method,

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { runPaymentRequest } from './runPaymentRequest.js';
 
 /**
- * Ends a request whose reply never arrived and that is too old to resend. If the server received
- * it, the result is that request's. Otherwise its ID is used up, so a late copy charges nothing.
+ * Ends a request whose reply never arrived, once it is too old to resend or its resend is refused.
+ * If the server accepted it, the result is that request's. Otherwise its `requestId` is consumed,
+ * so a late copy charges nothing.
  */
 export const expirePaymentRequest = {
   access: 'account',
