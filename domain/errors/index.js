@@ -1,2 +1,3 @@
 export * from './errorMessages.js';
+export * from './isProgrammingError.js';
 export * from './RefusalError.js';

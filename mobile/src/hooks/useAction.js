@@ -1,7 +1,8 @@
-import { translateError } from '@mapire/domain/errors';
+import { isProgrammingError, translateError } from '@mapire/domain/errors';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../context/DependenciesContext';
 
 /**
  * Wraps an asynchronous user action. `run(input)` does nothing while an earlier run is pending,
@@ -10,12 +11,16 @@ import { useTranslation } from 'react-i18next';
  */
 export function useAction(performAction, options) {
   const { t } = useTranslation();
+  const { reportError } = useDependencies();
   const isRunning = useRef(false);
   const { mutate, isPending, data, error, reset } = useMutation({
     ...options,
     async mutationFn(input) {
       try {
         return await performAction(input);
+      } catch (actionError) {
+        if (isProgrammingError(actionError)) reportError(actionError);
+        throw actionError;
       } finally {
         isRunning.current = false;
       }

@@ -1,4 +1,4 @@
-import { getRefusal, RefusalError } from '@mapire/domain/errors';
+import { getRefusal, isProgrammingError, RefusalError } from '@mapire/domain/errors';
 import { MINUTE_MS } from '@mapire/domain/time';
 import { randomUUID } from 'expo-crypto';
 import { expirePaymentRequest, sendPaymentRequest } from '../api/payments';
@@ -51,6 +51,7 @@ export function createPaymentRequestSender({ backend, reportError }, store, key)
       await deleteRequest();
       return result;
     } catch (error) {
+      if (isProgrammingError(error)) reportError(error);
       if (!getRefusal(error)) return null;
       await deleteRequest();
       throw error;

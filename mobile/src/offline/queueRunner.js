@@ -1,11 +1,11 @@
-import { getRefusal, isCallerRefusal } from '@mapire/domain/errors';
+import { getRefusal, isCallerRefusal, isProgrammingError } from '@mapire/domain/errors';
 import { calculateRetryDelayMs, selectStartableItems } from './queueScheduling';
 
 /**
  * Calls `processItem(item, signal)` for each startable item until none is left. An unknown outcome
  * or a caller refusal is retried with backoff; any other goes to `recordRefusal(item, refusal)`.
  */
-export function createQueueRunner({ listItems, processItem, recordRefusal }) {
+export function createQueueRunner({ listItems, processItem, recordRefusal, reportError }) {
   const abortControllers = new Map();
   const retryTimers = new Map();
   const failureCounts = new Map();
@@ -29,6 +29,9 @@ export function createQueueRunner({ listItems, processItem, recordRefusal }) {
   }
 
   async function handleFailure(item, error) {
+    const isFirstFailure = !failureCounts.has(item.id);
+    if (isFirstFailure && isProgrammingError(error)) reportError(error);
+
     const refusal = getRefusal(error);
     if (refusal && !isCallerRefusal(refusal)) await recordRefusal(item, refusal);
     else scheduleRetry(item);

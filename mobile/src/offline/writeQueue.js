@@ -49,6 +49,7 @@ export async function loadWriteQueue({
     processItem: (item, signal) =>
       needsUpload(item) ? uploadItem(item, signal) : deliverItem(item, signal),
     recordRefusal: ({ id }, refusal) => updateItem(id, { refusal, isDispatched: false }),
+    reportError,
   });
 
   /**

@@ -19,6 +19,7 @@ let storage;
 let sendItem;
 let uploadFile;
 let deleteFile;
+let reportError;
 let queue;
 
 function loadQueue() {
@@ -27,7 +28,7 @@ function loadQueue() {
     sendItem,
     uploadFile,
     deleteFile,
-    reportError: jest.fn(),
+    reportError,
   });
 }
 
@@ -45,6 +46,7 @@ beforeEach(async () => {
   sendItem = jest.fn();
   uploadFile = jest.fn().mockResolvedValue('https://media.test/photo.jpg');
   deleteFile = jest.fn();
+  reportError = jest.fn();
   queue = await loadQueue();
   queue.start();
 });
@@ -68,6 +70,17 @@ test('keeps its order across a restart when the clock moves back', async () => {
   await flushAttempts();
 
   expect(listSentIds()).toEqual(['z', 'a']);
+});
+
+test('reports a programming error once, however often the item is retried', async () => {
+  const error = new TypeError('payload.map is not a function');
+  sendItem.mockRejectedValue(error);
+  await enqueueAndFlush(buildWrite('a'));
+
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(listSentIds()).toEqual(['a', 'a']);
+  expect(reportError.mock.calls).toEqual([[error]]);
 });
 
 test('removes a sent item from storage', async () => {
