@@ -14,15 +14,11 @@ function listStringLiterals(directory) {
     );
 }
 
-/** Returns the code point of each Ionicon that a string literal names, and of its outline variant. */
+/** Returns the code point of each Ionicon that a string literal names. */
 export function findUsedIcons() {
   const literals = new Set(['mobile/src', 'domain'].flatMap(listStringLiterals));
   const glyphMap = JSON.parse(
     readFileSync(path.join(IONICONS_DIRECTORY, 'glyphmaps/Ionicons.json')),
   );
-  return Object.fromEntries(
-    Object.entries(glyphMap).filter(
-      ([name]) => literals.has(name) || literals.has(name.replace(/-outline$/, '')),
-    ),
-  );
+  return Object.fromEntries(Object.entries(glyphMap).filter(([name]) => literals.has(name)));
 }

@@ -22,7 +22,7 @@ export function TabNavigator() {
     Chat: useUnreadMessageCount(),
   };
 
-  function buildTabOptions({ name, icon }) {
+  function buildTabOptions({ name, icon, focusedIcon }) {
     const label = t(`common.tabs.${name}`);
     const badgeCount = badgeCounts[name];
     return {
@@ -32,7 +32,7 @@ export function TabNavigator() {
         : label,
       tabBarBadge: badgeCount || undefined,
       tabBarIcon: ({ focused, color }) => (
-        <Icon name={focused ? icon : `${icon}-outline`} size="lg" color={color} />
+        <Icon name={focused ? focusedIcon : icon} size="lg" color={color} />
       ),
     };
   }

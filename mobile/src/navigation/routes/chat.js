@@ -2,7 +2,8 @@ export const CHAT_TABS = [
   {
     name: 'Chat',
     path: 'chat',
-    icon: 'chatbubbles',
+    focusedIcon: 'chatbubbles',
+    icon: 'chatbubbles-outline',
     getComponent: () => require('../../screens/chat/ChatListScreen').ChatListScreen,
   },
 ];

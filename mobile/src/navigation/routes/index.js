@@ -14,13 +14,15 @@ export const TAB_ROUTES = [
   {
     name: 'Home',
     path: '',
-    icon: 'home',
+    focusedIcon: 'home',
+    icon: 'home-outline',
     getComponent: () => require('../../screens/home/HomeScreen').HomeScreen,
   },
   {
     name: 'Reports',
     path: 'reports',
-    icon: 'megaphone',
+    focusedIcon: 'megaphone',
+    icon: 'megaphone-outline',
     getComponent: () => require('../../screens/reports/ReportListScreen').ReportListScreen,
   },
   ...MARKET_TABS,
@@ -28,7 +30,8 @@ export const TAB_ROUTES = [
   {
     name: 'Profile',
     path: 'profile',
-    icon: 'person',
+    focusedIcon: 'person',
+    icon: 'person-outline',
     getComponent: () => require('../../screens/profile/ProfileScreen').ProfileScreen,
   },
 ];

@@ -2,7 +2,8 @@ export const MARKET_TABS = [
   {
     name: 'Market',
     path: 'market',
-    icon: 'storefront',
+    focusedIcon: 'storefront',
+    icon: 'storefront-outline',
     getComponent: () => require('../../screens/market/MarketScreen').MarketScreen,
   },
 ];

@@ -13,6 +13,13 @@ import { useMarkNotificationsRead } from '../../../hooks/useMarkNotificationsRea
 import { useNow } from '../../../hooks/useNow';
 import { useOpenDeepLink } from '../../../hooks/useOpenDeepLink';
 
+const READ_ICONS_BY_GROUP = {
+  reports: 'megaphone-outline',
+  orders: 'cube-outline',
+  payments: 'wallet-outline',
+  instalments: 'calendar-outline',
+};
+
 export const NotificationCard = memo(function NotificationCard({
   group,
   title,
@@ -26,7 +33,7 @@ export const NotificationCard = memo(function NotificationCard({
   const openDeepLink = useOpenDeepLink();
   const hasLargeText = useHasLargeText();
   const dateTime = formatDateTime(createdAt, useNow());
-  const { icon, tone } = AREA_TILES[group];
+  const tile = isRead ? { icon: READ_ICONS_BY_GROUP[group], tone: 'neutral' } : AREA_TILES[group];
 
   function openNotification() {
     // The screen shows the latest state, so its earlier notifications count as read too.
@@ -40,9 +47,7 @@ export const NotificationCard = memo(function NotificationCard({
       onPress={openNotification}
       style={styles.card}
     >
-      {!hasLargeText && (
-        <IconTile icon={isRead ? `${icon}-outline` : icon} tone={isRead ? 'neutral' : tone} />
-      )}
+      {!hasLargeText && <IconTile {...tile} />}
       <View style={styles.texts}>
         <AppText variant="rowTitle" weight={isRead ? 'semibold' : 'bold'}>
           {title}
