@@ -22,5 +22,5 @@ export const CATALOGUE_ERROR_MESSAGES = {
     'Este comercio tiene productos con entrega al asiento. Quítales esa opción primero.',
   game_end_invalid: 'El juego debe terminar después de empezar.',
   image_unreadable: 'No pudimos leer esa imagen. Elige un archivo JPG, PNG o WebP.',
-  video_not_mp4: 'El video debe estar en formato MP4.',
+  video_not_mp4: 'No pudimos abrir ese video. Debe estar completo y en formato MP4.',
 };
