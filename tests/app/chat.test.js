@@ -42,17 +42,32 @@ async function chooseMessageAction(text, actionName) {
 
 const isPeerBlocked = async () => (await getBlockRef(server, chat.user, chat.peer).get()).exists;
 
-test('a user finds a person by phone number and sends a first message', async () => {
-  const { contact } = await createCitizen(server, { fullName: 'Ana Pérez' });
+async function startConversation(fullName) {
+  const { contact } = await createCitizen(server, { fullName });
   await phone.press(/^Chat/);
   await phone.press('Nuevo chat');
   await phone.type('Teléfono o correo de la persona', contact.replace('+58', '0'));
   await phone.press('Buscar');
   await phone.press('Abrir chat');
+  await phone.findLabel('Mensaje');
+}
+
+test('a user finds a person by phone number and sends a first message', async () => {
+  await startConversation('Ana Pérez');
 
   await sendText(phone, 'Hola, Ana');
 
   expect(await phone.findLabel(/^Tú, .*, Enviado$/)).toBeOnTheScreen();
+});
+
+test('a new conversation is listed with its queued message after the network drops', async () => {
+  await startConversation('Ana Pérez');
+  await phone.goOffline();
+
+  await sendText(phone, 'Hola');
+  await phone.press('Volver');
+
+  expect(await phone.findLabel(/^Ana Pérez, Hola, Por enviar/)).toBeOnTheScreen();
 });
 
 test('the tab badge clears before the server knows that its message is read', async () => {

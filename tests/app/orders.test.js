@@ -9,7 +9,7 @@ import { buyNow, confirmPickup, openOrder } from '../support/checkout';
 import { addToCart } from '../support/market';
 import { fundWallet, seedRate } from '../support/money';
 import { FINANCING, LAPTOP_FIELDS, seedShop } from '../support/orders';
-import { dropReplies } from '../support/phone/network';
+import { dropReplies, stallRequests } from '../support/phone/network';
 
 const { server, launchSignedInPhone } = setUpApp();
 
@@ -149,6 +149,45 @@ describe('an order', () => {
     await confirmPickup(phone);
     await payWithNewCard(phone, behaviour);
   }
+
+  function stallListeners() {
+    phone.network.intercept(stallRequests('/Listen/channel'));
+    phone.network.setOnline(false);
+    phone.network.setOnline(true);
+  }
+
+  test('is confirmed as paid before its first snapshot arrives', async () => {
+    await buyNow(phone, shop.product);
+    await confirmPickup(phone);
+    await fillCardForm(phone);
+    stallListeners();
+    await phone.press('Confirmar pago');
+
+    expect(await phone.findText(/Tu pedido está confirmado/)).toBeOnTheScreen();
+  });
+
+  test('stops showing its declined card once another is approved, without a snapshot', async () => {
+    await buyWithCard('declined');
+    await phone.press('Pagar con otra tarjeta');
+    await fillCardForm(phone);
+    stallListeners();
+    await phone.press('Confirmar pago');
+
+    await phone.findText(/Tu pedido está confirmado/);
+    expect(phone.screen.queryByText('Tarjeta rechazada')).toBeNull();
+  });
+
+  test('that was just placed is listed offline', async () => {
+    await buyWithCard('approved');
+    await phone.findText('Pago aprobado');
+    const [order] = await server.listDocuments('orders');
+    await phone.goOffline();
+    await phone.press('Volver');
+    await phone.press('Mis pedidos');
+
+    await phone.findText('En curso');
+    expect(await phone.findText(new RegExp(order.number))).toBeOnTheScreen();
+  });
 
   test('with a declined card counts down and accepts another card', async () => {
     await buyWithCard('declined');

@@ -8,9 +8,9 @@ import { listCachedItems } from './usePagedQuery';
  * can hold the only copy, or one with a later `updatedAt`; `data` is then that copy. `data` is null
  * when the document is missing or the security rules hide it.
  */
-export function useListedDocument(definition, listsQueryKey, documentId) {
+export function useListedDocument(definition, listsQueryKey, documentId, options) {
   const queryClient = useQueryClient();
-  const query = useLiveQuery(definition);
+  const query = useLiveQuery(definition, options);
   if (query.data === null || getRefusal(query.error)) return { ...query, data: null };
 
   const [newestCopy] = [query.data, ...listCachedItems(queryClient, listsQueryKey)]

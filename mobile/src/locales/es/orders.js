@@ -5,6 +5,10 @@ export const orders = {
   viewOrders: 'Ver mis pedidos',
   notFoundTitle: 'No encontramos ese pedido',
   notFoundMessage: 'Puede que el enlace esté incompleto o que sea de otra cuenta.',
+  paidNotice: {
+    title: 'Recibimos tu pago.',
+    message: 'Tu pedido está confirmado y lo verás aquí apenas cargue.',
+  },
   purchase: 'Tu compra',
   purchaseDate: 'Fecha del pedido',
   buyAgain: 'Comprar de nuevo',

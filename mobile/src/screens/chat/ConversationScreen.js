@@ -7,15 +7,18 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useListedDocument } from '../../hooks/useListedDocument';
 import { Conversation } from './components/Conversation';
 import { MessagesSkeleton } from './components/Skeletons';
+import { useCacheConversation } from './hooks/useCacheConversation';
 import { useMessageHistory } from './hooks/useMessageHistory';
 
 export function ConversationScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { conversationId } = route.params;
+  const cacheConversation = useCacheConversation();
   const conversationQuery = useListedDocument(
     defineConversationQuery(conversationId),
     CONVERSATION_LIST_QUERY_KEY,
     conversationId,
+    { onServerData: (conversation) => conversation && cacheConversation(conversation) },
   );
   const history = useMessageHistory(conversationId);
 

@@ -1,6 +1,7 @@
 import { buildOrderLink, formatOrderTitle } from '@mapire/domain/orders';
 import { MINUTE_MS, SECOND_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
@@ -18,11 +19,15 @@ import { StatusCard } from './components/StatusCard';
 import { getOrderStage } from './getOrderStage';
 import { useOrder } from './hooks/useOrder';
 
+/** `route.params.isPaid` is set by the reply to a payment, which can precede the order's snapshot. */
 export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { orderId } = route.params;
+  const { orderId, isPaid } = route.params;
   const orderQuery = useOrder(orderId);
-  const order = orderQuery.data;
+  const hasPaidSnapshot = Boolean(orderQuery.data) && orderQuery.data.status !== 'pending_payment';
+  // The parameters of a deep link are strings, so a link cannot claim a payment.
+  const isSnapshotStale = isPaid === true && !hasPaidSnapshot;
+  const order = isSnapshotStale ? undefined : orderQuery.data;
   const isUnpaid = order?.status === 'pending_payment';
   const now = useServerNow(isUnpaid ? SECOND_MS : MINUTE_MS);
   const { usdToVes } = useRate();
@@ -44,7 +49,12 @@ export function OrderDetailScreen({ navigation, route }) {
     return (
       <>
         <StatusCard order={order} now={now} />
-        <PayOrderSheet order={order} usdToVes={usdToVes} sheet={paymentSheet} />
+        <PayOrderSheet
+          order={order}
+          usdToVes={usdToVes}
+          sheet={paymentSheet}
+          onPaid={() => navigation.setParams({ isPaid: true })}
+        />
         <OrderContent order={order} usdToVes={usdToVes} now={now} />
       </>
     );
@@ -70,7 +80,15 @@ export function OrderDetailScreen({ navigation, route }) {
       }
     >
       <ScrollContent onRefresh={orderQuery.refetch}>
-        <QueryContent query={orderQuery} skeleton={<SkeletonCards count={3} />}>
+        {isSnapshotStale && (
+          <Banner
+            tone="success"
+            icon="checkmark-circle"
+            title={t('orders.paidNotice.title')}
+            message={t('orders.paidNotice.message')}
+          />
+        )}
+        <QueryContent query={{ ...orderQuery, data: order }} skeleton={<SkeletonCards count={3} />}>
           {renderOrder}
         </QueryContent>
       </ScrollContent>

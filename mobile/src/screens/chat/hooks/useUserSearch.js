@@ -1,19 +1,19 @@
 import { parseContact } from '@mapire/domain/accounts';
 import { findUserSchema } from '@mapire/domain/chat';
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { defineConversationQuery, findUser, openConversation } from '../../../api/chat';
+import { findUser, openConversation } from '../../../api/chat';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useSaveState } from '../../../context/StoreContext';
 import { useAction } from '../../../hooks/useAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { chatStore } from '../../../stores/chatStore';
+import { useCacheConversation } from './useCacheConversation';
 
 /** Finds a user by contact, opens the conversation and calls `onOpened(conversationId)`. */
 export function useUserSearch(onOpened) {
   const { backend } = useDependencies();
-  const queryClient = useQueryClient();
+  const cacheConversation = useCacheConversation();
   const saveChatState = useSaveState(chatStore);
   const { control, handleSubmit } = useSchemaForm(findUserSchema, { phoneOrEmail: '' });
   const [contact, setContact] = useState(null);
@@ -27,7 +27,7 @@ export function useUserSearch(onOpened) {
   const opening = useAction(async () => {
     const peerId = search.data.id;
     const conversation = await openConversation(backend, peerId);
-    queryClient.setQueryData(defineConversationQuery(conversation.id).queryKey, conversation);
+    cacheConversation(conversation);
     await saveChatState(({ contacts }) => ({ contacts: { ...contacts, [peerId]: contact } }));
     onOpened(conversation.id);
   });

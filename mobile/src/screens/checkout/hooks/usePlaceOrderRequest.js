@@ -18,11 +18,11 @@ export function usePlaceOrderRequest({ onPlaced, onRefusal }) {
   const { haptics } = useDependencies().device;
   const wasSentHere = useRef(false);
 
-  function openOrder(orderId) {
+  function openOrder(params) {
     const [tabsRoute] = navigation.getState().routes;
     navigation.reset({
       index: 1,
-      routes: [tabsRoute, { name: 'OrderDetail', params: { orderId } }],
+      routes: [tabsRoute, { name: 'OrderDetail', params }],
     });
   }
 
@@ -35,7 +35,7 @@ export function usePlaceOrderRequest({ onPlaced, onRefusal }) {
       return;
     }
     if (!wasSentHere.current) showToast({ message: t('checkout.earlierOrderFound') });
-    openOrder(orderId);
+    openOrder({ orderId, isPaid: !payment || payment.status === 'approved' });
   }
 
   const request = usePaymentRequest({

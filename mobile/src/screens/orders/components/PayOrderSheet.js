@@ -6,13 +6,16 @@ import { PaymentUnavailableBanner } from '../../../components/payment/PaymentUna
 import { usePaymentRequest } from '../../../hooks/usePaymentRequest';
 
 /** Pays a declined order with another card. While `sheet` is closed, it shows only its notices. */
-export function PayOrderSheet({ order, usdToVes, sheet }) {
+export function PayOrderSheet({ order, usdToVes, sheet, onPaid }) {
   const { t } = useTranslation();
   // It runs in every status: a request whose reply was lost is settled even once the order is paid.
   const request = usePaymentRequest({
     functionName: 'payOrder',
     scope: order.id,
-    onResult: ({ payment }) => payment.status !== 'declined' && sheet.close(),
+    onResult({ payment }) {
+      if (payment.status !== 'declined') sheet.close();
+      if (payment.status === 'approved') onPaid();
+    },
   });
   if (order.status !== 'pending_payment') return null;
 
