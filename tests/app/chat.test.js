@@ -2,20 +2,16 @@ import { MEGABYTE } from '@mapire/domain/uploads';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { setUpApp } from '../support/app';
-import { createChat, getBlockRef, isFileStored, PHOTO_ATTACHMENT } from '../support/chat';
-import {
-  openConversation,
-  pickAsset,
-  recordVoiceNote,
-  sendText,
-  waitForEmptyQueue,
-} from '../support/chatScreens';
+import { createChat, getBlockRef, PHOTO_ATTACHMENT } from '../support/chat';
+import { openConversation, pickAsset, recordVoiceNote, sendText } from '../support/chatScreens';
+import { isMediaFileStored } from '../support/mediaFiles';
 import { getAudioPlayer } from '../support/phone/mocks/audio';
 import { receivePush, tapPush } from '../support/phone/mocks/notifications';
 import { system } from '../support/phone/mocks/system';
 import { countVideoPlayers, findVideoPlayer } from '../support/phone/mocks/video';
 import { stallRequests } from '../support/phone/network';
 import { createVideoAsset } from '../support/phone/videos';
+import { waitForEmptyQueue } from '../support/phone/waitForEmptyQueue';
 import { createCitizen } from '../support/users';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -126,7 +122,7 @@ test('deleting my photo erases the message and its file', async () => {
   await waitForEmptyQueue(phone);
 
   expect(await chat.listMessages()).toMatchObject([{ body: null, mediaUrl: null }]);
-  expect(await isFileStored(mediaUrl)).toBe(false);
+  expect(await isMediaFileStored(mediaUrl)).toBe(false);
 });
 
 test.each([

@@ -10,7 +10,6 @@ import {
   pickAsset,
   recordVoiceNote,
   sendText,
-  waitForEmptyQueue,
 } from '../support/chatScreens';
 import { RECORDED_BYTES } from '../support/phone/mocks/audio';
 import { purgeCache } from '../support/phone/mocks/fileSystem';
@@ -18,6 +17,7 @@ import { system } from '../support/phone/mocks/system';
 import { dropReplies, stallRequests } from '../support/phone/network';
 import { createPhotoAsset } from '../support/phone/photos';
 import { createVideoAsset } from '../support/phone/videos';
+import { waitForEmptyQueue } from '../support/phone/waitForEmptyQueue';
 
 const { server, launchSignedInPhone } = setUpApp();
 

@@ -5,8 +5,9 @@ import { fireEvent, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { setUpApp } from '../support/app';
 import { createChat } from '../support/chat';
-import { listShownTexts, openConversation, waitForEmptyQueue } from '../support/chatScreens';
+import { listShownTexts, openConversation } from '../support/chatScreens';
 import { StreamingXMLHttpRequest } from '../support/phone/StreamingXMLHttpRequest';
+import { waitForEmptyQueue } from '../support/phone/waitForEmptyQueue';
 
 const { server, launchSignedInPhone } = setUpApp();
 const renderBubble = jest.spyOn(messageBubbleModule, 'MessageBubble');

@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { setUpApp } from '../support/app';
 import { listUnreadIds, seedNotification } from '../support/notifications';
 import { stallRequests } from '../support/phone/network';
@@ -18,6 +18,8 @@ beforeEach(async () => {
 });
 
 const openInbox = () => phone.press('Avisos, 2 sin leer');
+const listQueueKeys = async () =>
+  (await phone.storage.getAllKeys()).filter((key) => key.includes(':queue:'));
 
 test('the bell counts a notification as it arrives', async () => {
   await phone.findLabel('Avisos, 2 sin leer');
@@ -42,8 +44,6 @@ test('opening a report from Home marks only its notification as read', async () 
 
 test('an open report queues one read marker while its notification changes', async () => {
   const [report] = await server.listDocuments('reports');
-  const listQueueKeys = async () =>
-    (await phone.storage.getAllKeys()).filter((key) => key.includes(':queue:'));
   phone.network.intercept(stallRequests('markNotificationsRead'));
   await phone.press(/^Sin agua, L58/);
   await waitFor(async () => expect(await listQueueKeys()).not.toEqual([]));
@@ -53,6 +53,21 @@ test('an open report queues one read marker while its notification changes', asy
 
   await phone.findText('Descripción posterior');
   expect(await listQueueKeys()).toHaveLength(1);
+});
+
+test('an open report queues its read marker only once the app is in the foreground', async () => {
+  const [report] = await server.listDocuments('reports');
+  phone.network.intercept(stallRequests('markNotificationsRead'));
+  await act(async () => phone.network.setForeground(false));
+  await phone.press(/^Sin agua, L58/);
+  await phone.findText(WATER_REPORT.description);
+
+  await server.db.doc(`reports/${report.id}`).update({ description: 'Descripción posterior' });
+
+  await phone.findText('Descripción posterior');
+  expect(await listQueueKeys()).toEqual([]);
+  await act(async () => phone.network.setForeground(true));
+  await waitFor(async () => expect(await listQueueKeys()).toHaveLength(1));
 });
 
 test('a filter lists only its group', async () => {

@@ -9,7 +9,7 @@ import { buyNow, confirmPickup, openOrder } from '../support/checkout';
 import { addToCart } from '../support/market';
 import { fundWallet, seedRate } from '../support/money';
 import { FINANCING, LAPTOP_FIELDS, seedShop } from '../support/orders';
-import { dropReplies, stallRequests } from '../support/phone/network';
+import { dropReplies } from '../support/phone/network';
 
 const { server, launchSignedInPhone } = setUpApp();
 
@@ -150,17 +150,11 @@ describe('an order', () => {
     await payWithNewCard(phone, behaviour);
   }
 
-  function stallListeners() {
-    phone.network.intercept(stallRequests('/Listen/channel'));
-    phone.network.setOnline(false);
-    phone.network.setOnline(true);
-  }
-
   test('is confirmed as paid before its first snapshot arrives', async () => {
     await buyNow(phone, shop.product);
     await confirmPickup(phone);
     await fillCardForm(phone);
-    stallListeners();
+    await phone.network.stallListeners();
     await phone.press('Confirmar pago');
 
     expect(await phone.findText(/Tu pedido está confirmado/)).toBeOnTheScreen();
@@ -170,7 +164,7 @@ describe('an order', () => {
     await buyWithCard('declined');
     await phone.press('Pagar con otra tarjeta');
     await fillCardForm(phone);
-    stallListeners();
+    await phone.network.stallListeners();
     await phone.press('Confirmar pago');
 
     await phone.findText(/Tu pedido está confirmado/);

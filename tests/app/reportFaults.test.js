@@ -6,7 +6,8 @@ import { purgeCache } from '../support/phone/mocks/fileSystem';
 import { system } from '../support/phone/mocks/system';
 import { dropReplies, stallRequests } from '../support/phone/network';
 import { createPhotoAsset, fetchPhotoMetadata } from '../support/phone/photos';
-import { fillWaterReport } from '../support/reportForm';
+import { waitForEmptyQueue } from '../support/phone/waitForEmptyQueue';
+import { fillWaterReport, queueReportOffline } from '../support/reportForm';
 import { WATER_REPORT } from '../support/reports';
 import { createCitizen } from '../support/users';
 
@@ -35,19 +36,6 @@ function waitForPhotoUrls(expectedCount) {
   });
 }
 
-function waitForEmptyQueue() {
-  return waitFor(async () =>
-    expect((await phone.storage.getAllKeys()).join()).not.toContain(':queue:'),
-  );
-}
-
-async function queueReportOffline() {
-  await phone.goOffline();
-  await fillWaterReport(phone);
-  await phone.press('Enviar reporte');
-  await phone.press('Ver mis reportes');
-}
-
 async function signOut() {
   await phone.press('Perfil');
   await phone.press('Cerrar sesión');
@@ -66,7 +54,7 @@ test('a lost reply and three restarts give one report, one number and one push',
     await phone.restartApp();
   }
   phone.network.intercept(null);
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(phone);
 
   const reports = await server.listDocuments('reports');
   expect(reports).toHaveLength(1);
@@ -129,7 +117,7 @@ test('a 12-megapixel portrait photo arrives 1280 px high', async () => {
 });
 
 test("one user's queued report is neither shown nor sent when another signs in", async () => {
-  await queueReportOffline();
+  await queueReportOffline(phone);
   await signOut();
   await phone.goOnline();
   await signIn(phone, await createCitizen(server));
@@ -140,7 +128,7 @@ test("one user's queued report is neither shown nor sent when another signs in",
 });
 
 test('a queued report is sent when its owner signs in again', async () => {
-  await queueReportOffline();
+  await queueReportOffline(phone);
   await signOut();
   await phone.goOnline();
   await server.db.recursiveDelete(server.db.collection('otpChallenges'));
@@ -149,7 +137,7 @@ test('a queued report is sent when its owner signs in again', async () => {
 });
 
 test('an edited draft is sent once, with the new text', async () => {
-  await queueReportOffline();
+  await queueReportOffline(phone);
   await phone.press('Editar');
   await phone.type('¿Qué está pasando?', 'Ya son cinco días sin agua en el edificio.');
   await phone.press('Enviar reporte');
@@ -161,7 +149,7 @@ test('an edited draft is sent once, with the new text', async () => {
 });
 
 test('a draft that is opened and left unchanged is sent as it was queued', async () => {
-  await queueReportOffline();
+  await queueReportOffline(phone);
   const openedAt = Date.now();
   await phone.press('Editar');
   await phone.press('Volver');
@@ -174,11 +162,11 @@ test('a draft that is opened and left unchanged is sent as it was queued', async
 });
 
 test('a discarded draft is not sent', async () => {
-  await queueReportOffline();
+  await queueReportOffline(phone);
   await phone.press('Descartar borrador');
   await phone.press('Sí, descartar');
   await waitFor(() => expect(phone.screen.queryByText('Borrador')).toBeNull());
   await phone.goOnline();
-  await waitForEmptyQueue();
+  await waitForEmptyQueue(phone);
   expect(await server.listDocuments('reports')).toEqual([]);
 });

@@ -123,3 +123,15 @@ test('with the storage full, the form stays open and says so', async () => {
   expect(await phone.findText(/Libera espacio/)).toBeOnTheScreen();
   expect(phone.screen.getByDisplayValue(WATER_REPORT.description)).toBeOnTheScreen();
 });
+
+test('a form in the indigenous category cannot be sent once that profile is removed', async () => {
+  await phone.press('Otra falla');
+  await phone.press('Pueblos indígenas');
+  await phone.press('Transporte fluvial');
+  const [profile] = await server.listDocuments('users');
+
+  await server.db.doc(`users/${profile.id}`).update({ isIndigenous: false });
+
+  await phone.findText(/^Esta categoría es del perfil indígena/);
+  expect(phone.screen.getByRole('button', { name: 'Enviar reporte' })).toBeDisabled();
+});

@@ -12,7 +12,7 @@ import {
   unregisterForNotificationsAsync,
 } from '../support/phone/mocks/notifications';
 import { system } from '../support/phone/mocks/system';
-import { fillWaterReport } from '../support/reportForm';
+import { fillWaterReport, queueReportOffline } from '../support/reportForm';
 import { WATER_REPORT } from '../support/reports';
 import { createCitizen, createStaff } from '../support/users';
 
@@ -39,13 +39,6 @@ function waitUntilStored(text) {
   return waitFor(async () => expect(await readStorageText()).toContain(text));
 }
 
-async function queueReportOffline() {
-  await phone.goOffline();
-  await fillWaterReport(phone);
-  await phone.press('Enviar reporte');
-  await phone.press('Ver mis reportes');
-}
-
 async function signOut() {
   await phone.press('Perfil');
   await phone.press('Cerrar sesión');
@@ -59,7 +52,7 @@ async function callAsAdmin(functionName, input) {
 
 describe('sign-out', () => {
   test('warns about unsent items', async () => {
-    await queueReportOffline();
+    await queueReportOffline(phone);
     await phone.press('Perfil');
     await phone.press('Cerrar sesión');
     expect(await phone.findText(/Tienes 1 envío pendiente/)).toBeOnTheScreen();
@@ -99,7 +92,7 @@ describe('sign-out', () => {
 
 test('signing out everywhere ends the session of another phone, which keeps its unsent report', async () => {
   const clearOtpChallenges = () => server.db.recursiveDelete(server.db.collection('otpChallenges'));
-  await queueReportOffline();
+  await queueReportOffline(phone);
   await clearOtpChallenges();
   const otherPhone = await launchSignedInPhone(citizen);
   await otherPhone.press('Perfil');
@@ -120,7 +113,7 @@ test('signing out everywhere ends the session of another phone, which keeps its 
 
 describe('a suspended user', () => {
   test('has the queued report sent on reactivation', async () => {
-    await queueReportOffline();
+    await queueReportOffline(phone);
     await callAsAdmin('suspendAccount');
     await phone.goOnline();
     await phone.findText('Tu cuenta está suspendida');
@@ -141,6 +134,19 @@ describe('a suspended user', () => {
     await callAsAdmin('rejectAppeal', { note: 'Hay más denuncias.' });
 
     expect(await phone.findText(/Hay más denuncias/)).toBeOnTheScreen();
+  });
+
+  test('is not offered another card for a declined order', async () => {
+    const { product } = await seedShop(server, LAPTOP_FIELDS);
+    const items = [{ productId: product.id, qty: 1 }];
+    const order = await placeOrder(server, citizen, { items, cardBehaviour: 'declined' });
+    await callAsAdmin('suspendAccount');
+
+    await phone.press('Mis pedidos y cuotas');
+    await phone.press(new RegExp(order.number));
+
+    await phone.findText('Tiempo para pagar');
+    expect(phone.screen.queryByText('Pagar con otra tarjeta')).toBeNull();
   });
 
   test('pays an instalment', async () => {

@@ -50,7 +50,3 @@ export async function createChat(server) {
 export function getBlockRef(server, user, blockedUser) {
   return server.db.doc(`users/${user.uid}/blocks/${blockedUser.uid}`);
 }
-
-export async function isFileStored(url) {
-  return (await fetch(url, { method: 'HEAD' })).ok;
-}

@@ -35,9 +35,3 @@ export function listShownTexts(phone) {
   const { rows } = phone.screen.UNSAFE_getByType(MessageScroller).props;
   return rows.map(({ message }) => message.body);
 }
-
-export function waitForEmptyQueue(phone) {
-  return waitFor(async () =>
-    expect((await phone.storage.getAllKeys()).join()).not.toContain(':queue:'),
-  );
-}

@@ -14,3 +14,11 @@ export async function fillWaterReport(phone, description = WATER_REPORT.descript
   await chooseParish(phone, 'petare', 'Petare');
   await phone.type('Dirección', WATER_REPORT.address);
 }
+
+/** Goes offline and sends a water report, from Home to the report list. */
+export async function queueReportOffline(phone) {
+  await phone.goOffline();
+  await fillWaterReport(phone);
+  await phone.press('Enviar reporte');
+  await phone.press('Ver mis reportes');
+}

@@ -15,7 +15,6 @@ export function MessageInput({ label, trailing, ...inputProps }) {
         placeholder={label}
         multiline
         maxFontSizeMultiplier={MAX_FONT_SCALES.bar}
-
         {...inputProps}
         style={styles.input}
       />

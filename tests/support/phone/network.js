@@ -73,6 +73,11 @@ export function createPhoneNetwork() {
     intercept(handleRequest) {
       interceptor = handleRequest;
     },
+    /** Stops Firestore's snapshots. Function calls still get their replies. */
+    stallListeners() {
+      interceptor = stallRequests('/Listen/channel');
+      return dropConnections();
+    },
   };
 }
 

@@ -5,6 +5,7 @@ export const reportForm = {
   keptAsDraft: 'Lo guardamos en Borradores.',
   chooseSubject: '¿Qué quieres reportar?',
   changeSubject: 'Cambiar categoría: {{subject}}',
+  subjectNotAllowed: 'Esta categoría es del perfil indígena. Cámbiala o agrégalo en Perfil.',
   problemType: '¿Cuál es el problema?',
   urgent: {
     title: '¿Hay alguien en peligro?',

@@ -1,3 +1,4 @@
+import { buildCourseLink } from '@mapire/domain/courses';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingPaymentBanner } from '../../components/payment/PendingPaymentBanner';
@@ -40,7 +41,7 @@ function Checkout({ header, course, enrolment }) {
 
 export function CourseCheckoutScreen({ route }) {
   const { t } = useTranslation();
-  useMarkReadWhileFocused(`/courses/${route.params.courseId}`);
+  useMarkReadWhileFocused(buildCourseLink(route.params.courseId));
   const header = <ScreenHeader title={t('courses.checkout.title')} />;
   return (
     <CourseLoader courseId={route.params.courseId} header={header}>

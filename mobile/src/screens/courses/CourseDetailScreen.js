@@ -1,4 +1,4 @@
-import { getLessonNumber } from '@mapire/domain/courses';
+import { buildCourseLink, getLessonNumber } from '@mapire/domain/courses';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ function EnrolledCourse({ header, course, enrolment, onRefresh }) {
 
 export function CourseDetailScreen({ route }) {
   const { t } = useTranslation();
-  useMarkReadWhileFocused(`/courses/${route.params.courseId}`);
+  useMarkReadWhileFocused(buildCourseLink(route.params.courseId));
   const header = <ScreenHeader title={t('courses.detailTitle')} />;
   return (
     <CourseLoader courseId={route.params.courseId} header={header}>

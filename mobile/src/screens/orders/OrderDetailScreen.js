@@ -9,6 +9,7 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsSuspended } from '../../hooks/useIsSuspended';
 import { useMarkReadWhileFocused } from '../../hooks/useMarkReadWhileFocused';
 import { useRate } from '../../hooks/useRate';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -32,7 +33,8 @@ export function OrderDetailScreen({ navigation, route }) {
   const now = useServerNow(isUnpaid ? SECOND_MS : MINUTE_MS);
   const { usdToVes } = useRate();
   const paymentSheet = useDisclosure();
-  const isDeclined = isUnpaid && getOrderStage(order, now) === 'declined';
+  const isSuspended = useIsSuspended();
+  const canRetryPayment = isUnpaid && !isSuspended && getOrderStage(order, now) === 'declined';
   useMarkReadWhileFocused(buildOrderLink(orderId));
 
   function renderOrder() {
@@ -69,7 +71,7 @@ export function OrderDetailScreen({ navigation, route }) {
         />
       }
       footer={
-        isDeclined && (
+        canRetryPayment && (
           <Button
             icon="card-outline"
             label={t('orders.retry.action')}

@@ -1,4 +1,4 @@
-import { getProblem } from '@mapire/domain/reports';
+import { getProblem, requiresIndigenousProfile } from '@mapire/domain/reports';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -48,6 +48,8 @@ export function NewReportScreen({ route }) {
   });
   const subject = { mode, category, subcategory, problemType, parishId, metroStation };
   const problem = getProblem(subject);
+  // A draft or a copied report keeps its category after the indigenous profile is removed.
+  const isSubjectAllowed = isIndigenous || !requiresIndigenousProfile(subject);
   const duplicate = useDuplicateReport(reportId, subject);
   const submission = useReportSubmission({
     form,
@@ -67,7 +69,11 @@ export function NewReportScreen({ route }) {
           />
         }
         offlineMessage={t('home.offlineMessage')}
-        footer={subcategory && <SubmitBar submission={submission} isDisabled={photos.isAdding} />}
+        footer={
+          subcategory && (
+            <SubmitBar submission={submission} isDisabled={photos.isAdding || !isSubjectAllowed} />
+          )
+        }
       >
         {subcategory ? (
           <ScrollContent key="fields">
@@ -79,7 +85,7 @@ export function NewReportScreen({ route }) {
                 message={t('reportForm.followUp.bannerMessage')}
               />
             )}
-            <SubjectFields subject={subject} />
+            <SubjectFields subject={subject} isAllowed={isSubjectAllowed} />
             {problem?.isUrgent && <EmergencyBanner />}
             {isIndigenous && <ModeFields gps={gps} />}
             {duplicate && <DuplicateOffer duplicate={duplicate} submission={submission} />}

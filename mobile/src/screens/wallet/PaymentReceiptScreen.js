@@ -1,5 +1,9 @@
 import { getRefusal } from '@mapire/domain/errors';
-import { getServicePaymentStage, SERVICE_PAYMENT_KINDS } from '@mapire/domain/payments';
+import {
+  buildPaymentLink,
+  getServicePaymentStage,
+  SERVICE_PAYMENT_KINDS,
+} from '@mapire/domain/payments';
 import { useTranslation } from 'react-i18next';
 import { definePaymentQuery } from '../../api/servicePayments';
 import { Button } from '../../components/Button';
@@ -33,7 +37,7 @@ export function PaymentReceiptScreen({ navigation, route }) {
   const { paymentId } = route.params;
   const { t } = useTranslation();
   const paymentQuery = useServicePaymentQuery(paymentId);
-  useMarkReadWhileFocused(`/payments/${paymentId}`);
+  useMarkReadWhileFocused(buildPaymentLink(paymentId));
   const payment = paymentQuery.data;
   const stage = payment && getServicePaymentStage(payment);
 

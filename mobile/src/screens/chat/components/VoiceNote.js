@@ -98,7 +98,6 @@ export function VoiceNote({ noteId, uri, durationMs, waveform, isOnPrimary = fal
         weight="regular"
         color={isOnPrimary ? 'onPrimary' : 'textSecondary'}
         isNumeric
-
         style={styles.time}
       >
         {formatPlaybackTime((positionMs || durationMs) / SECOND_MS)}

@@ -16,7 +16,7 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery';
 
 /**
  * Returns the server's messages as `data`, newest first. The newest page is live and saved on the
- * phone. `usePagedQuery` drops its later pages when an item arrives, which would make the list
+ * phone. `usePagedQuery` drops its later pages on a refresh, which would make the list
  * jump, so this hook keeps every message that it has loaded. `firstPageEndAt` is the newest `sentAt`
  * of the server's first answer, and null until that arrives.
  */

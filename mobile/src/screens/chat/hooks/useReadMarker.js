@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useUserId, useWriteQueue } from '../../../context/UserContext';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
 import { buildReadMarkerWrite } from '../../../offline/writes/chatWrites';
 
 /**
@@ -13,8 +12,7 @@ export function useReadMarker({ id: conversationId, readAtByMemberId }, rows) {
   const { reportError } = useDependencies();
   const userId = useUserId();
   const writeQueue = useWriteQueue();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const isVisible = useIsFocused() && isForeground;
+  const isVisible = useIsScreenVisible();
   const [newestShownAt, setNewestShownAt] = useState(0);
   const needsMarker = isVisible && newestShownAt > readAtByMemberId[userId];
 

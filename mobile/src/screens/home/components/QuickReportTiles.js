@@ -1,12 +1,13 @@
 import { getCategory } from '@mapire/domain/reports';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Section } from '../../../components/Section';
 import { MAX_FONT_SCALES, SPACING } from '../../../constants/theme';
+import { useScaledWindowWidth } from '../../../hooks/useScaledWindowWidth';
 
 const BASIC_SERVICES = getCategory({ category: 'services' }).subcategories;
 const MIN_SINGLE_ROW_WIDTH = 280;
@@ -14,8 +15,7 @@ const MIN_SINGLE_ROW_WIDTH = 280;
 export function QuickReportTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
+  const flexBasis = useScaledWindowWidth() < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
 
   function renderTile({ id, icon, tone }) {
     const service = t(`home.quickReport.services.${id}`);

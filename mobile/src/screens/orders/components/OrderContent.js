@@ -56,7 +56,7 @@ export function OrderContent({ order, usdToVes, now }) {
         </RowGroup>
       </Section>
       {isPaid && <RewardsBanner order={order} />}
-      {isPaid && order.isOpen && <PushPrompt message={t('orders.pushPrompt')} />}
+      {isPaid && order.isOpen && !isSuspended && <PushPrompt message={t('orders.pushPrompt')} />}
       {canCancelOrder(order) && <CancelOrderButton order={order} />}
       {!order.isOpen && !isSuspended && <BuyAgainButton order={order} />}
     </>

@@ -9,7 +9,7 @@ import {
 } from '@mapire/domain/orders';
 import { SECOND_MS } from '@mapire/domain/time';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card, Divider } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
@@ -18,6 +18,7 @@ import { StepProgress } from '../../../components/StepProgress';
 import { SummaryRow } from '../../../components/SummaryRow';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useScaledWindowWidth } from '../../../hooks/useScaledWindowWidth';
 import { getOrderStage } from '../getOrderStage';
 
 // The window width, at a font scale of 1, in which the four step labels fit on one line.
@@ -39,9 +40,9 @@ const APPEARANCES_BY_STAGE = {
 };
 
 function ProgressSteps({ order }) {
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const currentIndex = ORDER_PROGRESS_STEPS.indexOf(order.status);
-  if (width / fontScale < MIN_LABELLED_STEPS_WIDTH) {
+  if (scaledWidth < MIN_LABELLED_STEPS_WIDTH) {
     const stepCount = ORDER_PROGRESS_STEPS.length;
     return <StepProgress stepCount={stepCount} completedCount={currentIndex + 1} color="success" />;
   }

@@ -11,14 +11,14 @@ import { useFormField } from '../../../../hooks/useSchemaForm';
 import { CategoryList } from './CategoryList';
 
 /** The chosen subcategory, and its problem types when it has any. */
-export function SubjectFields({ subject }) {
+export function SubjectFields({ subject, isAllowed }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const { value, onChange, error } = useFormField(useFormContext().control, 'problemType');
   const { icon, tone, label, problemTypes } = getSubcategory(subject);
 
   return (
-    <Field error={error}>
+    <Field error={isAllowed ? error : t('reportForm.subjectNotAllowed')}>
       <RowGroup>
         <ListRow
           icon={icon}
