@@ -97,6 +97,18 @@ describe('the form of a product with a stock of 10', () => {
     expect(await page.getByRole('dialog').isVisible()).toBe(true);
   });
 
+  test('takes the first matching merchant on Enter', async () => {
+    await seedMerchant(server, { name: 'Panadería Sol' });
+    const merchantField = page.getByRole('dialog').getByRole('combobox', { name: 'Comercio' });
+    await merchantField.click();
+    await expect(page.getByRole('option', { name: 'Panadería Sol' })).toAppear();
+
+    await merchantField.fill('panaderia');
+    await merchantField.press('Enter');
+
+    expect(await merchantField.inputValue()).toBe('Panadería Sol');
+  });
+
   test('says when a file is not an image', async () => {
     const file = { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') };
     await chooseFiles(page, 'Subir foto', [file]);

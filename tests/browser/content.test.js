@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { clickButton } from '../../dev/browser/pageActions.js';
+import { chooseFiles, clickButton } from '../../dev/browser/pageActions.js';
 import { setUpBackOffice } from '../support/backOffice.js';
 import { buildLessons, saveCourse, saveMediaItem } from '../support/content.js';
 import { createStaff } from '../support/users.js';
@@ -52,6 +52,20 @@ test('an editor publishes a course with an uploaded lesson', async () => {
   ]);
 });
 
+test('adding a lesson clears the error that asks for one', async () => {
+  await saveCourse(server, editor, { lessons: [], isPublished: false });
+  const page = await openBackOffice(editor, '/courses');
+  const error = page.getByText('Agrega al menos una lección');
+  await clickButton(page, 'Panadería desde casa');
+  await page.getByRole('switch', { name: 'Publicado en la app' }).check();
+  await clickButton(page, 'Guardar');
+  await expect(error).toAppear();
+
+  await clickButton(page, 'Agregar lección');
+
+  await expect(error).toDisappear();
+});
+
 test('reordered lessons keep their IDs', async () => {
   const lessons = buildLessons(1, 2).map((lesson) => ({ ...lesson, video }));
   await saveCourse(server, editor, { lessons });
@@ -86,6 +100,14 @@ test('a URL that is not a video is refused beside its field', async () => {
   await clickButton(page, 'Nuevo video');
   await submitVideoUrl(page, await server.providers.mediaStore.upload('<p>', 'tests/page.html'));
   await expect(page.getByText('No pudimos abrir ese video')).toAppear();
+});
+
+test('a file that is an MP4 only by name is refused', async () => {
+  const page = await openBackOffice(editor, '/videos');
+  const file = { name: 'video.mp4', mimeType: 'video/mp4', buffer: Buffer.from('text') };
+  await clickButton(page, 'Nuevo video');
+  await chooseFiles(page, 'Subir video', [file]);
+  await expect(page.getByText('formato MP4')).toAppear();
 });
 
 describe('the form of a saved video', () => {

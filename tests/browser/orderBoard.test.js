@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@mapire/domain/time';
-import { clickButton } from '../../dev/browser/pageActions.js';
+import { clickButton, goOffline } from '../../dev/browser/pageActions.js';
 import { setUpBackOffice } from '../support/backOffice.js';
 import { seedStadiumMerchant } from '../support/catalogue.js';
 import { seedShop } from '../support/orders.js';
@@ -61,4 +61,38 @@ test('refunds an order found by its number', async () => {
 
   await expect(page.getByText(`Reembolsamos el pedido ${order.number}.`)).toAppear();
   expect(await shop.getBalances()).toMatchObject({ stock: 10, chargedVesCents: 0 });
+});
+
+test('a retry hides the failure of a status change', async () => {
+  const page = await openBackOffice(shop.staff, '/orders');
+  const failure = page.getByText('No pudimos conectarnos');
+  await page.route('**/updateOrderStatus', (route) => route.abort(), { times: 1 });
+  await clickButton(page, 'Preparar');
+  await expect(failure).toAppear();
+
+  await clickButton(page, 'Preparar');
+
+  await expect(getCards(page, 'En preparación')).toAppear();
+  await expect(failure).toDisappear();
+});
+
+test('a page first opened offline shows a dash for its counts', async () => {
+  const page = await openBackOffice(shop.staff, '/orders');
+  await expect(getCards(page, 'Por preparar')).toAppear();
+  await goOffline(page);
+
+  await page.getByRole('link', { name: 'Productos' }).click();
+
+  await expect(page.getByRole('group', { name: 'Publicados' }).getByText('—')).toAppear();
+});
+
+test('a click outside the refund dialog keeps its reason', async () => {
+  await shop.changeStatus(order, 'preparing');
+  const page = await openBackOffice(shop.staff, `/orders?orderId=${order.id}`);
+  await clickButton(page, 'Reembolsar');
+  await page.getByLabel('Motivo').fill('Se agotó.');
+
+  await page.mouse.click(1, 1);
+
+  expect(await page.getByLabel('Motivo').inputValue()).toBe('Se agotó.');
 });

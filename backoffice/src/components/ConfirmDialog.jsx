@@ -2,7 +2,10 @@ import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { ErrorAlert } from './ErrorAlert.jsx';
 
-/** Asks before an action. Mount it to open it. `mutation` gives it its busy state and error. */
+/**
+ * Asks before an action. Mount it to open it. `mutation` gives it its busy state and error. With
+ * fields as `children`, only its buttons close it, so that a stray click discards no text.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -24,7 +27,14 @@ export function ConfirmDialog({
   }
 
   return (
-    <Modal opened withCloseButton={false} title={title} onClose={cancelAction}>
+    <Modal
+      opened
+      withCloseButton={false}
+      closeOnClickOutside={!children}
+      closeOnEscape={!children}
+      title={title}
+      onClose={cancelAction}
+    >
       <Stack>
         <Text size="sm">{message}</Text>
         {children}

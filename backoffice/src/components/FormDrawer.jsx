@@ -1,6 +1,6 @@
 import { Button, Drawer, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure, useWindowEvent } from '@mantine/hooks';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsUploading } from '../hooks/useMediaUpload.js';
@@ -30,6 +30,12 @@ export function FormDrawer({
   const [isDiscardDialogOpen, discardDialog] = useDisclosure();
   const isUploading = useIsUploading();
   const hasUnsavedChanges = isDirty || isUploading;
+  const hasErrors = Object.keys(errors).length > 0;
+
+  // The form revalidates only the edited field, which leaves the error of a rule over two fields.
+  useEffect(() => {
+    if (hasErrors) return form.watch(() => form.trigger()).unsubscribe;
+  }, [form, hasErrors]);
 
   function requestClose() {
     // A save cannot be discarded once sent, and its success would close the next form.
@@ -52,14 +58,11 @@ export function FormDrawer({
     <>
       <Drawer
         opened
-        position="right"
         size={width}
         title={title}
         onClose={requestClose}
         closeOnEscape={false}
         trapFocus={!isDiscardDialogOpen}
-        closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
-        overlayProps={{ backgroundOpacity: 0.25 }}
         classNames={classes}
       >
         <form
@@ -71,7 +74,7 @@ export function FormDrawer({
           <Stack className={classes.fields}>{children}</Stack>
           <Stack gap="sm" className={classes.footer}>
             <ErrorAlert error={mutation.error} />
-            {Object.keys(errors).length > 0 && (
+            {hasErrors && (
               <Text role="alert" size="sm" c="var(--mapire-error)">
                 {t('forms.invalidFields')}
               </Text>

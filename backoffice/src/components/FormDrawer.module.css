@@ -3,16 +3,6 @@
   flex-direction: column;
 }
 
-.header {
-  padding: 16px 16px 16px 24px;
-  border-bottom: 1px solid var(--mapire-border);
-}
-
-.title {
-  font-size: var(--mantine-h2-font-size);
-  font-weight: var(--mantine-h2-font-weight);
-}
-
 .body {
   flex: 1;
   min-height: 0;

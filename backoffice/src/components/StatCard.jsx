@@ -1,7 +1,8 @@
 import { Paper, Skeleton, Text } from '@mantine/core';
 import { formatInteger } from '@mapire/domain/formats';
+import { NO_VALUE } from '../utils/formatCount.js';
 
-/** `value` is an integer or formatted text, and is undefined while it loads. */
+/** `value` is an integer or formatted text, undefined while it loads, or null if there is none. */
 export function StatCard({ label, value, caption }) {
   return (
     <Paper withBorder px="md" py="sm" role="group" aria-label={label}>
@@ -12,7 +13,7 @@ export function StatCard({ label, value, caption }) {
         <Skeleton height={28} width={64} mt={6} />
       ) : (
         <Text fz={26} fw={800} lh="34px">
-          {typeof value === 'number' ? formatInteger(value) : value}
+          {typeof value === 'number' ? formatInteger(value) : (value ?? NO_VALUE)}
         </Text>
       )}
       {caption && (

@@ -5,13 +5,14 @@ import { useDependencies } from './useDependencies.js';
 
 /**
  * Computes the `aggregateFields` of a query definition on the server, over its first
- * MAX_AGGREGATED_COUNT documents. Undefined until they are known.
+ * MAX_AGGREGATED_COUNT documents. Undefined while they load, and null if they could not be loaded.
  */
 export function useAggregates({ queryKey, buildSource, aggregateFields }) {
   const { backend } = useDependencies();
-  return useQuery({
+  const { data, isError, isPaused } = useQuery({
     queryKey,
     queryFn: () => fetchAggregates(buildSource(backend.db), aggregateFields),
     refetchInterval: MINUTE_MS,
-  }).data;
+  });
+  return !data && (isError || isPaused) ? null : data;
 }

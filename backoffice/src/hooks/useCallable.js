@@ -2,15 +2,17 @@ import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../api/backend.js';
-import { showErrorNotification } from '../utils/showErrorNotification.js';
+import { hideErrorNotification, showErrorNotification } from '../utils/errorNotifications.js';
 import { useDependencies } from './useDependencies.js';
 
 /**
  * A mutation that calls the Cloud Function `name` with a `requestId`. Repeating the same input
- * after a failure reuses the ID, so a request whose reply was lost is applied once. Without an
- * `onError`, a failure that arrives after the component unmounted is shown under `errorTitle`.
+ * after a failure reuses the ID, so a request whose reply was lost is applied once.
+ *
+ * A failure becomes a notification titled `errorTitle`, which a retry hides, when the component
+ * does not render `error` (`hasInlineError: false`) or has unmounted.
  */
-export function useCallable(name, { errorTitle, ...options } = {}) {
+export function useCallable(name, { errorTitle, hasInlineError = true, ...options } = {}) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
   const queryClient = useQueryClient();
@@ -25,6 +27,7 @@ export function useCallable(name, { errorTitle, ...options } = {}) {
   }, []);
 
   async function sendRequest(input) {
+    if (errorTitle) hideErrorNotification(errorTitle);
     const inputHash = hashKey([input]);
     if (unconfirmedRequest.current?.inputHash !== inputHash) {
       unconfirmedRequest.current = { inputHash, requestId: crypto.randomUUID() };
@@ -38,12 +41,13 @@ export function useCallable(name, { errorTitle, ...options } = {}) {
     return result;
   }
 
-  function showErrorIfUnmounted(error) {
-    if (!isMounted.current) showErrorNotification(errorTitle ?? t('common.changeFailed'), error);
+  function showUnrenderedError(error) {
+    if (hasInlineError && isMounted.current) return;
+    showErrorNotification(errorTitle ?? t('common.changeFailed'), error);
   }
 
   return useMutation({
-    onError: showErrorIfUnmounted,
+    onError: showUnrenderedError,
     ...options,
     mutationFn: sendRequest,
     networkMode: 'always',

@@ -1,3 +1,4 @@
+import { notifications } from '@mantine/notifications';
 import { formatAccountContact, getSessionStatus, hasRole } from '@mapire/domain/accounts';
 import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -63,11 +64,12 @@ export function SessionRouter() {
   const { backend } = useDependencies();
   const [session, setSession] = useState(null);
 
-  // Each session has its own cache and drafts, so nothing of one account is shown to the next.
+  // One account's cache, drafts and notifications must not reach the next.
   useEffect(
     () =>
       subscribeToAuthUserId(backend, (userId) => {
         if (!userId) clearDrafts();
+        notifications.clean();
         setSession({ userId, queryClient: new QueryClient() });
       }),
     [backend],

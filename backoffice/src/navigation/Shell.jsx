@@ -1,7 +1,7 @@
 import { AppShell, Burger, Group, Image, Stack, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { formatContact, ROLE_LABELS } from '@mapire/domain/accounts';
-import { Suspense } from 'react';
+import { Suspense, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoLogOutOutline } from 'react-icons/io5';
 import { NavLink, Outlet } from 'react-router';
@@ -27,8 +27,15 @@ function Brand(groupProps) {
 function MenuLinks({ routes, onNavigate }) {
   const { t } = useTranslation();
   const routesByRole = Object.groupBy(routes, ({ role }) => role);
+  const linksRef = useRef(null);
+
+  // An admin's menu overflows a laptop's screen, so a reload could leave its current link hidden.
+  useEffect(() => {
+    linksRef.current.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest' });
+  }, []);
+
   return (
-    <div className={classes.links}>
+    <div ref={linksRef} className={classes.links}>
       {Object.entries(routesByRole).map(([role, roleRoutes]) => (
         <Stack key={role} gap={0} className={classes.group}>
           {roleRoutes.map(({ path, titleKey, icon: Icon }) => (

@@ -18,6 +18,21 @@ const BRAND_SHADES = [
   '#312E81',
 ];
 
+const DIALOG_TITLE_STYLE = {
+  fontSize: 'var(--mantine-h2-font-size)',
+  fontWeight: 'var(--mantine-h2-font-weight)',
+  lineHeight: 'var(--mantine-h2-line-height)',
+  overflowWrap: 'anywhere',
+};
+
+const DATE_PICKER_PROPS = {
+  ariaLabels: {
+    previousMonth: i18n.t('common.previousMonth'),
+    nextMonth: i18n.t('common.nextMonth'),
+  },
+  popoverProps: { shadow: 'md' },
+};
+
 /** Lets a component's `color` be a Mapire tone, such as "warning". */
 function resolveVariantColors(input) {
   const tint = palette[`${input.color}Tint`];
@@ -46,6 +61,19 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     Badge: { defaultProps: { variant: 'light', tt: 'none', fz: 12, h: 24, lts: 0 } },
+    DatePickerInput: { defaultProps: DATE_PICKER_PROPS },
+    DateTimePicker: { defaultProps: DATE_PICKER_PROPS },
+    Drawer: {
+      defaultProps: {
+        position: 'right',
+        closeButtonProps: { 'aria-label': i18n.t('common.close'), size: 'lg' },
+        overlayProps: { backgroundOpacity: 0.25 },
+      },
+      styles: {
+        header: { paddingInline: '24px 16px', borderBottom: '1px solid var(--mapire-border)' },
+        title: DIALOG_TITLE_STYLE,
+      },
+    },
     Modal: {
       defaultProps: {
         centered: true,
@@ -53,13 +81,7 @@ export const theme = createTheme({
         padding: 'lg',
         closeButtonProps: { 'aria-label': i18n.t('common.close') },
       },
-      styles: {
-        title: {
-          fontSize: 'var(--mantine-h2-font-size)',
-          fontWeight: 'var(--mantine-h2-font-weight)',
-          lineHeight: 'var(--mantine-h2-line-height)',
-        },
-      },
+      styles: { title: DIALOG_TITLE_STYLE },
     },
     Notification: {
       defaultProps: {
@@ -69,6 +91,7 @@ export const theme = createTheme({
       classNames: notificationClasses,
     },
     Paper: { defaultProps: { radius: 'lg' } },
+    Textarea: { defaultProps: { maxRows: 8 } },
   },
 });
 

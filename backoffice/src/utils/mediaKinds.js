@@ -1,5 +1,6 @@
 import { RefusalError } from '@mapire/domain/errors';
 import { BRAND_COLORS } from '@mapire/domain/theme';
+import { loadVideoDuration } from './loadVideoDuration.js';
 
 const MAX_IMAGE_SIDE_PX = 960;
 const MAX_THUMBNAIL_SIDE_PX = 400;
@@ -25,10 +26,14 @@ async function compressImage(file, maxSidePx) {
 }
 
 // MP4 is the one container that both Android and iOS stream.
-function requireMp4(file) {
+async function requirePlayableMp4(file) {
   if (file.type !== 'video/mp4') {
     throw new RefusalError('video_not_mp4', `file type ${file.type} is not video/mp4`);
   }
+  const objectUrl = URL.createObjectURL(file);
+  const duration = await loadVideoDuration(objectUrl);
+  URL.revokeObjectURL(objectUrl);
+  if (duration === 0) throw new RefusalError('video_not_mp4', `${file.name} has no duration`);
   return file;
 }
 
@@ -44,5 +49,5 @@ export const MEDIA_KINDS = {
     ...IMAGE_KIND,
     prepareThumbnail: (file) => compressImage(file, MAX_THUMBNAIL_SIDE_PX),
   },
-  video: { accept: 'video/mp4', extension: 'mp4', prepareFile: requireMp4 },
+  video: { accept: 'video/mp4', extension: 'mp4', prepareFile: requirePlayableMp4 },
 };

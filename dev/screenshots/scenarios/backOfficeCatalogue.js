@@ -81,17 +81,6 @@ export const scenarios = [
     },
   },
   {
-    ...openPage('/merchants'),
-    name: 'backoffice-catalogue-page-failed',
-    hasFailedRequests: true,
-    expectedErrorLog: /dynamically imported module/,
-    expectedText: 'No pudimos abrir esta página',
-    async prepare({ page }) {
-      await page.route('**/CoveragePage-*.js', (route) => route.abort());
-      await page.getByRole('link', { name: 'Cobertura' }).click();
-    },
-  },
-  {
     ...openPage('/discount-codes'),
     name: 'backoffice-catalogue-codes',
     expectedText: 'BIENVENIDA',

@@ -38,4 +38,16 @@ export const scenarios = [
       await page.getByText('30 días').click();
     },
   },
+  {
+    ...DASHBOARD,
+    path: '/outages',
+    name: 'backoffice-dashboard-download-failed',
+    hasFailedRequests: true,
+    expectedErrorLog: /dynamically imported module/,
+    expectedText: 'No pudimos abrir esta página',
+    async prepare({ page }) {
+      await page.route('**/DashboardPage-*.js', (route) => route.abort());
+      await page.getByRole('link', { name: 'Resumen' }).click();
+    },
+  },
 ];

@@ -149,6 +149,7 @@ export const admin = {
     version_android: 'Versión {{appVersion}} en Android',
     version_ios: 'Versión {{appVersion}} en iPhone',
     markReviewed: 'Marcar como leída',
+    reviewFailed: 'No pudimos marcar la opinión como leída',
     emptyTitle: 'No hay opiniones aquí',
     emptyMessage: 'Los errores y las ideas que la gente envía desde su perfil llegan a Sin leer.',
   },

@@ -45,6 +45,7 @@ export const orders = {
     delivered: 'Marcar entregado',
   },
   statusSaved: 'Pedido {{number}}: {{status}}.',
+  statusFailed: 'No pudimos confirmar el cambio del pedido {{number}}',
   detail: {
     label: 'Detalle del pedido',
     notFoundTitle: 'No encontramos ese pedido',

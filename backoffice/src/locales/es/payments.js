@@ -20,8 +20,9 @@ export const payments = {
     refund: 'El reembolso',
   },
   waitTime: 'Desde hace {{elapsedTime}}',
-  deletedAccount: 'Cuenta eliminada',
+  withoutProfile: 'Cuenta sin perfil',
   retry: 'Consultar',
+  retryFailed: 'No pudimos consultar el pago',
   settled: 'El proveedor respondió y el pago quedó cerrado.',
   stillPending: 'El proveedor todavía no lo confirma. Seguiremos preguntando.',
 };

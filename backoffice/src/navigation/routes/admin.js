@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import {
   IoBulbOutline,
   IoFlagOutline,
@@ -6,36 +5,41 @@ import {
   IoPeopleOutline,
   IoReaderOutline,
 } from 'react-icons/io5';
+import { AbuseReportsPage } from '../../pages/admin/AbuseReportsPage.jsx';
+import { AccountsPage } from '../../pages/admin/AccountsPage.jsx';
+import { AuditLogPage } from '../../pages/admin/AuditLogPage.jsx';
+import { FeedbackPage } from '../../pages/admin/FeedbackPage.jsx';
+import { StaffPage } from '../../pages/admin/StaffPage.jsx';
 
 export const ADMIN_ROUTES = [
   {
     path: '/abuse-reports',
     titleKey: 'admin.abuse.title',
     icon: IoFlagOutline,
-    Component: lazy(() => import('../../pages/admin/AbuseReportsPage.jsx')),
+    Component: AbuseReportsPage,
   },
   {
     path: '/feedback',
     titleKey: 'admin.feedback.title',
     icon: IoBulbOutline,
-    Component: lazy(() => import('../../pages/admin/FeedbackPage.jsx')),
+    Component: FeedbackPage,
   },
   {
     path: '/accounts',
     titleKey: 'admin.accounts.title',
     icon: IoIdCardOutline,
-    Component: lazy(() => import('../../pages/admin/AccountsPage.jsx')),
+    Component: AccountsPage,
   },
   {
     path: '/staff',
     titleKey: 'admin.staff.title',
     icon: IoPeopleOutline,
-    Component: lazy(() => import('../../pages/admin/StaffPage.jsx')),
+    Component: StaffPage,
   },
   {
     path: '/audit-log',
     titleKey: 'admin.audit.title',
     icon: IoReaderOutline,
-    Component: lazy(() => import('../../pages/admin/AuditLogPage.jsx')),
+    Component: AuditLogPage,
   },
 ].map((route) => ({ ...route, role: 'admin' }));

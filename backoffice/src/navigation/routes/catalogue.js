@@ -1,10 +1,13 @@
-import { lazy } from 'react';
 import {
   IoBicycleOutline,
   IoPricetagsOutline,
   IoStorefrontOutline,
   IoTicketOutline,
 } from 'react-icons/io5';
+import { CoveragePage } from '../../pages/catalogue/CoveragePage.jsx';
+import { DiscountCodesPage } from '../../pages/catalogue/DiscountCodesPage.jsx';
+import { MerchantsPage } from '../../pages/catalogue/MerchantsPage.jsx';
+import { ProductsPage } from '../../pages/catalogue/ProductsPage.jsx';
 
 export const CATALOGUE_ROUTES = [
   {
@@ -12,27 +15,27 @@ export const CATALOGUE_ROUTES = [
     titleKey: 'catalogue.products.title',
     icon: IoPricetagsOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/catalogue/ProductsPage.jsx')),
+    Component: ProductsPage,
   },
   {
     path: '/merchants',
     titleKey: 'catalogue.merchants.title',
     icon: IoStorefrontOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/catalogue/MerchantsPage.jsx')),
+    Component: MerchantsPage,
   },
   {
     path: '/discount-codes',
     titleKey: 'catalogue.codes.title',
     icon: IoTicketOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/catalogue/DiscountCodesPage.jsx')),
+    Component: DiscountCodesPage,
   },
   {
     path: '/coverage',
     titleKey: 'catalogue.coverage.title',
     icon: IoBicycleOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/catalogue/CoveragePage.jsx')),
+    Component: CoveragePage,
   },
 ];

@@ -1,5 +1,6 @@
-import { lazy } from 'react';
 import { IoPlayCircleOutline, IoSchoolOutline } from 'react-icons/io5';
+import { CoursesPage } from '../../pages/content/CoursesPage.jsx';
+import { MediaItemsPage } from '../../pages/content/MediaItemsPage.jsx';
 
 export const CONTENT_ROUTES = [
   {
@@ -7,13 +8,13 @@ export const CONTENT_ROUTES = [
     titleKey: 'content.courses.title',
     icon: IoSchoolOutline,
     role: 'content_admin',
-    Component: lazy(() => import('../../pages/content/CoursesPage.jsx')),
+    Component: CoursesPage,
   },
   {
     path: '/videos',
     titleKey: 'content.mediaItems.title',
     icon: IoPlayCircleOutline,
     role: 'content_admin',
-    Component: lazy(() => import('../../pages/content/MediaItemsPage.jsx')),
+    Component: MediaItemsPage,
   },
 ];

@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import { IoCubeOutline } from 'react-icons/io5';
+import { OrderBoardPage } from '../../pages/orders/OrderBoardPage.jsx';
 
 export const ORDER_ROUTES = [
   {
@@ -7,6 +7,6 @@ export const ORDER_ROUTES = [
     titleKey: 'orders.title',
     icon: IoCubeOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/orders/OrderBoardPage.jsx')),
+    Component: OrderBoardPage,
   },
 ];

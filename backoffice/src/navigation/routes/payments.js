@@ -1,5 +1,7 @@
-import { lazy } from 'react';
 import { IoHourglassOutline, IoReceiptOutline, IoTrendingUp } from 'react-icons/io5';
+import { ServicePaymentsPage } from '../../pages/billers/ServicePaymentsPage.jsx';
+import { StalledPaymentsPage } from '../../pages/payments/StalledPaymentsPage.jsx';
+import { RatePage } from '../../pages/rates/RatePage.jsx';
 
 export const PAYMENT_ROUTES = [
   {
@@ -7,20 +9,20 @@ export const PAYMENT_ROUTES = [
     titleKey: 'rates.title',
     icon: IoTrendingUp,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/rates/RatePage.jsx')),
+    Component: RatePage,
   },
   {
     path: '/services',
     titleKey: 'billers.pageTitle',
     icon: IoReceiptOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/billers/ServicePaymentsPage.jsx')),
+    Component: ServicePaymentsPage,
   },
   {
     path: '/stalled-payments',
     titleKey: 'payments.title',
     icon: IoHourglassOutline,
     role: 'catalogue_admin',
-    Component: lazy(() => import('../../pages/payments/StalledPaymentsPage.jsx')),
+    Component: StalledPaymentsPage,
   },
 ];

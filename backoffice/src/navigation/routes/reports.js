@@ -1,5 +1,7 @@
 import { lazy } from 'react';
 import { IoLayersOutline, IoMegaphoneOutline, IoStatsChartOutline } from 'react-icons/io5';
+import { OutagesPage } from '../../pages/reports/OutagesPage.jsx';
+import { ReportQueuePage } from '../../pages/reports/ReportQueuePage.jsx';
 
 export const REPORT_ROUTES = [
   {
@@ -7,6 +9,7 @@ export const REPORT_ROUTES = [
     titleKey: 'dashboard.title',
     icon: IoStatsChartOutline,
     role: 'operator',
+    // Only this page is lazy, for the size of its charts: a lazy page fails to open offline.
     Component: lazy(() => import('../../pages/reports/DashboardPage.jsx')),
   },
   {
@@ -14,13 +17,13 @@ export const REPORT_ROUTES = [
     titleKey: 'reports.title',
     icon: IoMegaphoneOutline,
     role: 'operator',
-    Component: lazy(() => import('../../pages/reports/ReportQueuePage.jsx')),
+    Component: ReportQueuePage,
   },
   {
     path: '/outages',
     titleKey: 'outages.title',
     icon: IoLayersOutline,
     role: 'operator',
-    Component: lazy(() => import('../../pages/reports/OutagesPage.jsx')),
+    Component: OutagesPage,
   },
 ];

@@ -22,7 +22,7 @@ const urlSchema = z.object({
   abuseReportId: idSchema.catch(null),
 });
 
-export default function AbuseReportsPage() {
+export function AbuseReportsPage() {
   const { t } = useTranslation();
   const [{ status, abuseReportId }, updateUrl] = useUrlState(urlSchema);
   const abuseReportsQuery = usePagedQuery(defineAbuseReportsQuery(status));

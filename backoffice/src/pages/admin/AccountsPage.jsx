@@ -10,7 +10,7 @@ import { AccountSearchForm } from './components/AccountSearchForm.jsx';
 import { DisputeTable } from './components/DisputeTable.jsx';
 import { SuspendedAccountTable } from './components/SuspendedAccountTable.jsx';
 
-export default function AccountsPage() {
+export function AccountsPage() {
   const { t } = useTranslation();
   // Not in the URL, because the browser's history would keep the cédula.
   const [selection, setSelection] = useState(null);

@@ -74,7 +74,7 @@ function ActionCell({ record, summariesQuery }) {
   );
 }
 
-export default function AuditLogPage() {
+export function AuditLogPage() {
   const { t } = useTranslation();
   const [filters, updateUrl] = useUrlState(urlSchema);
   const recordsQuery = usePagedQuery(defineAuditLogQuery(filters));

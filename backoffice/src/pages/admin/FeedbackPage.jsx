@@ -5,7 +5,6 @@ import { IoBulbOutline } from 'react-icons/io5';
 import { z } from 'zod';
 import { defineFeedbackQuery } from '../../api/admin.js';
 import { EmptyState } from '../../components/EmptyState.jsx';
-import { ErrorAlert } from '../../components/ErrorAlert.jsx';
 import { FilterSelect } from '../../components/FilterSelect.jsx';
 import { Page } from '../../components/Page.jsx';
 import { PagedTable } from '../../components/PagedTable.jsx';
@@ -40,12 +39,29 @@ function TextCell({ feedback: { text, userId, platform, appVersion }, summariesQ
   );
 }
 
-export default function FeedbackPage() {
+function ReviewButton({ feedbackId }) {
+  const { t } = useTranslation();
+  const review = useCallable('markFeedbackReviewed', {
+    errorTitle: t('admin.feedback.reviewFailed'),
+    hasInlineError: false,
+  });
+  return (
+    <Button
+      variant="light"
+      color="primary"
+      loading={review.isPending}
+      onClick={() => review.mutate({ feedbackId })}
+    >
+      {t('admin.feedback.markReviewed')}
+    </Button>
+  );
+}
+
+export function FeedbackPage() {
   const { t } = useTranslation();
   const [filters, updateUrl] = useUrlState(urlSchema);
   const feedbackQuery = usePagedQuery(defineFeedbackQuery(filters));
   const summariesQuery = useAccountSummaries(feedbackQuery.data?.map(({ userId }) => userId));
-  const review = useCallable('markFeedbackReviewed');
 
   const columns = [
     {
@@ -67,16 +83,7 @@ export default function FeedbackPage() {
       title: t('admin.actions.column'),
       textAlign: 'right',
       hidden: filters.status !== 'open',
-      render: ({ id }) => (
-        <Button
-          variant="light"
-          color="primary"
-          loading={review.isPending && review.variables.feedbackId === id}
-          onClick={() => review.mutate({ feedbackId: id })}
-        >
-          {t('admin.feedback.markReviewed')}
-        </Button>
-      ),
+      render: ({ id }) => <ReviewButton feedbackId={id} />,
     },
   ];
 
@@ -96,7 +103,6 @@ export default function FeedbackPage() {
           onChange={(type) => updateUrl({ type })}
         />
       </Group>
-      <ErrorAlert error={review.error} />
       <PagedTable
         query={feedbackQuery}
         columns={columns}

@@ -43,7 +43,7 @@ function MemberCell({ account, fullName }) {
   return <TitleCell leading={avatar} title={formatAccountContact(account)} subtitle={fullName} />;
 }
 
-export default function StaffPage() {
+export function StaffPage() {
   const { t } = useTranslation();
   const now = useNow();
   const staffQuery = usePagedQuery(defineStaffQuery());
@@ -75,7 +75,7 @@ export default function StaffPage() {
     <Page
       title={t('admin.staff.title')}
       actions={
-        <Button leftSection={<IoAdd size={20} />} onClick={addDrawer.open}>
+        <Button leftSection={<IoAdd size={18} />} onClick={addDrawer.open}>
           {t('admin.staff.add')}
         </Button>
       }
@@ -83,6 +83,7 @@ export default function StaffPage() {
       <PagedTable
         query={staffQuery}
         columns={columns}
+        highlightedId={editedAccount?.id}
         onRowClick={({ record }) => setEditedAccount(record)}
       />
       {isAdding && <AddStaffDrawer onClose={addDrawer.close} />}

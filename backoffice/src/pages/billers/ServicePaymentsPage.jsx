@@ -26,7 +26,7 @@ function SectionHeader({ title, providerName, children }) {
   );
 }
 
-export default function ServicePaymentsPage() {
+export function ServicePaymentsPage() {
   const { t } = useTranslation();
   // A new biller has no `id`.
   const [editedBiller, setEditedBiller] = useState(null);
@@ -40,7 +40,7 @@ export default function ServicePaymentsPage() {
           {t('billers.add')}
         </Button>
       </SectionHeader>
-      <BillerTable onEdit={setEditedBiller} />
+      <BillerTable editedBillerId={editedBiller?.id} onEdit={setEditedBiller} />
       {editedBiller && <BillerForm biller={editedBiller} onClose={() => setEditedBiller(null)} />}
     </Page>
   );

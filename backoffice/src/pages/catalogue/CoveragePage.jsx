@@ -5,7 +5,7 @@ import { QueryContent } from '../../components/QueryContent.jsx';
 import { useLiveQuery } from '../../hooks/useLiveQuery.js';
 import { CoverageEditor } from './components/CoverageEditor.jsx';
 
-export default function CoveragePage() {
+export function CoveragePage() {
   const { t } = useTranslation();
   const coverageQuery = useLiveQuery(COVERAGE_QUERY);
 

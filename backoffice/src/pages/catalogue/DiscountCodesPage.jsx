@@ -60,7 +60,7 @@ function StatusBadge({ status }) {
   return <Badge color={STATUS_TONES[status]}>{t(`catalogue.codes.statuses.${status}`)}</Badge>;
 }
 
-export default function DiscountCodesPage() {
+export function DiscountCodesPage() {
   const { t } = useTranslation();
   const now = useNow();
 

@@ -36,7 +36,7 @@ function GameBadge({ merchant }) {
   );
 }
 
-export default function MerchantsPage() {
+export function MerchantsPage() {
   const { t } = useTranslation();
   const columns = [
     {
@@ -47,8 +47,9 @@ export default function MerchantsPage() {
     {
       accessor: 'stores',
       title: t('catalogue.merchants.stores.title'),
+      width: '40%',
       render: ({ stores }) => (
-        <Text size="sm" lineClamp={2}>
+        <Text size="sm" lineClamp={2} style={{ overflowWrap: 'anywhere' }}>
           {stores.map(({ name }) => name).join(', ')}
         </Text>
       ),

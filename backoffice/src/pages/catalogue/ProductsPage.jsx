@@ -22,7 +22,7 @@ const urlSchema = z.object({
   merchantId: idSchema.catch(null),
 });
 
-export default function ProductsPage() {
+export function ProductsPage() {
   const { t } = useTranslation();
   const [filters, updateFilters] = useUrlState(urlSchema);
   const merchantsQuery = useLiveQuery(MERCHANT_OPTIONS_QUERY);

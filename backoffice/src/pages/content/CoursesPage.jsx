@@ -6,7 +6,7 @@ import { CourseEditor } from './components/CourseEditor.jsx';
 import { CoverImage } from './components/CoverImage.jsx';
 import { formatCoursePrice, formatLessonSummary } from './courseLabels.js';
 
-export default function CoursesPage() {
+export function CoursesPage() {
   const { t } = useTranslation();
   const columns = [
     {

@@ -11,7 +11,7 @@ function renderTitle({ title, type, thumbUrl }) {
   return <TitleCell leading={thumbnail} title={title} subtitle={MEDIA_TYPES[type].label} />;
 }
 
-export default function MediaItemsPage() {
+export function MediaItemsPage() {
   const { t } = useTranslation();
   const columns = [
     { accessor: 'title', title: t('content.mediaItems.column'), render: renderTitle },

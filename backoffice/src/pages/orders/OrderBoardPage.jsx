@@ -19,7 +19,7 @@ const urlSchema = z.object({
   orderId: idSchema.catch(null),
 });
 
-export default function OrderBoardPage() {
+export function OrderBoardPage() {
   const { t } = useTranslation();
   const [{ view, number, orderId }, updateUrl] = useUrlState(urlSchema);
   const selection = { openOrderId: orderId, onOpenOrder: (id) => updateUrl({ orderId: id }) };

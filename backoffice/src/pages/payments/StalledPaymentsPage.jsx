@@ -9,7 +9,7 @@ import { useCallableQuery } from '../../hooks/useCallableQuery.js';
 import { useNow } from '../../hooks/useNow.js';
 import { buildPaymentColumns } from './components/paymentColumns.jsx';
 
-export default function StalledPaymentsPage() {
+export function StalledPaymentsPage() {
   const { t } = useTranslation();
   const now = useNow();
   const { data, error, refetch } = useCallableQuery(

@@ -10,7 +10,7 @@ import { RateForm } from './components/RateForm.jsx';
 import { RateInForce } from './components/RateInForce.jsx';
 import { RateTable } from './components/RateTable.jsx';
 
-export default function RatePage() {
+export function RatePage() {
   const { t } = useTranslation();
   const now = useNow();
   const [isFormOpen, form] = useDisclosure();

@@ -23,7 +23,7 @@ const urlSchema = z.object({
   outageId: idSchema.catch(null),
 });
 
-export default function OutagesPage() {
+export function OutagesPage() {
   const { t } = useTranslation();
   const [{ outageId, ...filters }, updateUrl] = useUrlState(urlSchema);
   const totals = useAggregates(defineOutageTotals(filters));

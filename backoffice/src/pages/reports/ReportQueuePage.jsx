@@ -14,7 +14,7 @@ import { QueueTable } from './components/queue/QueueTable.jsx';
 import { SelectionBar } from './components/queue/SelectionBar.jsx';
 import { queueUrlSchema } from './queueUrlSchema.js';
 
-export default function ReportQueuePage() {
+export function ReportQueuePage() {
   const { t } = useTranslation();
   const [{ reportId, ...filters }, updateUrl] = useUrlState(queueUrlSchema);
   const [selectedReports, setSelectedReports] = useState([]);

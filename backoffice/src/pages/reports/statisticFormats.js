@@ -1,7 +1,6 @@
 import { formatInteger } from '@mapire/domain/formats';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@mapire/domain/time';
-
-export const NO_VALUE = '—';
+import { NO_VALUE } from '../../utils/formatCount.js';
 
 const formatTenths = (value) => String(Math.round(value * 10) / 10).replace('.', ',');
 
@@ -9,8 +8,8 @@ const formatTenths = (value) => String(Math.round(value * 10) / 10).replace('.',
 export function formatAverageDuration(durationMs) {
   if (durationMs === null) return NO_VALUE;
   if (durationMs >= 2 * DAY_MS) return `${formatTenths(durationMs / DAY_MS)} d`;
-  if (durationMs >= HOUR_MS) return `${formatTenths(durationMs / HOUR_MS)} h`;
-  return `${Math.round(durationMs / MINUTE_MS)} min`;
+  const minutes = Math.round(durationMs / MINUTE_MS);
+  return minutes < 60 ? `${minutes} min` : `${formatTenths(durationMs / HOUR_MS)} h`;
 }
 
 /** "83%"; a dash when `totalCount` is 0. */

@@ -29,33 +29,33 @@ export function EditStaffDrawer({ account, onClose }) {
     onSuccess: () => closeWithMessage(t('admin.staff.removed')),
   });
 
-  if (isRemoving) {
-    return (
-      <ConfirmDialog
-        isDestructive
-        title={t('admin.staff.removeTitle')}
-        message={t('admin.staff.removeMessage', { contact })}
-        confirmLabel={t('admin.staff.removeConfirm')}
-        mutation={removal}
-        onConfirm={() => removal.mutate({ userId: account.id, roles: [] })}
-        onClose={removalDialog.close}
-      />
-    );
-  }
   return (
-    <FormDrawer
-      title={contact}
-      form={form}
-      mutation={update}
-      onSubmit={({ roles }) => update.mutate({ userId: account.id, roles })}
-      onClose={onClose}
-      secondaryAction={
-        <Button variant="subtle" color="error" size="md" onClick={removalDialog.open}>
-          {t('admin.staff.remove')}
-        </Button>
-      }
-    >
-      <RolesField control={form.control} />
-    </FormDrawer>
+    <>
+      <FormDrawer
+        title={contact}
+        form={form}
+        mutation={update}
+        onSubmit={({ roles }) => update.mutate({ userId: account.id, roles })}
+        onClose={onClose}
+        secondaryAction={
+          <Button variant="subtle" color="error" size="md" onClick={removalDialog.open}>
+            {t('admin.staff.remove')}
+          </Button>
+        }
+      >
+        <RolesField control={form.control} />
+      </FormDrawer>
+      {isRemoving && (
+        <ConfirmDialog
+          isDestructive
+          title={t('admin.staff.removeTitle')}
+          message={t('admin.staff.removeMessage', { contact })}
+          confirmLabel={t('admin.staff.removeConfirm')}
+          mutation={removal}
+          onConfirm={() => removal.mutate({ userId: account.id, roles: [] })}
+          onClose={removalDialog.close}
+        />
+      )}
+    </>
   );
 }

@@ -14,7 +14,7 @@ function renderName({ name, category }) {
   return <TitleCell leading={<IconTile icon={icon} tone={tone} />} title={name} subtitle={label} />;
 }
 
-export function BillerTable({ onEdit }) {
+export function BillerTable({ editedBillerId, onEdit }) {
   const { t } = useTranslation();
   const billersQuery = usePagedQuery(BILLERS_QUERY);
 
@@ -34,6 +34,7 @@ export function BillerTable({ onEdit }) {
     <PagedTable
       query={billersQuery}
       columns={columns}
+      highlightedId={editedBillerId}
       onRowClick={({ record }) => onEdit(record)}
       emptyState={
         <EmptyState

@@ -2,8 +2,8 @@ import { Select, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import { isService } from '@mapire/domain/catalogue';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { filterOptions } from '../../../components/FilterSelect.jsx';
 import { FormField } from '../../../components/FormField.jsx';
+import { SearchableSelect } from '../../../components/SearchableSelect.jsx';
 import { SwitchField } from '../../../components/SwitchField.jsx';
 import { buildMerchantOptions, CATEGORY_OPTIONS } from '../selectOptions.js';
 import { ProductPhotosField } from './ProductPhotosField.jsx';
@@ -21,11 +21,9 @@ export function ProductFields({ control, merchants }) {
       <SimpleGrid cols={{ xs: 2 }}>
         <FormField
           {...getFieldProps('merchantId')}
-          component={Select}
+          component={SearchableSelect}
           data={buildMerchantOptions(merchants)}
           allowDeselect={false}
-          searchable
-          filter={filterOptions}
           nothingFoundMessage={t('noMerchantMatches')}
         />
         <FormField

@@ -97,15 +97,7 @@ export function CourseEditor(props) {
     return <CourseForm {...props} title={title} videos={videosQuery.data} />;
 
   return (
-    <Drawer
-      opened
-      position="right"
-      size={PREVIEW_LAYOUT_WIDTH}
-      title={title}
-      closeButtonProps={{ 'aria-label': t('common.close'), size: 'lg' }}
-      overlayProps={{ backgroundOpacity: 0.25 }}
-      onClose={props.onClose}
-    >
+    <Drawer opened size={PREVIEW_LAYOUT_WIDTH} title={title} onClose={props.onClose}>
       <QueryContent query={videosQuery} />
     </Drawer>
   );

@@ -95,7 +95,7 @@ export function LessonFields({ control }) {
       {lessons.fields.length < MAX_LESSON_COUNT ? (
         <Button
           variant="light"
-          leftSection={<IoAdd size={20} />}
+          leftSection={<IoAdd size={18} />}
           onClick={() => lessons.append({ id: crypto.randomUUID(), title: '', video: null })}
         >
           {t('content.courses.addLesson')}

@@ -17,7 +17,7 @@ function SelectedVideo({ video, onReplace }) {
     : t('content.video.linked', { host: new URL(video.url).hostname });
   return (
     <Group gap="sm">
-      <VideoPreview url={video.url} stillWidth={FIELD_PICTURE_WIDTH} radius="md" />
+      <VideoPreview url={video.url} posterWidth={FIELD_PICTURE_WIDTH} radius="md" />
       <Button variant="default" leftSection={<IoSwapHorizontal size={18} />} onClick={onReplace}>
         {t('content.video.replace')}
       </Button>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPlay } from 'react-icons/io5';
 
-/** A 16:9 still of `stillWidth` with a play button, which turns it into a full-width player. */
-export function VideoPreview({ url, posterUrl, stillWidth = '100%', radius }) {
+/** A 16:9 poster of `posterWidth` with a play button, which turns it into a full-width player. */
+export function VideoPreview({ url, posterUrl, posterWidth = '100%', radius }) {
   const { t } = useTranslation();
   const [hasStarted, setHasStarted] = useState(false);
   const videoProps = {
@@ -19,7 +19,7 @@ export function VideoPreview({ url, posterUrl, stillWidth = '100%', radius }) {
   if (hasStarted) return <Box {...videoProps} bg="black" controls autoPlay />;
 
   return (
-    <Box pos="relative" w={stillWidth} flex="none">
+    <Box pos="relative" w={posterWidth} flex="none">
       <Box {...videoProps} bg="var(--mapire-surfaceMuted)" preload="metadata" />
       <Center pos="absolute" inset={0}>
         <ActionIcon

@@ -10,16 +10,10 @@ import { BoardCard } from './BoardCard.jsx';
 
 const PAGE_SIZE = 10;
 
-// The last page is live and the server's count is polled, so the page is the better source.
-function countOrders({ data, offset, hasNextPage, totalCount }) {
-  return data && !hasNextPage ? offset + data.length : totalCount;
-}
-
 export function BoardColumn({ status, openOrderId, onOpenOrder }) {
   const { t } = useTranslation();
   const query = usePagedQuery({ ...defineOrderListQuery({ status }), pageSize: PAGE_SIZE });
   const title = t(`orders.board.${status}.title`);
-  const orderCount = countOrders(query);
 
   function renderCards(orders) {
     if (orders.length === 0) {
@@ -45,9 +39,9 @@ export function BoardColumn({ status, openOrderId, onOpenOrder }) {
         <Title order={2} size="h3">
           {title}
         </Title>
-        {orderCount !== undefined && (
+        {query.totalCount !== undefined && (
           <Badge variant="white" color="neutral">
-            {formatCount(orderCount)}
+            {formatCount(query.totalCount)}
           </Badge>
         )}
       </Group>

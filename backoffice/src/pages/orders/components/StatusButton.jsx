@@ -3,7 +3,6 @@ import { notifications } from '@mantine/notifications';
 import { getOrderStatusBadge } from '@mapire/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../hooks/useCallable.js';
-import { showErrorNotification } from '../../../utils/showErrorNotification.js';
 
 /** Moves `order` to `status`. The outcome is a notification, because the card leaves its column. */
 export function StatusButton({ order, status, ...buttonProps }) {
@@ -14,7 +13,8 @@ export function StatusButton({ order, status, ...buttonProps }) {
       notifications.show({
         message: t('orders.statusSaved', { number: order.number, status: label }),
       }),
-    onError: (error) => showErrorNotification(order.number, error),
+    errorTitle: t('orders.statusFailed', { number: order.number }),
+    hasInlineError: false,
   });
 
   return (

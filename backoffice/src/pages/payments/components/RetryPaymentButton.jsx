@@ -2,7 +2,6 @@ import { Button } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useTranslation } from 'react-i18next';
 import { useCallable } from '../../../hooks/useCallable.js';
-import { showErrorNotification } from '../../../utils/showErrorNotification.js';
 
 export function RetryPaymentButton({ payment: { id, title } }) {
   const { t } = useTranslation();
@@ -12,7 +11,8 @@ export function RetryPaymentButton({ payment: { id, title } }) {
         title,
         message: t(isSettled ? 'payments.settled' : 'payments.stillPending'),
       }),
-    onError: (error) => showErrorNotification(title, error),
+    errorTitle: t('payments.retryFailed'),
+    hasInlineError: false,
   });
 
   return (

@@ -54,7 +54,7 @@ export function buildPaymentColumns(t, now) {
       title: t('payments.columns.payer'),
       render: ({ payer }) => (
         <CaptionedText caption={payer && formatContact(payer.contact)}>
-          {payer?.fullName ?? t('payments.deletedAccount')}
+          {payer?.fullName ?? t('payments.withoutProfile')}
         </CaptionedText>
       ),
     },

@@ -22,7 +22,7 @@ export function RateComparison({ control, rateInForce }) {
           <StatCard label={t('rates.current')} value={formatRate(rateInForce.usdToVes)} />
           <StatCard
             label={t('rates.change')}
-            value={typedRate ? formatRateChange(rateInForce.usdToVes, typedRate.usdToVes) : '—'}
+            value={typedRate ? formatRateChange(rateInForce.usdToVes, typedRate.usdToVes) : null}
           />
         </SimpleGrid>
       )}

@@ -17,7 +17,7 @@ export function useReportResponse(report, { onSent }) {
     notifications.show({ message });
   }
 
-  function adoptServerStatus(error) {
+  function updateExpectedStatus(error) {
     const currentStatus = getRefusal(error)?.currentStatus;
     if (currentStatus) setExpectedStatus(currentStatus);
   }
@@ -43,7 +43,7 @@ export function useReportResponse(report, { onSent }) {
   function sendResponse({ status, note }) {
     statusUpdate.reset();
     noteCreation.reset();
-    const options = { onError: adoptServerStatus };
+    const options = { onError: updateExpectedStatus };
     if (status) statusUpdate.mutate({ reportId: report.id, expectedStatus, status, note }, options);
     else noteCreation.mutate({ reportId: report.id, note }, options);
   }

@@ -67,13 +67,14 @@ export function OutageTable({ filters, openOutageId, onOpenOutage }) {
         <AgeBadge report={{ isOpen: true, createdAt: startedAt }} now={now} />
       ),
     },
-    { accessor: 'notice', width: 110, render: ({ id }) => <NoticeCell outageId={id} /> },
+    { accessor: 'notice', width: 100, render: ({ id }) => <NoticeCell outageId={id} /> },
   ].map((column) => ({ ...column, title: t(`outages.columns.${column.accessor}`) }));
 
   return (
     <PagedTable
       query={outagesQuery}
       columns={columns}
+      horizontalSpacing="xs"
       highlightedId={openOutageId}
       onRowClick={({ record }) => onOpenOutage(record.id)}
       emptyState={

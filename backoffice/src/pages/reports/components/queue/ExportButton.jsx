@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { IoDownloadOutline } from 'react-icons/io5';
 import { fetchReportPages } from '../../../../api/reports.js';
 import { useDependencies } from '../../../../hooks/useDependencies.js';
-import { showErrorNotification } from '../../../../utils/showErrorNotification.js';
+import {
+  hideErrorNotification,
+  showErrorNotification,
+} from '../../../../utils/errorNotifications.js';
 import { buildCountValues } from '../../statisticFormats.js';
 
 async function fetchCsvFile(backend, filters, fileName) {
@@ -21,8 +24,10 @@ async function fetchCsvFile(backend, filters, fileName) {
 export function ExportButton({ filters }) {
   const { t } = useTranslation();
   const { backend } = useDependencies();
+  const errorTitle = t('reports.export.failed');
 
   async function exportQueue() {
+    hideErrorNotification(errorTitle);
     const fileName = t('reports.export.fileName', { date: getCaracasDate(Date.now()) });
     const { file, rowCount } = await fetchCsvFile(backend, filters, fileName);
     notifications.show({ message: t('reports.export.done', buildCountValues(rowCount)) });
@@ -32,7 +37,7 @@ export function ExportButton({ filters }) {
   return (
     <DownloadTrigger
       data={exportQueue}
-      onError={(error) => showErrorNotification(t('reports.export.failed'), error)}
+      onError={(error) => showErrorNotification(errorTitle, error)}
     >
       {({ download, loading }) => (
         <Button

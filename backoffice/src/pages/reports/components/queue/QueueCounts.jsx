@@ -6,7 +6,7 @@ import { CountCard } from '../../../../components/CountCard.jsx';
 import { StatCard } from '../../../../components/StatCard.jsx';
 import { useNow } from '../../../../hooks/useNow.js';
 import { useReportStatistics } from '../../hooks/useReportStatistics.js';
-import { formatAverageDuration, NO_VALUE } from '../../statisticFormats.js';
+import { formatAverageDuration } from '../../statisticFormats.js';
 
 const FIRST_RESPONSE_DAY_COUNT = 7;
 
@@ -14,9 +14,7 @@ function FirstResponseCard() {
   const { t } = useTranslation();
   const { data: statistics, isError } = useReportStatistics(FIRST_RESPONSE_DAY_COUNT);
   const average = statistics && formatAverageDuration(statistics.averageFirstResponseMs);
-  return (
-    <StatCard label={t('reports.counts.firstResponse')} value={isError ? NO_VALUE : average} />
-  );
+  return <StatCard label={t('reports.counts.firstResponse')} value={isError ? null : average} />;
 }
 
 export function QueueCounts() {

@@ -102,8 +102,6 @@ export function QueueFilters({ filters, onChange }) {
         onChange={([fromDate, toDate]) => onChange({ fromDate, toDate })}
         valueFormat="D MMM"
         allowSingleDateInRange
-        ariaLabels={{ previousMonth: t('common.previousMonth'), nextMonth: t('common.nextMonth') }}
-        popoverProps={{ shadow: 'md' }}
       />
       <OwnerReplyFilter filters={filters} onChange={onChange} />
       {filters.outageId && (
