@@ -74,6 +74,16 @@ test('an admin reads a reported message and suspends its sender', async () => {
   expect(await server.getDocument(`accounts/${citizen.uid}`)).toMatchObject({ isSuspended: true });
 });
 
+test('an admin dismisses a reported message after a confirmation', async () => {
+  await seedAbuseReport(server, await createCitizen(server), citizen);
+  const page = await openBackOffice(admin, '/abuse-reports');
+  await getRow(page, SCAM_TEXT).click();
+  await clickButton(page, 'Descartar denuncia');
+  await clickButton(page, 'Sí, descartar');
+
+  await expect(page.getByText('Esta denuncia se descartó.')).toAppear();
+});
+
 describe('an appeal', () => {
   const text = 'Me robaron el teléfono.';
 

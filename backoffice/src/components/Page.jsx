@@ -14,7 +14,7 @@ export function Page({ title, actions, panel, children }) {
   return (
     <div className={classes.page}>
       <Stack className={classes.content}>
-        <Group justify="space-between" align="flex-start">
+        <Group justify="space-between" align="flex-start" mih={36}>
           <Title>{title}</Title>
           <Group gap="sm" align="flex-start">
             {actions}

@@ -122,6 +122,9 @@ export const admin = {
     showMedia: { image: 'Ver la foto', video: 'Ver el video', audio: 'Escuchar el audio' },
     photo: 'Foto denunciada',
     dismiss: 'Descartar denuncia',
+    dismissTitle: '¿Descartar esta denuncia?',
+    dismissMessage: 'Se cierra sin cambios en la cuenta denunciada. No se puede deshacer.',
+    dismissConfirm: 'Sí, descartar',
     outcomes: {
       upheld: 'Esta denuncia se cerró con la suspensión de la cuenta.',
       dismissed: 'Esta denuncia se descartó.',

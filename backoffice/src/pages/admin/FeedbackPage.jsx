@@ -48,7 +48,6 @@ function ReviewButton({ feedbackId }) {
   return (
     <Button
       variant="light"
-      color="primary"
       loading={review.isPending}
       onClick={() => review.mutate({ feedbackId })}
     >

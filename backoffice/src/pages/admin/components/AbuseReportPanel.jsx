@@ -1,10 +1,11 @@
 import { Alert, Button, Text, Title } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { ABUSE_REASON_LABELS } from '@mapire/domain/chat';
 import { useTranslation } from 'react-i18next';
 import { IoSearchOutline } from 'react-icons/io5';
 import { defineAbuseReportQuery } from '../../../api/admin.js';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
-import { ErrorAlert } from '../../../components/ErrorAlert.jsx';
 import { SidePanel } from '../../../components/Page.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { useCallable } from '../../../hooks/useCallable.js';
@@ -12,9 +13,32 @@ import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
 import { AccountCard } from './AccountCard.jsx';
 import { ReportedMessage } from './ReportedMessage.jsx';
 
+function DismissButton({ abuseReportId }) {
+  const { t } = useTranslation();
+  const [isDialogOpen, dialog] = useDisclosure();
+  const dismissal = useCallable('dismissAbuseReport', { onSuccess: dialog.close });
+
+  return (
+    <>
+      <Button variant="default" size="md" mt="auto" onClick={dialog.open}>
+        {t('admin.abuse.dismiss')}
+      </Button>
+      {isDialogOpen && (
+        <ConfirmDialog
+          title={t('admin.abuse.dismissTitle')}
+          message={t('admin.abuse.dismissMessage')}
+          confirmLabel={t('admin.abuse.dismissConfirm')}
+          mutation={dismissal}
+          onConfirm={() => dismissal.mutate({ abuseReportId })}
+          onClose={dialog.close}
+        />
+      )}
+    </>
+  );
+}
+
 function AbuseReportContent({ abuseReport }) {
   const { t } = useTranslation();
-  const dismissal = useCallable('dismissAbuseReport');
   const { id, reason, reporterName, reportedUserId, message, status } = abuseReport;
 
   return (
@@ -31,17 +55,8 @@ function AbuseReportContent({ abuseReport }) {
       </Text>
       <Title order={3}>{t('admin.abuse.sender')}</Title>
       <AccountCard userId={reportedUserId} />
-      <ErrorAlert error={dismissal.error} />
       {status === 'open' ? (
-        <Button
-          variant="default"
-          size="md"
-          mt="auto"
-          loading={dismissal.isPending}
-          onClick={() => dismissal.mutate({ abuseReportId: id })}
-        >
-          {t('admin.abuse.dismiss')}
-        </Button>
+        <DismissButton abuseReportId={id} />
       ) : (
         <Alert color="neutral" role="status">
           {t(`admin.abuse.outcomes.${status}`)}

@@ -46,7 +46,7 @@ export function DisputeTable({ onFindHolder }) {
             functionName="dismissNationalIdDispute"
             input={{ userId }}
           />
-          <Button variant="light" color="primary" onClick={() => onFindHolder(nationalId)}>
+          <Button variant="light" onClick={() => onFindHolder(nationalId)}>
             {t('admin.disputes.findHolder')}
           </Button>
         </Group>

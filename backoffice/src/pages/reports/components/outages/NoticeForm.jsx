@@ -43,7 +43,7 @@ export function NoticeForm({ outage }) {
       <ErrorAlert error={publication.error} />
       <Group justify="space-between" align="flex-start">
         <Text size="xs" c="dimmed">{`${typedText.length}/${NOTICE_MAX_LENGTH}`}</Text>
-        <Button type="submit" variant="light" color="primary" loading={publication.isPending}>
+        <Button type="submit" variant="light" loading={publication.isPending}>
           {t('outages.notice.publish')}
         </Button>
       </Group>
