@@ -69,3 +69,12 @@ export function SidePanel({ label, onClose, children }) {
     </section>
   );
 }
+
+/** The actions of a SidePanel, which stay in view while the rest of it scrolls. */
+export function PanelFooter({ children }) {
+  return (
+    <Stack gap="sm" className={classes.panelFooter}>
+      {children}
+    </Stack>
+  );
+}

@@ -36,6 +36,16 @@
   right: 16px;
 }
 
+/* The negative offsets cancel the padding of the panel. */
+.panelFooter {
+  position: sticky;
+  bottom: -24px;
+  margin: auto -24px -24px;
+  padding: 16px 24px;
+  background: var(--mapire-surface);
+  border-top: 1px solid var(--mapire-border);
+}
+
 @media (max-width: 75em) {
   .panel {
     position: fixed;

@@ -25,17 +25,3 @@
     display: none;
   }
 }
-
-/* The offsets cancel the panel's padding, so the bar covers its foot while the facts scroll. */
-.panelActions {
-  position: sticky;
-  bottom: -24px;
-  margin: auto -24px -24px;
-  padding: 16px 24px;
-  background: var(--mapire-surface);
-  border-top: 1px solid var(--mapire-border);
-}
-
-.panelActions:empty {
-  display: none;
-}

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { IoSearchOutline } from 'react-icons/io5';
 import { defineOrderQuery } from '../../../api/orders.js';
 import { EmptyState } from '../../../components/EmptyState.jsx';
-import { SidePanel } from '../../../components/Page.jsx';
+import { PanelFooter, SidePanel } from '../../../components/Page.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
-import classes from '../OrderBoard.module.css';
 import { OrderFacts } from './OrderFacts.jsx';
 import { RefundDialog } from './RefundDialog.jsx';
 import { StatusBadge } from './StatusBadge.jsx';
@@ -18,19 +17,24 @@ function OrderActions({ order }) {
   const { t } = useTranslation();
   const [isDialogOpen, dialog] = useDisclosure();
   const [nextStatus] = listLaterOrderStatuses(order.status);
+  const canRefund = canRefundOrder(order);
 
   return (
     <>
-      <Group grow gap="sm" className={classes.panelActions}>
-        {canRefundOrder(order) && (
-          <Button variant="outline" color="error" size="md" onClick={dialog.open}>
-            {t('orders.refund.action')}
-          </Button>
-        )}
-        {nextStatus && (
-          <StatusButton key={nextStatus} order={order} status={nextStatus} size="md" />
-        )}
-      </Group>
+      {(canRefund || nextStatus) && (
+        <PanelFooter>
+          <Group grow gap="sm">
+            {canRefund && (
+              <Button variant="outline" color="error" size="md" onClick={dialog.open}>
+                {t('orders.refund.action')}
+              </Button>
+            )}
+            {nextStatus && (
+              <StatusButton key={nextStatus} order={order} status={nextStatus} size="md" />
+            )}
+          </Group>
+        </PanelFooter>
+      )}
       {isDialogOpen && <RefundDialog order={order} onClose={dialog.close} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { Checkbox, Stack, Text } from '@mantine/core';
+import { Checkbox, Text } from '@mantine/core';
 import { formatInteger } from '@mapire/domain/formats';
 import { isReportOpen, reportResponseSchema } from '@mapire/domain/reports';
 import { useState } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { defineOutageQuery } from '../../../../api/outages.js';
 import { ConfirmDialog } from '../../../../components/ConfirmDialog.jsx';
 import { ErrorAlert } from '../../../../components/ErrorAlert.jsx';
+import { PanelFooter } from '../../../../components/Page.jsx';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
 import { useSavedDraft } from '../../../../hooks/useSavedDraft.js';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
@@ -13,7 +14,6 @@ import { readDraft, removeDraft } from '../../../../utils/drafts.js';
 import { useReportResponse } from '../../hooks/useReportResponse.js';
 import { NoteField } from '../notes/NoteField.jsx';
 import { ResponseButtons } from './ResponseButtons.jsx';
-import classes from './ResponseForm.module.css';
 
 function OutageCheckbox({ outageId, isChecked, onChange }) {
   const { t } = useTranslation();
@@ -74,7 +74,7 @@ export function ResponseForm({ report, onBulkChange }) {
   }
 
   return (
-    <Stack gap="sm" className={classes.form}>
+    <PanelFooter>
       <ErrorAlert error={error} />
       <NoteField control={control} label={t('reports.response.note')} />
       {report.outageId && (
@@ -100,6 +100,6 @@ export function ResponseForm({ report, onBulkChange }) {
           onClose={() => setUnconfirmedRejection(null)}
         />
       )}
-    </Stack>
+    </PanelFooter>
   );
 }

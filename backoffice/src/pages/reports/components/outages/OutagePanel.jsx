@@ -1,4 +1,4 @@
-import { Button, SimpleGrid, Stack } from '@mantine/core';
+import { Button, SimpleGrid } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { formatParish } from '@mapire/domain/areas';
 import { formatDateTime } from '@mapire/domain/formats';
@@ -8,7 +8,7 @@ import { IoCheckmarkDone, IoTimeOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { defineOutageQuery } from '../../../../api/outages.js';
 import { EmptyState } from '../../../../components/EmptyState.jsx';
-import { SidePanel } from '../../../../components/Page.jsx';
+import { PanelFooter, SidePanel } from '../../../../components/Page.jsx';
 import { QueryContent } from '../../../../components/QueryContent.jsx';
 import { StatCard } from '../../../../components/StatCard.jsx';
 import { useLiveQuery } from '../../../../hooks/useLiveQuery.js';
@@ -44,16 +44,16 @@ function OutageDetails({ outage, onChangeStatus }) {
       <Fact icon={IoTimeOutline}>
         {t('outages.startedAt', { dateTime: formatDateTime(outage.startedAt, now) })}
       </Fact>
+      <Button component={Link} to={`/reports?outageId=${outage.id}`} variant="outline">
+        {t('outages.showReports')}
+      </Button>
       <PublishedNotice outageId={outage.id} now={now} />
       <NoticeForm outage={outage} />
-      <Stack gap={8} mt="auto">
-        <Button component={Link} to={`/reports?outageId=${outage.id}`} variant="outline" size="md">
-          {t('outages.showReports')}
-        </Button>
+      <PanelFooter>
         <Button size="md" onClick={onChangeStatus}>
           {t('outages.changeStatus', buildCountValues(outage.reportCount))}
         </Button>
-      </Stack>
+      </PanelFooter>
     </>
   );
 }
