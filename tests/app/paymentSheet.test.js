@@ -120,6 +120,7 @@ test('pays once when the reply is lost and the app restarts', async () => {
 
   await phone.press('Recargas');
 
+  await phone.findText(/^Este es tu pago anterior/);
   await phone.findText('Recarga lista');
   expect(await server.listDocuments('payments')).toHaveLength(1);
 });

@@ -62,6 +62,7 @@ export const payments = {
     requestMessage: 'Se cortó la conexión. Seguimos intentando y no te cobraremos dos veces.',
     message: 'Todavía no tenemos respuesta. No pagues otra vez: te avisamos apenas llegue.',
     checkFailed: 'No pudimos conectarnos. No pagues otra vez: te avisamos cuando haya respuesta.',
+    earlierPaymentFound: 'Este es tu pago anterior. No te cobramos de nuevo.',
     check: 'Consultar ahora',
     checking: 'Consultando…',
   },
