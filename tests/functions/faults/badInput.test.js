@@ -15,6 +15,7 @@ const VALID_INPUTS = { ...CITIZEN_INPUTS, ...STAFF_INPUTS };
 const OPTIONAL_FIELD_PATTERNS = [
   /^(addContact|verifyOtp)\.requestId$/,
   /^exportReports\.(afterReportId|filters\.(?!status))/,
+  /^listOutageReports\.afterReportId$/,
   /^markNotificationsRead\./,
   /^placeOrder\.(discountCode|financing|paymentChoice|deliveryAddress\.neighbourhood)$/,
   /^saveBiller\.contractHint$/,

@@ -47,7 +47,7 @@ export const STAFF_INPUTS = {
   findAccount: { identifier: 'V12345678' },
   getReportStatistics: { dayCount: 7 },
   getReporter: { reportId },
-  listOutageReports: { outageId },
+  listOutageReports: { outageId, afterReportId: reportId },
   listStalledPayments: {},
   markFeedbackReviewed: { feedbackId: 'feedback1' },
   publishOutageNotice: { requestId, outageId, text: note },
