@@ -75,3 +75,7 @@ test('a transfer station lists each of its lines', () => {
     { name: 'Plaza Venezuela', lines: ['1', '3'] },
   ]);
 });
+
+test('finds a place by an abbreviated word', () => {
+  expect(searchMetroStations('Pza. Venezuela')).toMatchObject([{ name: 'Plaza Venezuela' }]);
+});

@@ -12,6 +12,7 @@ export const askChatbotSchema = z.object({
 const REPORT_NUMBER_PATTERNS = [
   /\b(L[ -]?58[ ._\u2010-\u2015-]*\d+|58-\d{1,6})\b/i,
   /\b(?:reporte|caso|denuncia|reclamo) (?:es el |n[uú]mero |nro\.? ?|n[°º] ?|# ?|(?=\d{4}))(\d+)\b/i,
+  /\b(?:c[oó]mo va|qu[eé] pas[oó] con) el (?:reporte |caso )?(\d{1,6})\W*$/i,
   /\b(00\d{4})\b/,
 ];
 

@@ -8,6 +8,7 @@ test.each([
   'caso #123',
   'reporte 000123',
   'es el 000123',
+  'como va el 123?',
 ])('finds the report number in "%s"', (question) => {
   expect(findReportNumber(question)).toBe('L58-000123');
 });

@@ -2,8 +2,19 @@ import { tokenizeText } from './normalizeText.js';
 
 const RANK = { exactName: 0, namePrefix: 1, nameAndContext: 2, contextOnly: 3 };
 
+// The usual abbreviations in place names that are not a prefix of their word.
+const WORDS_BY_ABBREVIATION = {
+  cdad: 'ciudad',
+  gral: 'general',
+  pque: 'parque',
+  pto: 'puerto',
+  pza: 'plaza',
+  sta: 'santa',
+  sto: 'santo',
+};
+
 function hasWordWithPrefix(words, prefix) {
-  return words.some((word) => word.startsWith(prefix));
+  return words.some((word) => word.startsWith(prefix) || word === WORDS_BY_ABBREVIATION[prefix]);
 }
 
 function rankEntry({ nameWords, contextWords }, queryWords) {
