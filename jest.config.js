@@ -11,6 +11,7 @@ const NODE_OPTIONS = {
   transform: {
     '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
   },
+  setupFiles: ['<rootDir>/tests/support/muteFunctionLogs.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/matchers.js'],
 };
 

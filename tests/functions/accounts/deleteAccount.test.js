@@ -19,8 +19,6 @@ import {
   INDIGENOUS_PROFILE,
 } from '../../support/users.js';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpServer();
 
 const PRIVATE_TEXT = 'Vivo sola en el apartamento 4-B.';

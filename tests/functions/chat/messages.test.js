@@ -6,8 +6,6 @@ import { isMediaFileStored } from '../../support/mediaFiles.js';
 import { setUpServer } from '../../support/server.js';
 import { createCitizen } from '../../support/users.js';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpServer();
 
 let chat;

@@ -12,8 +12,6 @@ import {
 import { setUpServer } from '../../support/server.js';
 import { createCitizen, createStaff } from '../../support/users.js';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpServer();
 
 const PRICE_USD_CENTS = 300;

@@ -7,9 +7,6 @@ import { expectReconciledState, expectWalletsToMatchModel } from './money/invari
 import { operationArbitrary, OPERATIONS } from './money/operations.js';
 import { seedModel } from './money/seedModel.js';
 
-// The handlers log every injected fault.
-jest.mock('firebase-functions/logger');
-
 const SEQUENCE_LENGTH = 125;
 const SEQUENCE_TIMEOUT_MS = 4 * MINUTE_MS;
 // Keeps each customer below every rate limit.

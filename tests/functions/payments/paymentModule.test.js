@@ -20,8 +20,6 @@ import {
 } from '../../support/servicePayments.js';
 import { createCitizen, createPhoneNumber } from '../../support/users.js';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpServer();
 const WALLET_CHOICE = buildWalletChoice(TOPUP.debitUsdCents);
 

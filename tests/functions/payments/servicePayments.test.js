@@ -17,8 +17,6 @@ import {
 } from '../../support/servicePayments.js';
 import { createCitizen } from '../../support/users.js';
 
-jest.mock('firebase-functions/logger');
-
 const server = setUpServer();
 
 let citizen;
