@@ -24,3 +24,8 @@ export function tokenizeText(text) {
       .match(/[a-z0-9]+/g) ?? []
   );
 }
+
+/** Firestore sorts by code point, which would put "Ávila" and "iMovil" after "Zulia". */
+export function buildSortName(name) {
+  return tokenizeText(name).join(' ');
+}

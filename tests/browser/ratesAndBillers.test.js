@@ -2,6 +2,7 @@ import { clickButton } from '../../dev/browser/pageActions.js';
 import { BILLERS } from '../../dev/seed/servicePaymentData.js';
 import { setUpBackOffice } from '../support/backOffice.js';
 import { seedRate } from '../support/money.js';
+import { seedBiller } from '../support/servicePayments.js';
 import { createStaff } from '../support/users.js';
 
 const { server, openBackOffice } = setUpBackOffice();
@@ -38,8 +39,8 @@ test('a catalogue admin adds a biller', async () => {
 });
 
 test('a catalogue admin hides a biller', async () => {
-  const [{ billerId, ...biller }] = BILLERS;
-  await server.db.doc(`billers/${billerId}`).set({ ...biller, revision: 1 });
+  const [biller] = BILLERS;
+  await seedBiller(server, biller);
   const page = await openAsCatalogueAdmin('/services');
 
   await page.getByRole('row', { name: biller.name }).click();

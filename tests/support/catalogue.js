@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildSearchTokens } from '@mapire/domain/catalogue';
+import { buildSortName } from '@mapire/domain/text';
 import { HOUR_MS } from '@mapire/domain/time';
 
 export const MERCHANT_FIELDS = {
@@ -43,7 +44,11 @@ async function seedDocument(server, documentPath, data) {
 }
 
 export function seedMerchant(server, { id = randomUUID(), ...overrides } = {}) {
-  return seedDocument(server, `merchants/${id}`, { ...MERCHANT_FIELDS, revision: 1, ...overrides });
+  const merchant = { ...MERCHANT_FIELDS, revision: 1, ...overrides };
+  return seedDocument(server, `merchants/${id}`, {
+    ...merchant,
+    sortName: buildSortName(merchant.name),
+  });
 }
 
 /** Seeds a stadium partner whose game started an hour ago and ends in three hours. */

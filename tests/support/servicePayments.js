@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildSortName } from '@mapire/domain/text';
 import { TEST_CONTRACT_NUMBERS, TEST_TOPUP_NUMBERS } from '../../dev/fakes/testNumbers.js';
 import { BILLERS, TOPUP_AMOUNTS_BY_OPERATOR } from '../../dev/seed/servicePaymentData.js';
 import { buildCardChoice, fundWallet, seedRate } from './money.js';
@@ -11,13 +12,18 @@ export const BILL_VES_CENTS = 608_493;
 // At USD_TO_VES it is $2.1035…, so its debit and its credit differ by one cent.
 export const TOPUP = { vesCents: 200_000, debitUsdCents: 211, creditUsdCents: 210 };
 
+export function seedBiller(server, { billerId, ...biller }) {
+  return server.db
+    .doc(`billers/${billerId}`)
+    .set({ ...biller, sortName: buildSortName(biller.name), revision: 1 });
+}
+
 /** Seeds the rate, Corpoelec and the top-up amounts, and returns a citizen with a funded wallet. */
 export async function seedServicePayer(server, balanceUsdCents = INITIAL_BALANCE_USD_CENTS) {
-  const [{ billerId, ...biller }] = BILLERS;
   const [citizen] = await Promise.all([
     createCitizen(server),
     seedRate(server, USD_TO_VES),
-    server.db.doc(`billers/${billerId}`).set(biller),
+    seedBiller(server, BILLERS[0]),
     ...Object.entries(TOPUP_AMOUNTS_BY_OPERATOR).map(([operatorId, amountsVesCents]) =>
       server.db.doc(`topupOperators/${operatorId}`).set({ amountsVesCents }),
     ),

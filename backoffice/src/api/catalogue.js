@@ -37,8 +37,9 @@ export function defineProductsQuery({ status, category, merchantId, search }) {
 
 export const MERCHANTS_QUERY = {
   queryKey: ['merchants', 'list'],
-  buildSource: (db) => query(collection(db, 'merchants'), orderBy('name'), orderBy(documentId())),
-  getCursor: ({ name, id }) => [name, id],
+  buildSource: (db) =>
+    query(collection(db, 'merchants'), orderBy('sortName'), orderBy(documentId())),
+  getCursor: ({ sortName, id }) => [sortName, id],
 };
 
 export const MERCHANT_OPTIONS_QUERY = {

@@ -25,8 +25,8 @@ export function defineRatesInForceQuery(now) {
 
 export const BILLERS_QUERY = {
   queryKey: ['billers'],
-  buildSource: (db) => query(collection(db, 'billers'), orderBy('name'), orderBy(documentId())),
-  getCursor: ({ name, id }) => [name, id],
+  buildSource: (db) => query(collection(db, 'billers'), orderBy('sortName'), orderBy(documentId())),
+  getCursor: ({ sortName, id }) => [sortName, id],
 };
 
 export const TOPUP_OPERATORS_QUERY = {

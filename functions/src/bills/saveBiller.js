@@ -1,6 +1,7 @@
 import { saveBillerSchema } from '@mapire/domain/bills';
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
+import { buildSortName } from '@mapire/domain/text';
 import { writeAuditRecord } from '../core/auditLog.js';
 import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
@@ -18,7 +19,11 @@ export const saveBiller = {
         throw new RefusalError('biller_code_taken', `biller ${billerId} already exists`);
       }
       requireRevision(savedBiller, expectedRevision);
-      transaction.set(billerRef, { ...biller, revision: expectedRevision + 1 });
+      transaction.set(billerRef, {
+        ...biller,
+        sortName: buildSortName(biller.name),
+        revision: expectedRevision + 1,
+      });
       writeAuditRecord(transaction, context, billerRef.path, { name: biller.name });
     });
   },

@@ -1,6 +1,7 @@
 import { saveMerchantSchema } from '@mapire/domain/catalogue';
 import { readDocument } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
+import { buildSortName } from '@mapire/domain/text';
 import { writeAuditRecord } from '../core/auditLog.js';
 import { requireRevision } from '../core/requireRevision.js';
 import { runIdempotentTransaction } from '../core/runIdempotentTransaction.js';
@@ -42,6 +43,7 @@ export const saveMerchant = {
       if (!stadiumPartner) await requireNoStadiumProducts(transaction, context, merchantId);
       transaction.set(merchantRef, {
         name,
+        sortName: buildSortName(name),
         stores,
         stadiumPartner,
         games: stadiumPartner ? buildGameSchedule(games, context.now) : [],

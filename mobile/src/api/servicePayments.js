@@ -20,10 +20,10 @@ export const BILLERS_QUERY = {
     query(
       collection(db, 'billers'),
       where('active', '==', true),
-      orderBy('name'),
+      orderBy('sortName'),
       orderBy(documentId()),
     ),
-  getCursor: ({ name, id }) => [name, id],
+  getCursor: ({ sortName, id }) => [sortName, id],
 };
 
 export function defineBillerQuery(billerId) {

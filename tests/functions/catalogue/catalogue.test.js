@@ -156,6 +156,11 @@ describe('saving a merchant', () => {
     expect((await server.getDocument('merchants/merchant')).games).toEqual([games[2], games[0]]);
   });
 
+  test('stores a sortName without accents or case', async () => {
+    await callFunction('saveMerchant', { name: 'Ávila Móvil' });
+    expect((await server.getDocument('merchants/merchant')).sortName).toBe('avila movil');
+  });
+
   test('refuses a form that was opened before another edit', async () => {
     await callFunction('saveMerchant', { name: 'Electro Caracas' });
     await expect(callFunction('saveMerchant')).toBeRefusedWith('revision_conflict');

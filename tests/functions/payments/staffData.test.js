@@ -125,6 +125,11 @@ test("a new biller cannot take another's code", async () => {
   await expect(callAsStaff('saveBiller', BILLER_INPUT)).toBeRefusedWith('biller_code_taken');
 });
 
+test('a biller is stored with a sortName without accents or case', async () => {
+  await callAsStaff('saveBiller', { ...BILLER_INPUT, name: 'Águila Gas' });
+  expect(await server.listDocuments('billers')).toMatchObject([{ sortName: 'aguila gas' }]);
+});
+
 test('top-up amounts are stored in ascending order, without repeats', async () => {
   await callAsStaff('saveTopupAmounts', AMOUNTS_INPUT);
   expect((await server.getDocument('topupOperators/digitel')).amountsVesCents).toEqual([500, 900]);
