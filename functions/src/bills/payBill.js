@@ -3,6 +3,7 @@ import { RefusalError } from '@mapire/domain/errors';
 import { MINUTE_MS } from '@mapire/domain/time';
 import { runPaymentRequest } from '../payments/runPaymentRequest.js';
 import { createServicePayment, requireNoPendingPayment } from '../payments/servicePayments.js';
+import { requireCurrentRate } from '../rates/currentRate.js';
 import { fetchBill } from './getBill.js';
 
 async function fetchPayableBill(context, lockKey) {
@@ -38,7 +39,10 @@ export const payBill = {
 
     return runPaymentRequest(context, async (transaction) => {
       const { billerName, holderName, previousPaymentId } = await billRequest;
-      const previousPayment = await requireNoPendingPayment(context, lockKey, transaction);
+      const [previousPayment, usdToVes] = await Promise.all([
+        requireNoPendingPayment(context, lockKey, transaction),
+        requireCurrentRate(context),
+      ]);
       if (previousPayment?.id !== previousPaymentId) {
         throw new RefusalError('payment_pending', 'the contract was paid during the look-up');
       }
@@ -46,6 +50,7 @@ export const payBill = {
         kind: 'bill',
         paymentChoice,
         amountVesCents,
+        usdToVes,
         previousPayment,
         title: billerName,
         subtitle: `Contrato •••• ${contractNumber.slice(-4)}`,

@@ -1,7 +1,6 @@
 import { readDocuments } from '@mapire/domain/documents';
 import { RefusalError } from '@mapire/domain/errors';
 import { calculateWalletDebit } from '@mapire/domain/money';
-import { requireCurrentRate } from '../rates/currentRate.js';
 import { createPayment } from './createPayment.js';
 
 // Top-ups and bills. Of the payments that share `details.lockKey`, one at a time can be unfinished.
@@ -20,9 +19,12 @@ export async function requireNoPendingPayment({ db }, lockKey, transaction) {
   return payment;
 }
 
-/** Creates a payment of `amountVesCents` at today's rate, as the successor of `previousPayment`. */
-export async function createServicePayment(transaction, context, { previousPayment, ...fields }) {
-  const usdToVes = await requireCurrentRate(context);
+/** Creates a payment of `amountVesCents` at `usdToVes`, as the successor of `previousPayment`. */
+export function createServicePayment(
+  transaction,
+  context,
+  { previousPayment, usdToVes, ...fields },
+) {
   const sequenceNumber = (previousPayment?.details.sequenceNumber ?? 0) + 1;
   return createPayment(transaction, context, {
     ...fields,

@@ -5,6 +5,7 @@ import { OPERATOR_NAMES, sendTopupSchema } from '@mapire/domain/topups';
 import { runPaymentRequest } from '../payments/runPaymentRequest.js';
 import { createServicePayment, requireNoPendingPayment } from '../payments/servicePayments.js';
 import { requireProvider } from '../providers/requireProvider.js';
+import { requireCurrentRate } from '../rates/currentRate.js';
 
 async function requireOfferedAmount({ db, input: { operatorId, amountVesCents } }) {
   // Read without a lock, so that top-ups do not contend on the operator's document.
@@ -27,14 +28,16 @@ export const sendTopup = {
 
     return runPaymentRequest(context, async (transaction) => {
       requireProvider(context, 'topupProvider');
-      const [previousPayment] = await Promise.all([
+      const [previousPayment, usdToVes] = await Promise.all([
         requireNoPendingPayment(context, lockKey, transaction),
+        requireCurrentRate(context),
         requireOfferedAmount(context),
       ]);
       const paymentId = await createServicePayment(transaction, context, {
         kind: 'topup',
         paymentChoice,
         amountVesCents,
+        usdToVes,
         previousPayment,
         title: `Recarga ${OPERATOR_NAMES[operatorId]}`,
         subtitle: formatPhoneNumber(phoneNumber),
