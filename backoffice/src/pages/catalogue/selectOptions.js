@@ -5,9 +5,6 @@ export const CATEGORY_OPTIONS = Object.entries(PRODUCT_CATEGORY_LABELS).map(([va
   label,
 }));
 
-/** Sorts again, because Firestore orders by code point, which puts "Ávila" after "Zulia". */
 export function buildMerchantOptions(merchants) {
-  return merchants
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label, 'es'));
+  return merchants.map(({ id, name }) => ({ value: id, label: name }));
 }
