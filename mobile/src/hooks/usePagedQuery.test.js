@@ -34,12 +34,12 @@ function waitForItems(result, ids) {
 /** Returns the hook's result once it holds the pages "ab" and "cd". */
 async function renderTwoPages() {
   const queryClient = createQueryClient();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <DependenciesContext value={{ backend: {} }}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
     </DependenciesContext>
   );
-  const { result } = renderHook(() => usePagedQuery(DEFINITION), { wrapper });
+  const { result } = renderHook(() => usePagedQuery(DEFINITION), { wrapper: Providers });
   emitFirstPage('ab');
   await waitForItems(result, 'ab');
   fetchSource.mockResolvedValue(buildItems('cd'));

@@ -48,8 +48,8 @@ function buildContext({ server, model }, { providerNames = [], isReceived }) {
 
 function replaceRunTransaction(context, runTransaction) {
   const getMember = (db, key) => (typeof db[key] === 'function' ? db[key].bind(db) : db[key]);
-  const get = (db, key) => (key === 'runTransaction' ? runTransaction : getMember(db, key));
-  return { ...context, db: new Proxy(context.db, { get }) };
+  const getProperty = (db, key) => (key === 'runTransaction' ? runTransaction : getMember(db, key));
+  return { ...context, db: new Proxy(context.db, { get: getProperty }) };
 }
 
 /**
