@@ -1,7 +1,7 @@
 const ENGINE_ERROR_NAMES = ['TypeError', 'ReferenceError', 'RangeError'];
 
-// React Native's fetch reports a lost connection and a timeout as a TypeError.
-const NETWORK_ERROR_MESSAGE = /^Network request/;
+// fetch reports a lost connection as a TypeError, which each implementation words differently.
+const NETWORK_ERROR_MESSAGE = /^(Network|Failed to fetch|fetch failed|Load failed)/;
 
 /** Returns whether `error` comes from a defect in the code, which no retry can fix. */
 export function isProgrammingError(error) {

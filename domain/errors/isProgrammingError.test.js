@@ -6,7 +6,8 @@ test('a TypeError is a programming error', () => {
 });
 
 test.each([
-  ['a failed fetch', new TypeError('Network request failed')],
+  ['a failed fetch in React Native', new TypeError('Network request failed')],
+  ['a failed fetch in Chromium', new TypeError('Failed to fetch')],
   ['a timeout', new Error('no result within 20000 ms')],
   ['a refusal', new RefusalError('rate_limited')],
 ])('%s is not a programming error', (_description, error) => {
