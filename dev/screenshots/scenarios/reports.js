@@ -7,17 +7,15 @@ import { attachPhotos, fillWaterReport } from '../reportSteps.js';
 const LIST = { login: 'citizen', path: '/reports' };
 const openDetail = (reportId) => ({ login: 'citizen', path: `/reports/${reportId}` });
 
-/** Sends a collective report after the account has lost its indigenous profile on another phone. */
-async function sendRefusedReport({ page, server, users }) {
-  const profileRef = server.db.doc(`users/${users.indigenous.uid}`);
+/** Sends a collective report before the phone has learnt that its indigenous profile was removed. */
+async function sendRefusedReport({ page }) {
   await fillWaterReport(page);
   await page.getByLabel('Para mi comunidad').click();
   await page.getByLabel('Personas afectadas').fill('15');
   await page.getByLabel('Dirección').fill('Muelle principal');
-  await profileRef.update({ isIndigenous: false });
+  await refuseCalls(page, 'submitReport', 'indigenous_profile_required');
   await clickButton(page, 'Enviar reporte');
   await page.getByText('No pudimos enviarlo').waitFor();
-  await profileRef.update({ isIndigenous: true });
 }
 
 async function leaveUnfinishedReport({ page }) {
